@@ -1,0 +1,1 @@
+"""Karvan: API server and back-office command."""

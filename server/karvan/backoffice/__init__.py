@@ -1,0 +1,1 @@
+"""Import and export of the back office's files."""

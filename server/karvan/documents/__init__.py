@@ -1,0 +1,1 @@
+"""Orders and returns written by representatives."""

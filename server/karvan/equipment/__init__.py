@@ -1,0 +1,1 @@
+"""Branded equipment in shops, and its checks."""

@@ -1,0 +1,104 @@
+"""Typed errors, and their RFC 9457 problem documents."""
+
+from http import HTTPStatus
+from typing import Any, ClassVar
+
+from fastapi import FastAPI, Request
+from fastapi.exceptions import RequestValidationError
+from fastapi.responses import JSONResponse
+from pydantic import BaseModel, ConfigDict
+from sqlalchemy.exc import OperationalError
+from starlette.exceptions import HTTPException
+
+MAX_REPORTED_VIOLATIONS = 5
+
+
+class Problem(BaseModel):
+    model_config = ConfigDict(extra="allow")
+
+    title: str
+    status: int
+    code: str
+    detail: str
+
+
+class KarvanError(Exception):
+    """An expected failure. `code` is stable, and `extensions` become members of the problem document."""
+
+    status: ClassVar[HTTPStatus]
+
+    def __init__(self, code: str, detail: str, **extensions: Any) -> None:
+        super().__init__(detail)
+        self.code = code
+        self.detail = detail
+        self.extensions = extensions
+
+
+class UnauthorizedError(KarvanError):
+    status = HTTPStatus.UNAUTHORIZED
+
+
+class ForbiddenError(KarvanError):
+    status = HTTPStatus.FORBIDDEN
+
+
+class NotFoundError(KarvanError):
+    """The record does not exist, or is outside the caller's scope."""
+
+    status = HTTPStatus.NOT_FOUND
+
+    def __init__(self, record_type: str, record_id: object) -> None:
+        super().__init__("not_found", f"{record_type} id={record_id} was not found")
+
+
+class ConflictError(KarvanError):
+    status = HTTPStatus.CONFLICT
+
+
+class TooLargeError(KarvanError):
+    status = HTTPStatus.REQUEST_ENTITY_TOO_LARGE
+
+
+class InvalidInputError(KarvanError):
+    status = HTTPStatus.UNPROCESSABLE_ENTITY
+
+
+class TooManyRequestsError(KarvanError):
+    status = HTTPStatus.TOO_MANY_REQUESTS
+
+
+class UnavailableError(KarvanError):
+    status = HTTPStatus.SERVICE_UNAVAILABLE
+
+
+def build_problem_response(status: HTTPStatus, code: str, detail: str, **extensions: Any) -> JSONResponse:
+    # detail can quote client input, which may hold lone surrogates that UTF-8 cannot encode.
+    printable_detail = detail.encode(errors="replace").decode()
+    problem = Problem(title=status.phrase, status=status, code=code, detail=printable_detail, **extensions)
+    return JSONResponse(problem.model_dump(), status, media_type="application/problem+json")
+
+
+def register_error_handlers(app: FastAPI) -> None:
+    @app.exception_handler(KarvanError)
+    async def handle_karvan_error(_: Request, error: KarvanError) -> JSONResponse:
+        return build_problem_response(error.status, error.code, error.detail, **error.extensions)
+
+    @app.exception_handler(RequestValidationError)
+    async def handle_validation_error(_: Request, error: RequestValidationError) -> JSONResponse:
+        violations = error.errors()[:MAX_REPORTED_VIOLATIONS]
+        detail = "; ".join(f"{'.'.join(map(str, item['loc']))}: {item['msg']}" for item in violations)
+        return build_problem_response(HTTPStatus.UNPROCESSABLE_ENTITY, "invalid_request", detail)
+
+    @app.exception_handler(HTTPException)
+    async def handle_http_error(_: Request, error: HTTPException) -> JSONResponse:
+        status = HTTPStatus(error.status_code)
+        return build_problem_response(status, status.name.lower(), error.detail)
+
+    @app.exception_handler(OperationalError)
+    async def handle_database_error(_: Request, error: OperationalError) -> JSONResponse:
+        detail = f"the database request failed with {type(error.orig).__name__}; retry it"
+        return build_problem_response(HTTPStatus.SERVICE_UNAVAILABLE, "database_unavailable", detail)
+
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(_: Request, __: Exception) -> JSONResponse:
+        return build_problem_response(HTTPStatus.INTERNAL_SERVER_ERROR, "internal_error", "unexpected error")

@@ -1,0 +1,1 @@
+"""The ledger, and the balances, statements and due items derived from it."""

@@ -1,0 +1,1 @@
+"""Cash collected in the field, and payments entered by the back office."""

@@ -1,0 +1,32 @@
+"""Receipt numbers, which tie a field payment to the back office's entry of the same payment."""
+
+import re
+from uuid import UUID
+
+from sqlalchemy import func
+from sqlmodel import Session, select
+
+_HEX_REFERENCE = re.compile(r"[0-9A-F]{12}|[0-9A-F]{32}")
+
+
+def format_receipt_number(payment_id: UUID) -> str:
+    return _group_hex_digits(payment_id.hex.upper())
+
+
+def parse_receipt_number(reference: str) -> str | None:
+    """Return the receipt number that `reference` names, as a payment id or as a receipt number."""
+    digits = re.sub(r"[\s-]", "", reference).upper()
+    return _group_hex_digits(digits) if _HEX_REFERENCE.fullmatch(digits) else None
+
+
+def lock_payment_matching(session: Session, *, company_id: str, exclusive: bool) -> None:
+    """Keep a field payment and an import of the same payment from missing each other's uncommitted row.
+
+    Field payments take the lock shared, and an import takes it exclusively. It is released at commit.
+    """
+    lock = func.pg_advisory_xact_lock if exclusive else func.pg_advisory_xact_lock_shared
+    session.exec(select(lock(func.hashtext("payment_matching"), func.hashtext(company_id))))
+
+
+def _group_hex_digits(digits: str) -> str:
+    return f"{digits[:4]}-{digits[4:8]}-{digits[8:12]}"

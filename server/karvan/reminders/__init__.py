@@ -1,0 +1,1 @@
+"""Reorder reminders for shop owners."""

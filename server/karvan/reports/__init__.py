@@ -1,0 +1,1 @@
+"""A representative's monthly results."""

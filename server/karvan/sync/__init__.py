@@ -1,0 +1,1 @@
+"""The data that a representative's phone stores for offline work."""

@@ -1,0 +1,1 @@
+"""Routes, visits and skipped stops."""
