@@ -32,7 +32,7 @@ def select_due_items(outlet_ids: Collection[int]) -> Subquery:
         order_by=(col(LedgerEntry.due_date).nulls_first(), col(LedgerEntry.date), col(LedgerEntry.id)),
     )
     entries = (
-        select(LedgerEntry.id, LedgerEntry.outlet_id, LedgerEntry.invoice_id, LedgerEntry.due_date)
+        select(LedgerEntry.id, LedgerEntry.outlet_id, col(LedgerEntry.invoice_id), col(LedgerEntry.due_date))
         .add_columns(
             change.label("amount"),
             func.greatest(0, func.least(change, unpaid_through_item)).label("remaining_amount"),

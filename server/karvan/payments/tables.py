@@ -20,7 +20,7 @@ PaymentType = Literal["payment", "adjustment"]
 
 
 class Payment(SQLModel, table=True):
-    """A payment or adjustment. One row serves both sources: the field sets `field_id`, an import `reference`."""
+    """A payment or adjustment. The field sets `field_id` and an import sets `reference`, on the same row."""
 
     __table_args__ = (
         UniqueConstraint("company_id", "reference"),

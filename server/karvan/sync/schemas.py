@@ -28,11 +28,11 @@ class CustomerRead(OutletBase):
 class SyncData(ApiModel):
     """Everything that a representative needs offline."""
 
-    catalog: list[ProductRead] = []
+    catalog: list[ProductRead] = Field(default=[])
     stock: dict[str, int] = Field(default={}, description="By product id. Newer than a stored `stockHint`.")
-    price_lists: list[PriceListRead] = []
+    price_lists: list[PriceListRead] = Field(default=[])
     promotions: list[PromotionRead] = Field(default=[], description="Current and future ones.")
-    customers: list[CustomerRead] = []
+    customers: list[CustomerRead] = Field(default=[])
     route: list[RouteStopRead] = Field(default=[], description="Today and the next 7 days.")
     visits: list[VisitRead] = Field(default=[], description="Today's, and an open one of any day.")
     payments: list[PaymentRead] = Field(default=[], description="The cash that the caller recorded today.")
@@ -41,7 +41,8 @@ class SyncData(ApiModel):
 
 class SyncPartVersion(ApiModel):
     key: str = Field(
-        description="KIND or KIND-INDEX-COUNT. KIND is catalog, stock, prices, promotions, customers, route or activity."
+        description="KIND or KIND-INDEX-COUNT. "
+        "KIND is catalog, stock, prices, promotions, customers, route or activity."
     )
     version: str
 

@@ -21,7 +21,7 @@ class RouteStopRead(ApiModel):
 
 
 class VisitWrite(ApiModel):
-    """Starts a visit, or closes it when `endedAt` is set. An unplanned visit has `outletId` and no `stopId`."""
+    """Starts a visit, or closes it when `endedAt` is set. An unplanned visit has no `stopId`."""
 
     id: UUID
     stop_id: InputText | None = None
