@@ -68,3 +68,7 @@ def authenticate_token(session: Session, *, token: str, jwt_secret: str) -> Call
 
 def end_session(session: Session, *, session_id: UUID) -> None:
     session.exec(delete(AuthSession).where(col(AuthSession.id) == session_id))
+
+
+def end_account_sessions(session: Session, *, account_id: int) -> None:
+    session.exec(delete(AuthSession).where(col(AuthSession.account_id) == account_id))
