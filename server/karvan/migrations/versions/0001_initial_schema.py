@@ -39,6 +39,16 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "export_batch",
+        sa.Column("company_id", sa.Text(), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column("record_ids", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["company_id"], ["company.id"], name=op.f("fk_export_batch_company_id")),
+        sa.PrimaryKeyConstraint("company_id", "number", name=op.f("pk_export_batch")),
+    )
+    op.create_table(
         "product",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("company_id", sa.Text(), nullable=False),
@@ -199,6 +209,7 @@ def upgrade() -> None:
         sa.Column("line_count", sa.Integer(), nullable=False),
         sa.Column("adjustments", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("over_credit_limit", sa.Boolean(), nullable=False),
+        sa.Column("content_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("approved_at", sa.DateTime(timezone=True), nullable=True),
@@ -224,6 +235,12 @@ def upgrade() -> None:
         op.f("ix_document_company_id_export_batch"), "document", ["company_id", "export_batch"], unique=False
     )
     op.create_index(op.f("ix_document_outlet_id_sent_at"), "document", ["outlet_id", "sent_at"], unique=False)
+    op.create_index(
+        "ix_document_rep_id_listed_at",
+        "document",
+        ["rep_id", sa.literal_column("coalesce(approved_at, sent_at)")],
+        unique=False,
+    )
     op.create_index(op.f("ix_document_rep_id_sent_at"), "document", ["rep_id", "sent_at"], unique=False)
     op.create_index(
         op.f("ix_document_sent_at"),
@@ -393,6 +410,7 @@ def upgrade() -> None:
         postgresql_where=sa.text("ended_at IS NULL"),
     )
     op.create_index(op.f("ix_visit_rep_id_started_at"), "visit", ["rep_id", "started_at"], unique=False)
+    op.create_index(op.f("ix_visit_rep_id_stop_date"), "visit", ["rep_id", "stop_date"], unique=False)
     op.create_table(
         "document_line",
         sa.Column("document_id", sa.Uuid(), nullable=False),
@@ -403,6 +421,7 @@ def upgrade() -> None:
         sa.Column("unit_price", sa.Numeric(precision=16, scale=4), nullable=False),
         sa.Column("discount", sa.Numeric(precision=14, scale=2), nullable=False),
         sa.Column("line_total", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("allocations", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True),
         sa.CheckConstraint("qty >= 1", name=op.f("ck_document_line_qty")),
         sa.CheckConstraint(
             "unit_price >= 0 AND discount >= 0 AND line_total >= 0", name=op.f("ck_document_line_amounts")
