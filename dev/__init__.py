@@ -1,0 +1,1 @@
+"""Development tooling. Nothing that ships imports this package."""
