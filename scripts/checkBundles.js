@@ -1,0 +1,42 @@
+// Compiles both phone bundles to Hermes bytecode, and fails if either holds a source from dev/.
+const fs = require('node:fs');
+const path = require('node:path');
+
+const {
+  EXPO_PATH,
+  PROJECT_ROOT,
+  exitWithError,
+  readDevEnvironment,
+  runOrExit,
+} = require('../dev/environment');
+
+const PLATFORMS = ['android', 'ios'];
+const OUTPUT_DIRECTORY = path.join(PROJECT_ROOT, 'build/bundles');
+
+const readJson = (filePath) => JSON.parse(fs.readFileSync(filePath, 'utf8'));
+
+const checkBundle = (platform) => {
+  const { bundle } = readJson(path.join(OUTPUT_DIRECTORY, 'metadata.json')).fileMetadata[platform];
+  const bundlePath = path.join(OUTPUT_DIRECTORY, bundle);
+  if (path.extname(bundlePath) !== '.hbc') exitWithError(`${bundle} is not Hermes bytecode`);
+
+  const { sources } = readJson(`${bundlePath}.map`);
+  // Guards the check below against a change in how source maps spell paths.
+  if (!sources.includes('/App.js')) exitWithError(`the source map of ${bundle} does not list /App.js`);
+  const devSources = sources.filter((source) => source.startsWith('/dev/'));
+  if (devSources.length > 0) exitWithError(`the ${platform} bundle holds ${devSources.join(', ')}`);
+  console.log(`${platform}: ${sources.length} sources, none from dev/`);
+};
+
+runOrExit(
+  EXPO_PATH,
+  [
+    'export',
+    ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
+    '--source-maps',
+    '--output-dir',
+    OUTPUT_DIRECTORY,
+  ],
+  readDevEnvironment(),
+);
+PLATFORMS.forEach(checkBundle);
