@@ -30,9 +30,7 @@ class InvoiceBase(ApiModel):
 
 class InvoiceSummary(InvoiceBase):
     line_count: int
-    product_names: list[LocalizedName] = Field(
-        description="The first two lines, or those that match the query."
-    )
+    product_names: list[LocalizedName] = Field(description="Of the first two lines that match the query.")
 
 
 class InvoiceLineRead(ApiModel):

@@ -9,7 +9,7 @@ from sqlmodel import Session, col, select
 from karvan.auth.sessions import Caller
 from karvan.invoices.tables import Invoice
 from karvan.ledger.balances import select_due_items
-from karvan.ledger.cursors import decode_date_cursor
+from karvan.ledger.paging import decode_date_cursor
 from karvan.ledger.schemas import DueItemQuery, DueItemRead
 from karvan.outlets.scope import resolve_outlet_ids
 from karvan.pagination import build_page

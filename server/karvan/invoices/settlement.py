@@ -1,0 +1,29 @@
+"""What remains to be paid on invoices, and the status that follows from it."""
+
+from collections.abc import Collection
+from decimal import Decimal
+
+from sqlmodel import Session, select
+
+from karvan.invoices.schemas import InvoiceStatus
+from karvan.ledger.balances import select_due_items
+from karvan.money import ZERO
+
+
+def get_remaining_amounts(
+    session: Session, *, invoice_ids: Collection[int], outlet_ids: Collection[int]
+) -> dict[int, Decimal]:
+    """Return the amounts by invoice id. A credit note has no due item, so nothing remains on it."""
+    due_item = select_due_items(outlet_ids)
+    rows = session.exec(
+        select(due_item.c.invoice_id, due_item.c.remaining_amount).where(
+            due_item.c.invoice_id.in_(invoice_ids)
+        )
+    )
+    return dict.fromkeys(invoice_ids, ZERO) | dict(rows.all())
+
+
+def get_invoice_status(*, total: Decimal, remaining_amount: Decimal) -> InvoiceStatus:
+    if remaining_amount == 0:
+        return "paid"
+    return "open" if remaining_amount == total else "partly_paid"
