@@ -21,6 +21,8 @@ DocumentType = Literal["order", "return"]
 DocumentStatus = Literal["confirmed", "adjusted", "approved", "rejected"]
 RejectionReason = Literal["no_lines", "expired", "withdrawn"]
 
+PENDING_STATUSES = ("confirmed", "adjusted")
+
 
 class Document(SQLModel, table=True):
     """An order or a return. It holds stock or returnable units in every status except `rejected`."""
@@ -28,6 +30,7 @@ class Document(SQLModel, table=True):
     __table_args__ = (
         Index(None, "outlet_id", "sent_at"),
         Index(None, "rep_id", "sent_at"),
+        Index("ix_document_rep_id_listed_at", "rep_id", text("coalesce(approved_at, sent_at)")),
         Index(None, "sent_at", postgresql_where=text("status IN ('confirmed', 'adjusted')")),
         Index(None, "company_id", "export_batch"),
         check_one_of("type", DocumentType),
@@ -51,6 +54,7 @@ class Document(SQLModel, table=True):
     line_count: int
     adjustments: list[dict[str, Any]] = declare_column(JSONB, default_factory=list)
     over_credit_limit: bool = False
+    content_hash: str | None = None  # Of the version as the phone sent it, to recognize a resend.
     updated_at: datetime = declare_column(TIMESTAMP)  # The phone's clock.
     sent_at: datetime = declare_column(TIMESTAMP)
     approved_at: datetime | None = declare_column(TIMESTAMP, nullable=True)
@@ -72,3 +76,5 @@ class DocumentLine(SQLModel, table=True):
     unit_price: Decimal = declare_column(PRICE)
     discount: Decimal = declare_column(AMOUNT)
     line_total: Decimal = declare_column(AMOUNT)
+    # For a return: the invoice lines that it credited. See allocation.Allocations.
+    allocations: dict[str, Any] | None = declare_column(JSONB(none_as_null=True), nullable=True)

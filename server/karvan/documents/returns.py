@@ -1,0 +1,182 @@
+"""What an outlet can still return, and what a return credits."""
+
+from collections import defaultdict
+from collections.abc import Collection, Sequence
+from datetime import date
+from decimal import ROUND_HALF_UP, Decimal
+from uuid import UUID
+
+from sqlalchemy import text
+from sqlmodel import Session
+
+from karvan.companies.tables import Company
+from karvan.documents.allocation import (
+    RETURN_WINDOW,
+    Lot,
+    PastReturn,
+    allocate_return,
+    apply_past_returns,
+    count_returnable_units,
+    sum_credit,
+)
+from karvan.documents.lines import Line
+from karvan.money import ZERO
+
+PRICE_PRECISION = Decimal("0.0001")
+
+OutletProduct = tuple[int, int]
+
+_SELECT_INVOICED_TOTALS = text("""
+    SELECT outlet_id, product_id, CAST(floor(sum(qty)) AS bigint), sum(line_total), sum(qty) % 1 = 0
+    FROM invoice JOIN invoice_line ON invoice_id = invoice.id
+    WHERE outlet_id = ANY(CAST(:outlet_ids AS bigint[])) AND type = 'invoice' AND NOT cancelled
+        AND date BETWEEN :first_date AND :today
+    GROUP BY outlet_id, product_id
+""")
+
+# A credit note that names a return replaces that return's lines and inherits its date, because the
+# goods came back on that day, whenever the back office booked them.
+_SELECT_PAST_RETURNS = text("""
+    SELECT outlet_id, product_id, date, qty, allocations
+    FROM (
+        SELECT outlet_id, product_id, CAST(timezone(:time_zone, sent_at) AS date) AS date, sent_at,
+            CAST(qty AS numeric) AS qty, allocations
+        FROM document JOIN document_line ON document_id = document.id
+        WHERE outlet_id = ANY(CAST(:outlet_ids AS bigint[])) AND type = 'return' AND status <> 'rejected'
+            AND id IS DISTINCT FROM CAST(:excluded_document_id AS uuid)
+            AND NOT EXISTS (
+                SELECT FROM invoice
+                WHERE invoice.document_id = document.id AND invoice.type = 'credit_note' AND NOT cancelled
+            )
+        UNION ALL
+        SELECT invoice.outlet_id, invoice_line.product_id,
+            coalesce(CAST(timezone(:time_zone, sent_at) AS date), invoice.date), sent_at,
+            sum(invoice_line.qty), allocations
+        FROM invoice JOIN invoice_line ON invoice_id = invoice.id
+        LEFT JOIN document ON document.id = invoice.document_id AND document.type = 'return'
+        LEFT JOIN document_line
+            ON document_line.document_id = document.id AND document_line.product_id = invoice_line.product_id
+        WHERE invoice.outlet_id = ANY(CAST(:outlet_ids AS bigint[])) AND invoice.type = 'credit_note'
+            AND NOT cancelled
+        GROUP BY 1, 2, 3, sent_at, allocations, CASE WHEN document.id IS NULL THEN invoice.id END
+    ) AS past_return
+    ORDER BY date, sent_at NULLS LAST, qty
+""")
+
+# The key includes the amounts, so that a corrected invoice line is a new lot.
+_SELECT_LOTS = text("""
+    SELECT invoice.outlet_id, product_id, concat_ws(':', invoice.id, position, qty, line_total),
+        date, qty, line_total
+    FROM unnest(CAST(:outlet_ids AS bigint[]), CAST(:first_dates AS date[])) AS scope (outlet_id, first_date)
+    JOIN invoice ON invoice.outlet_id = scope.outlet_id AND date >= first_date
+    JOIN invoice_line ON invoice_id = invoice.id
+    WHERE type = 'invoice' AND NOT cancelled AND (invoice.outlet_id, product_id) IN (
+        SELECT * FROM unnest(CAST(:pair_outlet_ids AS bigint[]), CAST(:pair_product_ids AS bigint[]))
+    )
+    ORDER BY date, invoice.id, position
+""")
+
+
+def get_returnables(
+    session: Session, *, company: Company, outlet_ids: Collection[int]
+) -> dict[int, dict[int, tuple[int, Decimal]]]:
+    """Return the whole units that can be returned today and their value, by outlet and product."""
+    today = company.get_today()
+    past_returns = _load_past_returns(session, company, outlet_ids, today)
+    parameters = {"outlet_ids": list(outlet_ids), "first_date": today - RETURN_WINDOW, "today": today}
+    totals = session.connection().execute(_SELECT_INVOICED_TOTALS, parameters).all()
+
+    returnables: dict[int, dict[int, tuple[int, Decimal]]] = {outlet_id: {} for outlet_id in outlet_ids}
+    pairs_to_allocate = []
+    for outlet_id, product_id, qty, value, is_whole_qty in totals:
+        if is_whole_qty and (outlet_id, product_id) not in past_returns:
+            returnables[outlet_id][product_id] = (qty, value)
+        else:
+            pairs_to_allocate.append((outlet_id, product_id))
+
+    lots_by_pair = _load_remaining_lots(session, company, pairs_to_allocate, past_returns, today)
+    for (outlet_id, product_id), lots in lots_by_pair.items():
+        if qty := count_returnable_units(lots, today):
+            allocations = allocate_return(
+                lots, qty=Decimal(qty), return_date=today, currency=company.currency
+            )
+            returnables[outlet_id][product_id] = (qty, sum_credit(allocations))
+    return returnables
+
+
+def price_return_lines(
+    session: Session,
+    *,
+    company: Company,
+    outlet_id: int,
+    document_id: UUID,
+    lines: Sequence[Line],
+    today: date,
+) -> list[Line]:
+    """Reduce `lines` to what is returnable, at the value paid. The outlet's revision must be locked."""
+    past_returns = _load_past_returns(session, company, [outlet_id], today, excluded_document_id=document_id)
+    pairs = [(outlet_id, line.product_id) for line in lines]
+    lots_by_pair = _load_remaining_lots(session, company, pairs, past_returns, today)
+
+    priced_lines = []
+    for line in lines:
+        lots = lots_by_pair[outlet_id, line.product_id]
+        if qty := min(line.qty, count_returnable_units(lots, today)):
+            allocations = allocate_return(
+                lots, qty=Decimal(qty), return_date=today, currency=company.currency
+            )
+            credit = sum_credit(allocations)
+            mean_price = (credit / qty).quantize(PRICE_PRECISION, ROUND_HALF_UP)
+            priced_lines.append(Line(line.product_id, qty, mean_price, ZERO, credit, allocations=allocations))
+    return priced_lines
+
+
+def _load_past_returns(
+    session: Session,
+    company: Company,
+    outlet_ids: Collection[int],
+    today: date,
+    excluded_document_id: UUID | None = None,
+) -> dict[OutletProduct, list[PastReturn]]:
+    """Load, oldest first, the returns that can affect what is returnable `today`."""
+    parameters = {
+        "outlet_ids": list(outlet_ids),
+        "time_zone": company.time_zone.key,
+        "excluded_document_id": excluded_document_id,
+    }
+    rows = session.connection().execute(_SELECT_PAST_RETURNS, parameters).all()
+
+    past_returns: defaultdict[OutletProduct, list[PastReturn]] = defaultdict(list)
+    for outlet_id, product_id, return_date, qty, allocations in rows:
+        series = past_returns[outlet_id, product_id]
+        # Returns more than a window apart compete for no invoice line, so the earlier ones are irrelevant.
+        if series and return_date - series[-1].date > RETURN_WINDOW:
+            series.clear()
+        credited = {key: (Decimal(item[0]), Decimal(item[1])) for key, item in (allocations or {}).items()}
+        series.append(PastReturn(return_date, qty, credited))
+    return {pair: series for pair, series in past_returns.items() if today - series[-1].date <= RETURN_WINDOW}
+
+
+def _load_remaining_lots(
+    session: Session,
+    company: Company,
+    pairs: Sequence[OutletProduct],
+    past_returns: dict[OutletProduct, list[PastReturn]],
+    today: date,
+) -> dict[OutletProduct, list[Lot]]:
+    earliest_dates = {outlet_id: today for outlet_id, _ in pairs}
+    for pair in past_returns.keys() & pairs:
+        earliest_dates[pair[0]] = min(earliest_dates[pair[0]], past_returns[pair][0].date)
+    parameters = {
+        "outlet_ids": list(earliest_dates),
+        "first_dates": [earliest_date - RETURN_WINDOW for earliest_date in earliest_dates.values()],
+        "pair_outlet_ids": [outlet_id for outlet_id, _ in pairs],
+        "pair_product_ids": [product_id for _, product_id in pairs],
+    }
+
+    lots_by_pair: dict[OutletProduct, list[Lot]] = {pair: [] for pair in pairs}
+    for outlet_id, product_id, *lot_fields in session.connection().execute(_SELECT_LOTS, parameters).all():
+        lots_by_pair[outlet_id, product_id].append(Lot(*lot_fields))
+    for pair, lots in lots_by_pair.items():
+        apply_past_returns(lots, past_returns.get(pair, []), company.currency)
+    return lots_by_pair
