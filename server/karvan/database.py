@@ -13,13 +13,16 @@ POOL_SIZE = 10
 CONNECT_TIMEOUT_SECONDS = 5
 
 
-def create_database_engine(settings: StorageSettings) -> Engine:
+def create_database_engine(settings: StorageSettings, *, lock_timeout_seconds: int = 0) -> Engine:
+    """`lock_timeout_seconds=0` waits for a lock indefinitely."""
     url = make_url(settings.database_url.get_secret_value()).set(drivername="postgresql+psycopg")
+    options = f"-c timezone=UTC -c jit=off -c lock_timeout={lock_timeout_seconds}s"
     return create_engine(
         url,
         pool_size=POOL_SIZE,
+        pool_pre_ping=True,
         hide_parameters=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC -c jit=off"},
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": options},
     )
 
 

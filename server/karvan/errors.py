@@ -71,6 +71,11 @@ class UnavailableError(KarvanError):
     status = HTTPStatus.SERVICE_UNAVAILABLE
 
 
+class StorageUnavailableError(UnavailableError):
+    def __init__(self, cause: OSError) -> None:
+        super().__init__("storage_unavailable", f"file storage failed with {cause.strerror!r}; retry it")
+
+
 def build_problem_response(status: HTTPStatus, code: str, detail: str, **extensions: Any) -> JSONResponse:
     # detail can quote client input, which may hold lone surrogates that UTF-8 cannot encode.
     printable_detail = detail.encode(errors="replace").decode()

@@ -39,6 +39,7 @@ class RouteEntry(SQLModel, table=True):
 class Visit(SQLModel, table=True):
     __table_args__ = (
         Index(None, "rep_id", "started_at"),
+        Index(None, "rep_id", "stop_date"),
         Index(None, "rep_id", unique=True, postgresql_where=text("ended_at IS NULL")),
         Index(None, "company_id", "export_batch"),
     )

@@ -1,0 +1,26 @@
+"""Stores a record whose id the phone chose, however often and however concurrently it is sent."""
+
+from typing import TypeVar
+
+from sqlalchemy.dialects.postgresql import insert
+from sqlmodel import Session
+
+from karvan.equipment.tables import EquipmentCheck
+from karvan.errors import NotFoundError
+from karvan.visits.tables import StopSkip, Visit
+
+RowT = TypeVar("RowT", EquipmentCheck, StopSkip, Visit)
+
+
+def insert_once(session: Session, *, row: RowT) -> tuple[RowT, bool]:
+    """Return the stored row with `row.id`, and whether this call inserted it.
+
+    Waits for a concurrent insert of the same id to commit or roll back.
+    """
+    table = type(row)
+    statement = insert(table).on_conflict_do_nothing(index_elements=["id"]).returning(table)
+    inserted = session.scalar(statement, row.model_dump())
+    stored = inserted or session.get_one(table, row.id)
+    if stored.rep_id != row.rep_id:
+        raise NotFoundError(str(table.__tablename__), row.id)
+    return stored, inserted is not None

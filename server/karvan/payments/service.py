@@ -1,0 +1,153 @@
+"""Records cash collected in the field, exactly once."""
+
+from collections import defaultdict
+from collections.abc import Collection, Sequence
+from datetime import UTC, datetime, timedelta
+from typing import Any
+
+from sqlalchemy import and_, bindparam, or_
+from sqlalchemy.dialects.postgresql import insert
+from sqlmodel import Session, col, select
+
+from karvan.auth.sessions import Caller
+from karvan.companies.tables import Company
+from karvan.errors import ConflictError, InvalidInputError, NotFoundError
+from karvan.events.publishing import record_outlet_change
+from karvan.ledger.tables import LedgerEntry
+from karvan.outlets.scope import get_current_or_former_outlet
+from karvan.outlets.tables import Outlet
+from karvan.payments.cash_cap import CASH_CAP_FACTOR, is_within_cash_cap
+from karvan.payments.receipts import format_receipt_number, is_reference_of_payment, lock_payment_matching
+from karvan.payments.schemas import PaymentCreate, PaymentRead
+from karvan.payments.tables import Payment
+
+RECORDED_RECEIPT_PERIOD = timedelta(days=90)
+
+_LOCK_MATCHING_PAYMENTS = (
+    select(Payment)
+    .where(
+        or_(
+            col(Payment.field_id) == bindparam("field_id"),
+            and_(
+                col(Payment.company_id) == bindparam("company_id"),
+                col(Payment.receipt_number) == bindparam("receipt_number"),
+                col(Payment.outlet_id) == bindparam("outlet_id"),
+                col(Payment.type) == "payment",
+                col(Payment.field_id).is_(None),
+            ),
+        )
+    )
+    .order_by(col(Payment.cancelled), col(Payment.id))
+    .with_for_update(key_share=True)
+)
+_INSERT_PAYMENT = insert(Payment).on_conflict_do_nothing(index_elements=["field_id"]).returning(Payment)
+_INSERT_LEDGER_ENTRY = insert(LedgerEntry)
+
+
+def record_payment(session: Session, *, rep: Caller, payment: PaymentCreate) -> PaymentRead:
+    outlet = get_current_or_former_outlet(session, rep=rep, outlet_id=payment.outlet_id)
+    lock_payment_matching(session, company_id=rep.company.id, exclusive=False)
+    key = {
+        "field_id": payment.id,
+        "company_id": rep.company.id,
+        "receipt_number": format_receipt_number(payment.id),
+        "outlet_id": outlet.id,
+    }
+    matches = session.exec(_LOCK_MATCHING_PAYMENTS, params=key).all()
+    stored = next((match for match in matches if match.field_id == payment.id), None)
+
+    if stored is None:
+        field_values = key | {
+            "rep_id": rep.rep_id,
+            "visit_id": payment.visit_id,
+            "created_at": payment.created_at.astimezone(UTC),
+            "received_at": datetime.now(UTC),
+            "flagged": outlet.rep_id != rep.rep_id,
+        }
+        stored = _find_back_office_entry(matches, payment)
+        if stored is None:
+            _check_cash_cap(payment, outlet)
+            stored = _insert_payment(session, company=rep.company, payment=payment, field_values=field_values)
+        else:
+            stored.sqlmodel_update(field_values | {"note": stored.note or payment.note})
+        record_outlet_change(session, outlet_ids=[outlet.id], topic="ledger")
+
+    if stored.rep_id != rep.rep_id:
+        raise NotFoundError("payment", payment.id)
+    if (stored.outlet_id, stored.amount) != (outlet.id, payment.amount):
+        detail = (
+            f"payment id={payment.id} is recorded with outletId={stored.outlet_id} amount={stored.amount}"
+        )
+        raise ConflictError("payment_conflict", detail)
+    return _build_payment_read(stored)
+
+
+def list_todays_payments(session: Session, *, rep: Caller) -> list[PaymentRead]:
+    payments = session.exec(
+        select(Payment)
+        .where(Payment.rep_id == rep.rep_id, Payment.date == rep.company.get_today(), ~col(Payment.cancelled))
+        .order_by(col(Payment.created_at), col(Payment.id))
+    )
+    return [_build_payment_read(payment) for payment in payments]
+
+
+def get_recorded_receipts(
+    session: Session, *, company: Company, outlet_ids: Collection[int]
+) -> dict[int, list[str]]:
+    """Return the receipt numbers that a phone must no longer subtract from an outlet's balance."""
+    from_date = company.get_today() - RECORDED_RECEIPT_PERIOD
+    # received_at covers a payment that a wrong phone clock dated long ago.
+    is_recent = or_(
+        col(Payment.date) >= from_date, col(Payment.received_at) >= company.get_day_start(from_date)
+    )
+    rows = session.exec(
+        select(Payment.outlet_id, Payment.receipt_number)
+        .where(col(Payment.outlet_id).in_(outlet_ids), col(Payment.receipt_number).is_not(None), is_recent)
+        .order_by(col(Payment.id))
+    )
+    receipts = defaultdict(list)
+    for outlet_id, receipt_number in rows:
+        receipts[outlet_id].append(str(receipt_number))
+    return receipts
+
+
+def _find_back_office_entry(matches: Sequence[Payment], payment: PaymentCreate) -> Payment | None:
+    """Prefer an entry with the payment's amount. A cancelled entry with another amount is no conflict."""
+    entries = [
+        match
+        for match in matches
+        if is_reference_of_payment(match.reference or "", payment.id)
+        and (match.amount == payment.amount or not match.cancelled)
+    ]
+    return min(entries, key=lambda entry: (entry.cancelled, entry.amount != payment.amount), default=None)
+
+
+def _check_cash_cap(payment: PaymentCreate, outlet: Outlet) -> None:
+    if not is_within_cash_cap(payment.amount, outlet.credit_limit):
+        detail = f"amount={payment.amount} is above {CASH_CAP_FACTOR} times creditLimit={outlet.credit_limit}"
+        raise InvalidInputError("cash_cap_exceeded", detail)
+
+
+def _insert_payment(
+    session: Session, *, company: Company, payment: PaymentCreate, field_values: dict[str, Any]
+) -> Payment:
+    """Return the new row, or the row of a concurrent request with the same id."""
+    ledger_date = min(company.get_local_date(payment.created_at), company.get_today())
+    values = {"type": "payment", "date": ledger_date, "amount": payment.amount, "note": payment.note}
+    inserted = session.scalar(_INSERT_PAYMENT, field_values | values)
+    if inserted is None:
+        return session.exec(select(Payment).where(Payment.field_id == payment.id)).one()
+
+    entry = {
+        "outlet_id": inserted.outlet_id,
+        "date": ledger_date,
+        "type": "payment",
+        "balance_change": -inserted.amount,
+        "payment_id": inserted.id,
+    }
+    session.connection().execute(_INSERT_LEDGER_ENTRY, entry)
+    return inserted
+
+
+def _build_payment_read(payment: Payment) -> PaymentRead:
+    return PaymentRead.model_validate(payment.model_dump() | {"id": payment.field_id})
