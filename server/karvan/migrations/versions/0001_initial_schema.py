@@ -39,6 +39,14 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "digest_delivery",
+        sa.Column("company_id", sa.Text(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["company_id"], ["company.id"], name=op.f("fk_digest_delivery_company_id")),
+        sa.PrimaryKeyConstraint("company_id", "date", name=op.f("pk_digest_delivery")),
+    )
+    op.create_table(
         "export_batch",
         sa.Column("company_id", sa.Text(), nullable=False),
         sa.Column("number", sa.Integer(), nullable=False),
