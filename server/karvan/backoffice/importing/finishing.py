@@ -1,0 +1,73 @@
+"""The last writes of an import. They lock rows that the field needs, in the order that the field uses."""
+
+import json
+
+from karvan.backoffice.importing.results import Counts
+from karvan.backoffice.importing.run import ImportRun
+from karvan.events.publishing import CHANNEL, notify_representatives, record_outlet_change
+
+_UPDATE_LOGINS = """
+    UPDATE representative SET login = changed.login
+    FROM unnest(CAST(:rep_ids AS bigint[]), CAST(:logins AS text[])) AS changed (id, login)
+    WHERE representative.id = changed.id
+"""
+_LOCK_STOCK = """
+    SELECT product_id FROM stock WHERE product_id = ANY(CAST(:product_ids AS bigint[]))
+    ORDER BY product_id FOR UPDATE
+"""
+_SAVE_STOCK = """
+    INSERT INTO stock (product_id, qty)
+    SELECT product_id, counted.qty - coalesce(unexported.qty, 0)
+    FROM unnest(CAST(:product_ids AS bigint[]), CAST(:quantities AS bigint[])) AS counted (product_id, qty)
+    LEFT JOIN (
+        SELECT product_id, sum(qty) AS qty
+        FROM document JOIN document_line ON document_line.document_id = document.id
+        WHERE company_id = :company_id AND export_batch IS NULL AND type = 'order' AND status <> 'rejected'
+        GROUP BY product_id
+    ) AS unexported USING (product_id)
+    ON CONFLICT (product_id) DO UPDATE SET qty = excluded.qty WHERE stock.qty <> excluded.qty
+"""
+_LOCK_REVISIONS = """
+    INSERT INTO outlet_revision (outlet_id, revision)
+    SELECT id, 0 FROM unnest(CAST(:outlet_ids AS bigint[])) AS id ORDER BY id
+    ON CONFLICT (outlet_id) DO UPDATE SET revision = outlet_revision.revision
+"""
+_NOTIFY = "SELECT pg_notify(:channel, payload) FROM unnest(CAST(:payloads AS text[])) AS payload"
+
+
+def finish_import(run: ImportRun) -> None:
+    run.execute_sql("SET LOCAL enable_nestloop = on")
+    run.execute_sql(
+        _UPDATE_LOGINS, rep_ids=list(run.changed_logins), logins=list(run.changed_logins.values())
+    )
+    if run.stock_counts:
+        run.result.counts["stock"] = _save_stock(run)
+    _announce_changes(run)
+
+
+def _save_stock(run: ImportRun) -> Counts:
+    product_ids = list(run.stock_counts)
+    # Locked in a statement of its own, so that the next one sees every order that it had to wait for.
+    stored_count = run.execute_sql(_LOCK_STOCK, product_ids=product_ids).rowcount
+    quantities = list(run.stock_counts.values())
+    saved_count = run.execute_sql(_SAVE_STOCK, product_ids=product_ids, quantities=quantities).rowcount
+    if saved_count:
+        run.company_topics.add("catalog")
+    created_count = len(product_ids) - stored_count
+    return Counts(created_count, saved_count - created_count, len(product_ids) - saved_count)
+
+
+def _announce_changes(run: ImportRun) -> None:
+    # Every topic's outlets are locked together, since locking topic by topic would break the id order.
+    run.execute_sql(_LOCK_REVISIONS, outlet_ids=list(set[int]().union(*run.changed_outlet_ids.values())))
+    for topic, outlet_ids in run.changed_outlet_ids.items():
+        record_outlet_change(run.session, outlet_ids=outlet_ids, topic=topic)
+    for topic in sorted(run.company_topics):
+        notify_representatives(run.session, company_id=run.company_id, topic=topic)
+    payloads = [
+        json.dumps(
+            {"topic": "outlets", "company_id": run.company_id, "owner_tax_id": tax_id, "rep_id": rep_id}
+        )
+        for tax_id, rep_id in run.former_audiences
+    ]
+    run.execute_sql(_NOTIFY, channel=CHANNEL, payloads=payloads)

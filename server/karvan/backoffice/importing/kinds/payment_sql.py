@@ -1,0 +1,143 @@
+"""The statements that take payments from `file_payment` to the payment table."""
+
+FILE_PAYMENT_COLUMNS = {
+    "row_number": "integer",
+    "reference": "text",
+    "receipt_number": "text",
+    "full_id": "text",
+    "outlet_id": "bigint",
+    "type": "text",
+    "date": "date",
+    "amount": "numeric",
+    "note": "text",
+    "cancelled": "boolean",
+}
+
+# Receipt numbers are not unique, so two different full ids never match, and the same outlet is preferred.
+# A field payment keeps the date and note of its receipt.
+MATCH_PAYMENTS = r"""
+    WITH candidate AS (
+        SELECT row_number, payment.id, 0 AS rank
+        FROM file_payment JOIN payment USING (reference) WHERE payment.company_id = :company_id
+        UNION ALL
+        SELECT row_number, stored.id, CASE
+            WHEN stored.full_id = file.full_id THEN 1
+            WHEN (stored.outlet_id, stored.amount) = (file.outlet_id, file.amount) THEN 2
+            WHEN stored.outlet_id = file.outlet_id THEN 3
+            ELSE 4
+        END
+        FROM file_payment AS file
+        JOIN (
+            SELECT id, outlet_id, amount, receipt_number, substring(
+                upper(regexp_replace(coalesce(CAST(field_id AS text), reference), '[\s-]', '', 'g')) FROM '^.{32}$'
+            ) AS full_id
+            FROM payment WHERE company_id = :company_id AND receipt_number IS NOT NULL
+        ) AS stored USING (receipt_number)
+        WHERE coalesce(stored.full_id = file.full_id, true)
+    ),
+    best AS (SELECT DISTINCT ON (row_number) row_number, id FROM candidate ORDER BY row_number, rank, id)
+    SELECT row_number, file.reference, file.receipt_number, file.full_id, file.outlet_id, file.amount,
+        stored.id AS payment_id, stored.field_id IS NOT NULL OR stored.reference <> file.reference AS is_receipt,
+        CASE WHEN :has_type THEN file.type ELSE coalesce(stored.type, file.type) END AS type,
+        CASE WHEN stored.field_id IS NULL THEN file.date ELSE stored.date END AS date,
+        CASE WHEN :has_note AND stored.field_id IS NULL THEN file.note ELSE coalesce(stored.note, '') END AS note,
+        CASE WHEN :has_cancelled THEN file.cancelled ELSE coalesce(stored.cancelled, false) END AS cancelled
+    FROM file_payment AS file
+    LEFT JOIN best USING (row_number)
+    LEFT JOIN payment AS stored USING (id)
+"""
+
+# Two rows of one file can name the same payment, such as one by id and one by receipt number.
+FIND_REPEATED_PAYMENTS = """
+    SELECT DISTINCT ON (later.row_number) later.row_number, later.reference, earlier.row_number AS earlier_row,
+        (later.outlet_id, later.type, later.amount, later.cancelled)
+            = (earlier.outlet_id, earlier.type, earlier.amount, earlier.cancelled) AS is_equal
+    FROM matched_payment AS later
+    JOIN matched_payment AS earlier USING (receipt_number)
+    WHERE earlier.row_number < later.row_number
+        AND later.payment_id IS NOT DISTINCT FROM earlier.payment_id
+        AND coalesce(later.full_id = earlier.full_id, true)
+    ORDER BY later.row_number, earlier.row_number
+"""
+
+CHECKS = (
+    """
+    SELECT row_number, 'amount', amount, CASE type
+        WHEN 'payment' THEN 'must be above 0 for type=payment; a refund is a positive type=adjustment'
+        ELSE 'must not be 0'
+    END
+    FROM matched_payment WHERE amount = 0 OR (amount < 0 AND type = 'payment')
+    """,
+    """
+    SELECT row_number, 'outlet_id', outlet.code, format(
+        'conflict: payment %s belongs to outlet %s and cannot move; cancel it and import it under a new reference',
+        matched.reference, stored_outlet.code
+    )
+    FROM matched_payment AS matched
+    JOIN payment AS stored ON stored.id = matched.payment_id
+    JOIN outlet ON outlet.id = matched.outlet_id
+    JOIN outlet AS stored_outlet ON stored_outlet.id = stored.outlet_id
+    WHERE matched.outlet_id <> stored.outlet_id
+    """,
+    """
+    SELECT row_number, 'amount', matched.amount, format(
+        'conflict: receipt %s is recorded with type=%s and amount=%s', stored.receipt_number, stored.type,
+        stored.amount
+    )
+    FROM matched_payment AS matched JOIN payment AS stored ON stored.id = matched.payment_id
+    WHERE is_receipt AND (matched.type, matched.amount) <> (stored.type, stored.amount)
+    """,
+    """
+    SELECT row_number, 'reference', reference,
+        format('conflict: names the same payment as row %s, with other values', earlier_row)
+    FROM repeated_payment WHERE NOT is_equal
+    """,
+)
+
+FIND_CHANGED_PAYMENTS = """
+    SELECT row_number, payment_id, matched.outlet_id, matched.type, matched.date, matched.amount, matched.note,
+        matched.cancelled, coalesce(stored.reference, matched.reference) AS reference,
+        CASE matched.type WHEN 'payment' THEN matched.receipt_number END AS receipt_number
+    FROM matched_payment AS matched
+    LEFT JOIN payment AS stored ON stored.id = matched.payment_id
+    WHERE NOT EXISTS (SELECT FROM repeated_payment WHERE repeated_payment.row_number = matched.row_number)
+        AND (
+            stored.reference IS NULL
+            OR (matched.type, matched.date, matched.amount, matched.note, matched.cancelled)
+                <> (stored.type, stored.date, stored.amount, stored.note, stored.cancelled)
+        )
+"""
+
+COUNT_PAYMENTS = """
+    SELECT count(*) - count(payment_id), count(payment_id), (SELECT count(*) FROM file_payment) - count(*)
+    FROM changed_payment
+"""
+
+SAVE_PAYMENTS = (
+    """
+    UPDATE payment
+    SET reference = changed.reference, receipt_number = changed.receipt_number, type = changed.type,
+        date = changed.date, amount = changed.amount, note = changed.note, cancelled = changed.cancelled
+    FROM changed_payment AS changed WHERE payment.id = changed.payment_id
+    """,
+    """
+    WITH inserted AS (
+        INSERT INTO payment (
+            company_id, outlet_id, type, date, amount, note, cancelled, reference, receipt_number, flagged
+        )
+        SELECT :company_id, outlet_id, type, date, amount, note, cancelled, reference, receipt_number, false
+        FROM changed_payment WHERE payment_id IS NULL ORDER BY row_number
+        RETURNING id, reference
+    )
+    UPDATE changed_payment SET payment_id = inserted.id
+    FROM inserted WHERE changed_payment.reference = inserted.reference
+    """,
+    "ANALYZE changed_payment",
+)
+
+SELECT_LEDGER_ENTRIES = """
+    SELECT row_number, payment_id AS source_id, outlet_id, date, type, cancelled,
+        CASE type WHEN 'payment' THEN -amount ELSE amount END AS balance_change,
+        CASE WHEN type = 'adjustment' AND amount > 0 THEN date END AS due_date
+    FROM changed_payment
+"""

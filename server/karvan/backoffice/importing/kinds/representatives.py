@@ -1,0 +1,53 @@
+from collections import Counter
+from pathlib import Path
+
+from karvan.backoffice.importing.conventions import FileConventions
+from karvan.backoffice.importing.parsers import parse_boolean, parse_id, parse_text
+from karvan.backoffice.importing.records import ChangeSet, build_coded_values, get_table, load_company_records
+from karvan.backoffice.importing.results import Counts
+from karvan.backoffice.importing.run import ImportRun
+from karvan.backoffice.importing.source import Column, Source
+from karvan.companies.tables import Representative
+
+
+def parse_login(cell: str, conventions: FileConventions) -> str:
+    return parse_id(cell, conventions).lower()
+
+
+COLUMNS = (
+    Column("id", parse_id, required=True),
+    Column("login", parse_login, required=True),
+    Column("name", parse_text, required=True),
+    Column("phone", parse_id, required=True),
+    Column("active", parse_boolean, default=True),
+)
+
+
+def import_representatives(run: ImportRun, path: Path) -> Counts:
+    source = Source(run, path, COLUMNS)
+    stored_reps = load_company_records(run, Representative)
+    rows = list(source.read_rows("id"))
+    logins = {code: rep["login"] for code, rep in stored_reps.items()}
+    logins |= {row.values["id"]: row.values["login"] for row in rows}
+    login_counts = Counter(logins.values())
+
+    changes = ChangeSet(get_table(Representative))
+    for row in rows:
+        code, login = row.values["id"], row.values["login"]
+        if login_counts[login] > 1:
+            other_code = next(other for other in logins if other != code and logins[other] == login)
+            source.add_error(row, "login", f"is also the login of representative {other_code!r}")
+        values = build_coded_values(run, row.values)
+        changes.add_record(stored_reps.get(code), values, build_coded_values(run, source.defaults))
+
+    for stored, record in changes.updated:
+        if record["login"] != stored["login"]:
+            # Updating a unique column would block every write that refers to the representative.
+            run.changed_logins[stored["id"]] = record["login"]
+            record["login"] = stored["login"]
+    outlet_ids = run.execute_sql(
+        "SELECT id FROM outlet WHERE rep_id = ANY(CAST(:rep_ids AS bigint[]))",
+        rep_ids=[stored["id"] for stored, _ in changes.updated],
+    )
+    run.changed_outlet_ids["outlets"].update(outlet_ids.scalars())
+    return changes.save(run)

@@ -1,0 +1,81 @@
+"""Temporary tables for the kinds that are too large to hold in memory."""
+
+from collections.abc import Iterable, Mapping
+from operator import itemgetter
+from typing import Any, cast
+
+import psycopg
+
+from karvan.backoffice.importing.results import MAX_LISTED_ERRORS, RowError
+from karvan.backoffice.importing.run import ImportRun
+from karvan.backoffice.importing.source import Source, Values
+
+LARGE_ROW_COUNT = 1000
+
+
+def copy_rows(
+    run: ImportRun, table_name: str, column_types: Mapping[str, str], rows: Iterable[Values]
+) -> None:
+    """Stream `rows` into a new temporary table. The connection is busy while `rows` is consumed."""
+    definitions = ", ".join(f"{name} {column_type}" for name, column_type in column_types.items())
+    run.execute_sql(f"CREATE TEMPORARY TABLE {table_name} ({definitions}) ON COMMIT DROP")
+    get_columns = itemgetter(*column_types)
+    connection = cast(psycopg.Connection[Any], run.session.connection().connection.driver_connection)
+    with connection.cursor() as cursor:
+        with cursor.copy(f"COPY {table_name} FROM STDIN") as copy:
+            for row in rows:
+                copy.write_row(get_columns(row))
+        is_large = cursor.rowcount > LARGE_ROW_COUNT
+    run.execute_sql(f"ANALYZE {table_name}")
+    # The statistics lack the rows of this transaction, and a nested loop chosen on them is quadratic.
+    run.execute_sql(f"SET LOCAL enable_nestloop = {'off' if is_large else 'on'}")
+
+
+def create_table_as(run: ImportRun, table_name: str, query: str, **parameters: Any) -> None:
+    run.execute_sql(f"CREATE TEMPORARY TABLE {table_name} ON COMMIT DROP AS {query}", **parameters)
+    run.execute_sql(f"ANALYZE {table_name}")
+
+
+def run_checks(run: ImportRun, source: Source, queries: Iterable[str], **parameters: Any) -> None:
+    """Report the rows of `queries` as errors. Each selects the row number, column, value and cause."""
+    for query in queries:
+        faults = run.execute_sql(
+            f"""
+            SELECT *, count(*) OVER () AS total FROM ({query}) AS fault (row_number, column_name, value, cause)
+            ORDER BY row_number LIMIT {MAX_LISTED_ERRORS}
+            """,
+            **parameters,
+        ).all()
+        for fault in faults:
+            run.errors.add(
+                RowError(source.path, fault.cause, fault.row_number, fault.column_name, str(fault.value))
+            )
+        if faults:
+            run.errors.count += faults[0].total - len(faults)
+
+
+def save_ledger_entries(run: ImportRun, source_column: str, entries_query: str) -> None:
+    """Make the ledger agree with changed invoices or payments. A corrected entry keeps its id.
+
+    `entries_query` selects row_number, source_id, outlet_id, date, type, balance_change, due_date, cancelled.
+    """
+    outlet_ids = run.execute_sql(f"""
+        WITH entry AS ({entries_query}),
+        deleted AS (
+            DELETE FROM ledger_entry USING entry WHERE {source_column} = entry.source_id AND entry.cancelled
+        ),
+        updated AS (
+            UPDATE ledger_entry
+            SET date = entry.date, type = entry.type, balance_change = entry.balance_change,
+                due_date = entry.due_date
+            FROM entry WHERE {source_column} = entry.source_id AND NOT entry.cancelled
+        ),
+        inserted AS (
+            INSERT INTO ledger_entry (outlet_id, date, type, balance_change, due_date, {source_column})
+            SELECT outlet_id, date, type, balance_change, due_date, source_id FROM entry
+            WHERE NOT cancelled AND NOT EXISTS (SELECT FROM ledger_entry WHERE {source_column} = entry.source_id)
+            ORDER BY row_number
+        )
+        SELECT DISTINCT outlet_id FROM entry
+    """)
+    run.changed_outlet_ids["ledger"].update(outlet_ids.scalars())
