@@ -17,10 +17,10 @@ def get_health() -> Record:
 
 @router.websocket("/events")
 async def stream_events(websocket: WebSocket) -> None:
-    """Keep the connection open. The fixtures never change, so there are no events."""
+    """Acknowledge the token. The fixtures never change, so no event follows."""
     await websocket.accept()
     async for _ in websocket.iter_text():
-        pass
+        await websocket.send_json({"type": "ready"})
 
 
 def create_stub_app() -> ASGIApp:
