@@ -4,7 +4,8 @@ import pytest
 from sqlmodel import select, update
 
 from karvan.outlets.tables import Outlet, OutletRevision
-from tests.documents.requests import build_version, get_problem, send_and_approve, send_document
+from tests.documents.helpers import build_version, send_and_approve, send_document
+from tests.fixtures.field import get_error
 
 
 @pytest.fixture
@@ -44,26 +45,26 @@ def test_approval_of_replaced_version_is_refused(rep_client, path, order):
 
     response = rep_client.post(f"{path}/approve", json={"updatedAt": order["updatedAt"]})
 
-    assert get_problem(response) == (409, "document_changed")
+    assert get_error(response) == (409, "document_changed")
 
 
 def test_approval_of_withdrawn_document_is_refused(rep_client, path):
     rep_client.delete(path)
 
-    assert get_problem(rep_client.post(f"{path}/approve")) == (409, "document_rejected")
+    assert get_error(rep_client.post(f"{path}/approve")) == (409, "document_rejected")
 
 
 def test_approval_for_deactivated_outlet_is_refused(rep_client, path, session):
     session.exec(update(Outlet).values(active=False))
 
-    assert get_problem(rep_client.post(f"{path}/approve")) == (409, "outlet_inactive")
+    assert get_error(rep_client.post(f"{path}/approve")) == (409, "outlet_inactive")
 
 
 @pytest.mark.parametrize(("method", "suffix"), [("POST", "/approve"), ("DELETE", ""), ("GET", "")])
 def test_document_of_another_representative_is_not_found(create_rep_client, create_rep, path, method, suffix):
     response = create_rep_client(create_rep()).request(method, path + suffix)
 
-    assert get_problem(response) == (404, "not_found")
+    assert get_error(response) == (404, "not_found")
 
 
 def test_repeated_withdrawal_releases_stock_once(rep_client, path, product, get_stock):
@@ -77,7 +78,7 @@ def test_repeated_withdrawal_releases_stock_once(rep_client, path, product, get_
 def test_approved_document_cannot_be_withdrawn(rep_client, path):
     rep_client.post(f"{path}/approve")
 
-    assert get_problem(rep_client.delete(path)) == (409, "document_locked")
+    assert get_error(rep_client.delete(path)) == (409, "document_locked")
 
 
 def test_job_rejects_document_after_24_hours(rep_client, path, product, get_stock, run_expiry, time_machine):
@@ -111,7 +112,7 @@ def test_newer_version_restarts_timeout(rep_client, path, order, run_expiry, tim
 def test_late_approval_expires_document_before_job_runs(rep_client, path, product, get_stock, time_machine):
     time_machine.shift(timedelta(hours=24))
 
-    assert get_problem(rep_client.post(f"{path}/approve")) == (409, "document_rejected")
+    assert get_error(rep_client.post(f"{path}/approve")) == (409, "document_rejected")
     assert (rep_client.get(path).json()["rejectionReason"], get_stock(product)) == ("expired", 100)
 
 

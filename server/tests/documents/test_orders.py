@@ -5,7 +5,8 @@ from uuid import uuid4
 import pytest
 
 from karvan.catalog.tables import ListPrice
-from tests.documents.requests import build_document, build_line, get_problem, send_document
+from tests.documents.helpers import build_document, build_line, send_document
+from tests.fixtures.field import get_error
 
 
 def test_order_at_server_prices_is_confirmed(rep_client, order):
@@ -178,31 +179,31 @@ def test_order_can_arrive_before_its_visit(rep_client, order):
 def test_product_of_another_company_is_not_found(rep_client, outlet, create_product, create_company):
     body = build_document(outlet, build_line(create_product(company_id=create_company().id), 1))
 
-    assert get_problem(rep_client.post("/documents", json=body)) == (404, "not_found")
+    assert get_error(rep_client.post("/documents", json=body)) == (404, "not_found")
 
 
 def test_unknown_product_stores_nothing(rep_client, order, product):
     order["lines"].append(build_line(product, 1) | {"productId": "unknown"})
 
-    assert get_problem(rep_client.post("/documents", json=order)) == (404, "not_found")
+    assert get_error(rep_client.post("/documents", json=order)) == (404, "not_found")
     assert rep_client.get("/documents").json()["items"] == []
 
 
 def test_outlet_of_another_representative_is_not_found(create_rep_client, create_rep, order):
-    assert get_problem(create_rep_client(create_rep()).post("/documents", json=order)) == (404, "not_found")
+    assert get_error(create_rep_client(create_rep()).post("/documents", json=order)) == (404, "not_found")
 
 
 def test_inactive_outlet_is_refused(rep_client, create_outlet, product):
     body = build_document(create_outlet(active=False), build_line(product, 1))
 
-    assert get_problem(rep_client.post("/documents", json=body)) == (409, "outlet_inactive")
+    assert get_error(rep_client.post("/documents", json=body)) == (409, "outlet_inactive")
 
 
 def test_total_at_amount_limit_is_refused_and_reserves_nothing(rep_client, outlet, create_product, get_stock):
     product = create_product(price="1000000", stock=1_000_000)
     body = build_document(outlet, build_line(product, 1_000_000, line_total=0))
 
-    assert get_problem(rep_client.post("/documents", json=body)) == (422, "amount_too_large")
+    assert get_error(rep_client.post("/documents", json=body)) == (422, "amount_too_large")
     assert get_stock(product) == 1_000_000
 
 
@@ -210,4 +211,4 @@ def test_total_at_amount_limit_is_refused_and_reserves_nothing(rep_client, outle
 def test_lines_outside_limits_are_refused(rep_client, outlet, product, quantities):
     body = build_document(outlet, *(build_line(product, qty) for qty in quantities))
 
-    assert get_problem(rep_client.post("/documents", json=body)) == (422, "invalid_request")
+    assert get_error(rep_client.post("/documents", json=body)) == (422, "invalid_request")

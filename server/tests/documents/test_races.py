@@ -6,7 +6,8 @@ from threading import Barrier
 from sqlmodel import Session
 
 from karvan.documents.expiry import expire_documents
-from tests.documents.requests import build_document, build_line, build_version, get_problem, send_document
+from tests.documents.helpers import build_document, build_line, build_version, send_document
+from tests.fixtures.field import get_error
 
 ROUND_COUNT = 10
 
@@ -96,7 +97,7 @@ def test_concurrent_jobs_and_late_approval_release_stock_once(
         approve = partial(rep_client.post, f"/documents/{document['id']}/approve")
         response, *_ = run_concurrently(approve, run_expiry, run_expiry)
 
-        assert (get_problem(response), get_stock(product)) == ((409, "document_rejected"), 100)
+        assert (get_error(response), get_stock(product)) == ((409, "document_rejected"), 100)
 
 
 def test_approval_in_time_loses_to_expiry_that_holds_the_lock(
@@ -111,4 +112,4 @@ def test_approval_in_time_loses_to_expiry_that_holds_the_lock(
         approval = executor.submit(rep_client.post, f"/documents/{order['id']}/approve")
         job_session.commit()
 
-    assert (get_problem(approval.result()), get_stock(product)) == ((409, "document_rejected"), 100)
+    assert (get_error(approval.result()), get_stock(product)) == ((409, "document_rejected"), 100)

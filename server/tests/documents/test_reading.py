@@ -6,8 +6,9 @@ from sqlmodel import update
 from karvan.auth.sessions import authenticate_token
 from karvan.documents.reading import list_recent_documents
 from karvan.outlets.tables import Outlet
-from tests.documents.requests import build_document, build_line, get_problem, send_and_approve, send_document
+from tests.documents.helpers import build_document, build_line, send_and_approve, send_document
 from tests.fixtures.database import JWT_SECRET
+from tests.fixtures.field import get_error
 
 
 @pytest.fixture
@@ -32,7 +33,7 @@ def test_pages_list_every_document_newest_first(rep_client, send_order):
 
 
 def test_malformed_cursor_is_refused(rep_client):
-    assert get_problem(rep_client.get("/documents?cursor=WzFd")) == (422, "invalid_cursor")
+    assert get_error(rep_client.get("/documents?cursor=WzFd")) == (422, "invalid_cursor")
 
 
 def test_list_filters_by_outlet(rep_client, send_order, create_outlet):

@@ -2,14 +2,14 @@ from sqlmodel import update
 
 from karvan.catalog.tables import Product
 from karvan.outlets.tables import Outlet
-from tests.documents.requests import (
+from tests.documents.helpers import (
     build_document,
     build_line,
     build_version,
-    get_problem,
     send_and_approve,
     send_document,
 )
+from tests.fixtures.field import get_error
 
 
 def test_resend_reserves_once(rep_client, order, product, get_stock):
@@ -88,7 +88,7 @@ def test_changed_send_after_approval_is_refused(rep_client, order, product):
 
     response = rep_client.post("/documents", json=build_version(order, build_line(product, 11)))
 
-    assert get_problem(response) == (409, "document_locked")
+    assert get_error(response) == (409, "document_locked")
 
 
 def test_unchanged_send_after_approval_returns_approved_document(rep_client, outlet, product):
@@ -113,5 +113,5 @@ def test_id_of_another_representative_is_not_found(
     other_rep = create_rep()
     body = build_version(order) | {"outletId": str(create_outlet(rep=other_rep).id)}
 
-    assert get_problem(create_rep_client(other_rep).post("/documents", json=body)) == (404, "not_found")
+    assert get_error(create_rep_client(other_rep).post("/documents", json=body)) == (404, "not_found")
     assert rep_client.get(f"/documents/{order['id']}").json() == stored

@@ -1,0 +1,1 @@
+"""`karvan export`: the field records, in numbered batches."""

@@ -1,0 +1,73 @@
+"""Writes a batch's directory, which appears under its name only when every file is complete."""
+
+import os
+import shutil
+from pathlib import Path
+from urllib.parse import quote
+
+from sqlmodel import Session
+
+from karvan.backoffice.exporting.queries import build_file_queries, select_photos
+from karvan.backoffice.exporting.spreadsheets import FileFormat, write_csv, write_xlsx
+from karvan.backoffice.tables import ExportBatch
+from karvan.companies.tables import Company
+
+FETCH_ROW_COUNT = 5_000
+
+_WRITERS = {"csv": write_csv, "xlsx": write_xlsx}
+
+
+def format_directory_name(batch: ExportBatch) -> str:
+    return f"{quote(batch.company_id, safe='')}-batch-{batch.number:04}"
+
+
+def write_batch_directory(
+    session: Session,
+    *,
+    company: Company,
+    batch: ExportBatch,
+    directory: Path,
+    file_format: FileFormat,
+    upload_directory: Path,
+) -> list[Path]:
+    """Write the batch to `directory`, and return the photos that `upload_directory` lacks."""
+    staging_directory = directory.with_name(f".{directory.name}.partial")
+    shutil.rmtree(staging_directory, ignore_errors=True)  # Left by a killed run.
+    staging_directory.mkdir()
+    try:
+        for stem, query in build_file_queries(company, batch).items():
+            with session.connection().execute(query.execution_options(yield_per=FETCH_ROW_COUNT)) as rows:
+                _WRITERS[file_format](staging_directory / f"{stem}.{file_format}", list(rows.keys()), rows)
+        missing_photos = _copy_photos(session, batch, upload_directory, staging_directory)
+        _publish_directory(staging_directory, directory)
+    finally:
+        shutil.rmtree(staging_directory, ignore_errors=True)
+    return missing_photos
+
+
+def _copy_photos(session: Session, batch: ExportBatch, upload_directory: Path, directory: Path) -> list[Path]:
+    missing_photos = []
+    for upload_path, batch_path in session.connection().execute(select_photos(batch)):
+        source, target = upload_directory / upload_path, directory / batch_path
+        target.parent.mkdir(exist_ok=True)
+        # A lost photo must not hold back the batch's orders and cash.
+        if source.is_file():
+            shutil.copyfile(source, target)
+        else:
+            missing_photos.append(source)
+    return missing_photos
+
+
+def _publish_directory(staging_directory: Path, directory: Path) -> None:
+    paths = [path for path in staging_directory.rglob("*") if path.is_file()]
+    for path in paths:
+        with path.open("r+b") as file:
+            os.fsync(file.fileno())
+    if not directory.exists():
+        staging_directory.rename(directory)
+        return
+    # A repeated batch replaces its own files and keeps any that the clerk has added.
+    for path in paths:
+        target = directory / path.relative_to(staging_directory)
+        target.parent.mkdir(exist_ok=True)
+        path.replace(target)
