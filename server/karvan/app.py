@@ -2,9 +2,10 @@
 
 import asyncio
 from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+from contextlib import AsyncExitStack, asynccontextmanager
 from importlib.metadata import version
 
+import structlog
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 
@@ -15,8 +16,12 @@ from karvan.documents import routes as documents
 from karvan.equipment import routes as equipment
 from karvan.errors import Problem, register_error_handlers
 from karvan.events import routes as events
+from karvan.events.listening import run_event_hub
 from karvan.invoices import routes as invoices
+from karvan.jobs.scheduler import run_scheduler
 from karvan.ledger import routes as ledger
+from karvan.logs import configure_logging
+from karvan.middleware import BodyLimitMiddleware, RequestLogMiddleware
 from karvan.outlets import routes as outlets
 from karvan.payments import routes as payments
 from karvan.reminders import routes as reminders
@@ -42,15 +47,30 @@ ROUTE_MODULES = (
 )
 
 
+# A request that waits longer, for an import's locks, gets a 503 and frees its connection.
+LOCK_TIMEOUT_SECONDS = 10
+
+logger = structlog.get_logger()
+
+
 @asynccontextmanager
 async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
-    app.state.engine = create_database_engine(app.state.settings)
-    app.state.session_semaphore = asyncio.Semaphore(POOL_SIZE)
-    yield
-    app.state.engine.dispose()
+    state, settings = app.state, app.state.settings
+    async with AsyncExitStack() as stack:
+        state.engine = create_database_engine(settings, lock_timeout_seconds=LOCK_TIMEOUT_SECONDS)
+        stack.callback(state.engine.dispose)
+        state.session_semaphore = asyncio.Semaphore(POOL_SIZE)
+        state.event_hub = await stack.enter_async_context(
+            run_event_hub(settings.database_url.get_secret_value())
+        )
+        if state.run_jobs:
+            stack.enter_context(run_scheduler(state.engine, settings))
+        logger.info("worker_started")
+        yield
+    logger.info("worker_stopped")
 
 
-def create_app(settings: ServerSettings | None = None) -> FastAPI:
+def create_app(settings: ServerSettings | None = None, *, run_jobs: bool = False) -> FastAPI:
     app = FastAPI(
         title="Karvan",
         version=version("karvan"),
@@ -61,8 +81,17 @@ def create_app(settings: ServerSettings | None = None) -> FastAPI:
         redoc_url=None,
     )
     app.state.settings = settings or ServerSettings()
+    app.state.run_jobs = run_jobs
+    app.add_middleware(BodyLimitMiddleware, {equipment.UPLOAD_PATH: equipment.MAX_UPLOAD_BYTES})
     app.add_middleware(GZipMiddleware, compresslevel=4)
+    app.add_middleware(RequestLogMiddleware)
     register_error_handlers(app)
     for module in ROUTE_MODULES:
         app.include_router(module.router)
     return app
+
+
+def create_production_app() -> FastAPI:
+    """Build the application of one `karvan serve` worker."""
+    configure_logging()
+    return create_app(run_jobs=True)

@@ -13,7 +13,7 @@ POOL_SIZE = 10
 CONNECT_TIMEOUT_SECONDS = 5
 
 
-def create_database_engine(settings: StorageSettings, *, lock_timeout_seconds: int = 0) -> Engine:
+def create_database_engine(settings: StorageSettings, *, lock_timeout_seconds: float = 0) -> Engine:
     """`lock_timeout_seconds=0` waits for a lock indefinitely."""
     url = make_url(settings.database_url.get_secret_value()).set(drivername="postgresql+psycopg")
     options = f"-c timezone=UTC -c jit=off -c lock_timeout={lock_timeout_seconds}s"

@@ -7,10 +7,12 @@ from fastapi.concurrency import run_in_threadpool
 from karvan.auth.dependencies import CurrentRep, CurrentUser, Settings
 from karvan.database import DatabaseSession
 from karvan.equipment import service
-from karvan.equipment.photos import read_photo
+from karvan.equipment.photos import MAX_PHOTO_BYTES, read_photo
 from karvan.equipment.schemas import EquipmentCheckCreate, EquipmentCheckRead
 
 UPLOAD_PATH = "/equipment-checks"
+# The photo, plus the other fields and the multipart framing.
+MAX_UPLOAD_BYTES = MAX_PHOTO_BYTES + 64 * 1024
 
 router = APIRouter(tags=["equipment"])
 

@@ -1,0 +1,1 @@
+"""Scheduled jobs, and the daily mail to the back office."""
