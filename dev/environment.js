@@ -53,12 +53,14 @@ const runOrExit = (programPath, args, env) => {
   if (status !== 0) process.exit(status ?? 1);
 };
 
+const runExpoOrExit = (args) => runOrExit(EXPO_PATH, args, readDevEnvironment());
+
 module.exports = {
-  EXPO_PATH,
   PROJECT_ROOT,
   exitWithError,
   getVenvProgramPath,
   readDevEnvironment,
   readUserEnvironment,
+  runExpoOrExit,
   runOrExit,
 };

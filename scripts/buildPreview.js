@@ -2,13 +2,7 @@
 const fs = require('node:fs');
 const path = require('node:path');
 
-const {
-  EXPO_PATH,
-  PROJECT_ROOT,
-  exitWithError,
-  readDevEnvironment,
-  runOrExit,
-} = require('../dev/environment');
+const { PROJECT_ROOT, exitWithError, runExpoOrExit } = require('../dev/environment');
 
 const PAGE_PATH = path.join(PROJECT_ROOT, 'dev/preview/public/preview.html');
 const DEV_BUNDLE_URL_PATTERN = /\/dev\/preview\/index\.bundle[^"]*/;
@@ -20,18 +14,14 @@ if (!DEV_BUNDLE_URL_PATTERN.test(page))
   exitWithError(`${PAGE_PATH} has no URL matching ${DEV_BUNDLE_URL_PATTERN}`);
 
 fs.mkdirSync(outputDirectory, { recursive: true });
-runOrExit(
-  EXPO_PATH,
-  [
-    'export:embed',
-    '--entry-file=dev/preview/index.js',
-    '--platform=web',
-    '--dev=false',
-    `--bundle-output=${path.join(outputDirectory, BUNDLE_NAME)}`,
-    `--assets-dest=${outputDirectory}`,
-  ],
-  readDevEnvironment(),
-);
+runExpoOrExit([
+  'export:embed',
+  '--entry-file=dev/preview/index.js',
+  '--platform=web',
+  '--dev=false',
+  `--bundle-output=${path.join(outputDirectory, BUNDLE_NAME)}`,
+  `--assets-dest=${outputDirectory}`,
+]);
 fs.writeFileSync(
   path.join(outputDirectory, 'index.html'),
   page.replace(DEV_BUNDLE_URL_PATTERN, `/${BUNDLE_NAME}`),

@@ -2,13 +2,7 @@
 const fs = require('node:fs');
 const path = require('node:path');
 
-const {
-  EXPO_PATH,
-  PROJECT_ROOT,
-  exitWithError,
-  readDevEnvironment,
-  runOrExit,
-} = require('../dev/environment');
+const { PROJECT_ROOT, exitWithError, runExpoOrExit } = require('../dev/environment');
 
 const PLATFORMS = ['android', 'ios'];
 const OUTPUT_DIRECTORY = path.join(PROJECT_ROOT, 'build/bundles');
@@ -28,15 +22,11 @@ const checkBundle = (platform) => {
   console.log(`${platform}: ${sources.length} sources, none from dev/`);
 };
 
-runOrExit(
-  EXPO_PATH,
-  [
-    'export',
-    ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
-    '--source-maps',
-    '--output-dir',
-    OUTPUT_DIRECTORY,
-  ],
-  readDevEnvironment(),
-);
+runExpoOrExit([
+  'export',
+  ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
+  '--source-maps',
+  '--output-dir',
+  OUTPUT_DIRECTORY,
+]);
 PLATFORMS.forEach(checkBundle);
