@@ -510,9 +510,19 @@ def upgrade() -> None:
         postgresql_where=sa.text("document_id IS NOT NULL"),
     )
     op.create_index(
-        op.f("ix_invoice_outlet_id_date_id"), "invoice", ["outlet_id", "date", "id"], unique=False
+        op.f("ix_invoice_outlet_id_date_id"),
+        "invoice",
+        ["outlet_id", "date", "id"],
+        unique=False,
+        postgresql_include=["type", "cancelled", "search_text"],
     )
-    op.create_index(op.f("ix_invoice_rep_id_date"), "invoice", ["rep_id", "date"], unique=False)
+    op.create_index(
+        op.f("ix_invoice_rep_id_date"),
+        "invoice",
+        ["rep_id", "date"],
+        unique=False,
+        postgresql_include=["type", "cancelled", "total"],
+    )
     op.create_table(
         "invoice_line",
         sa.Column("invoice_id", sa.BigInteger(), nullable=False),
@@ -534,6 +544,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["product_id"], ["product.id"], name=op.f("fk_invoice_line_product_id")),
         sa.PrimaryKeyConstraint("invoice_id", "position", name=op.f("pk_invoice_line")),
     )
+    op.create_index(op.f("ix_invoice_line_product_id"), "invoice_line", ["product_id"], unique=False)
     op.create_table(
         "ledger_entry",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
@@ -570,5 +581,5 @@ def upgrade() -> None:
         "ledger_entry",
         ["outlet_id", "date", "id"],
         unique=False,
-        postgresql_include=["balance_change", "type", "due_date"],
+        postgresql_include=["balance_change", "type", "due_date", "invoice_id"],
     )
