@@ -16,6 +16,7 @@ from karvan.equipment.tables import Equipment, EquipmentCheck
 from karvan.errors import InvalidInputError, NotFoundError
 from karvan.events.publishing import record_outlet_change
 from karvan.idempotency import insert_once
+from karvan.ledger.conditions import match_any_id
 from karvan.outlets.scope import filter_readable_outlets, get_current_or_former_outlet
 from karvan.outlets.tables import Outlet
 
@@ -66,7 +67,7 @@ def get_outlet_equipment(session: Session, *, outlet_ids: Collection[int]) -> di
     rows = session.exec(
         select(Equipment, EquipmentCheck)
         .outerjoin(EquipmentCheck, col(EquipmentCheck.id) == last_check_id)
-        .where(col(Equipment.outlet_id).in_(outlet_ids), col(Equipment.active))
+        .where(match_any_id(Equipment.outlet_id, outlet_ids), col(Equipment.active))
         .order_by(col(Equipment.id))
     )
     equipment_by_outlet = defaultdict(list)

@@ -3,10 +3,14 @@
 import re
 from uuid import UUID
 
-from sqlalchemy import func
-from sqlmodel import Session, select
+from sqlalchemy import text
+from sqlmodel import Session
 
 _HEX_REFERENCE = re.compile(r"[0-9A-F]{12}|[0-9A-F]{32}")
+
+_LOCK_KEY = "hashtext('payment_matching'), hashtext(:company_id)"
+_LOCK_EXCLUSIVE = text(f"SELECT pg_advisory_xact_lock({_LOCK_KEY})")
+_LOCK_SHARED = text(f"SELECT pg_advisory_xact_lock_shared({_LOCK_KEY})")
 
 
 def format_receipt_number(payment_id: UUID) -> str:
@@ -30,8 +34,8 @@ def lock_payment_matching(session: Session, *, company_id: str, exclusive: bool)
 
     Field payments take the lock shared, and an import takes it exclusively. It is released at commit.
     """
-    lock = func.pg_advisory_xact_lock if exclusive else func.pg_advisory_xact_lock_shared
-    session.exec(select(lock(func.hashtext("payment_matching"), func.hashtext(company_id))))
+    statement = _LOCK_EXCLUSIVE if exclusive else _LOCK_SHARED
+    session.connection().execute(statement, {"company_id": company_id})
 
 
 def _normalize_reference(reference: str) -> str:

@@ -1,19 +1,18 @@
 """Records cash collected in the field, exactly once."""
 
-from collections import defaultdict
 from collections.abc import Collection, Sequence
 from datetime import UTC, datetime, timedelta
 from typing import Any
 
-from sqlalchemy import and_, bindparam, or_
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import ColumnElement, and_, bindparam, func, or_, text
+from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlmodel import Session, col, select
 
 from karvan.auth.sessions import Caller
 from karvan.companies.tables import Company
 from karvan.errors import ConflictError, InvalidInputError, NotFoundError
 from karvan.events.publishing import record_outlet_change
-from karvan.ledger.tables import LedgerEntry
+from karvan.ledger.conditions import match_any_id
 from karvan.outlets.scope import get_current_or_former_outlet
 from karvan.outlets.tables import Outlet
 from karvan.payments.cash_cap import CASH_CAP_FACTOR, is_within_cash_cap
@@ -40,8 +39,24 @@ _LOCK_MATCHING_PAYMENTS = (
     .order_by(col(Payment.cancelled), col(Payment.id))
     .with_for_update(key_share=True)
 )
-_INSERT_PAYMENT = insert(Payment).on_conflict_do_nothing(index_elements=["field_id"]).returning(Payment)
-_INSERT_LEDGER_ENTRY = insert(LedgerEntry)
+# Written as SQL because SQLAlchemy compiles an ON CONFLICT expression anew for every execution.
+_INSERT_PAYMENT_WITH_ENTRY = text("""
+    WITH inserted AS (
+        INSERT INTO payment (
+            company_id, outlet_id, type, date, amount, note, cancelled, receipt_number,
+            field_id, rep_id, visit_id, created_at, received_at, flagged
+        ) VALUES (
+            :company_id, :outlet_id, 'payment', :date, :amount, :note, false, :receipt_number,
+            :field_id, :rep_id, :visit_id, :created_at, :received_at, :flagged
+        )
+        ON CONFLICT (field_id) DO NOTHING
+        RETURNING *
+    ), entry AS (
+        INSERT INTO ledger_entry (outlet_id, date, type, balance_change, payment_id)
+        SELECT outlet_id, date, type, -amount, id FROM inserted
+    )
+    SELECT * FROM inserted
+""")
 
 
 def record_payment(session: Session, *, rep: Caller, payment: PaymentCreate) -> PaymentRead:
@@ -100,15 +115,17 @@ def get_recorded_receipts(
     is_recent = or_(
         col(Payment.date) >= from_date, col(Payment.received_at) >= company.get_day_start(from_date)
     )
-    rows = session.exec(
-        select(Payment.outlet_id, Payment.receipt_number)
-        .where(col(Payment.outlet_id).in_(outlet_ids), col(Payment.receipt_number).is_not(None), is_recent)
-        .order_by(col(Payment.id))
+    receipt_numbers: ColumnElement[Any] = func.array_agg(
+        aggregate_order_by(col(Payment.receipt_number), col(Payment.id))
     )
-    receipts = defaultdict(list)
-    for outlet_id, receipt_number in rows:
-        receipts[outlet_id].append(str(receipt_number))
-    return receipts
+    rows = session.exec(
+        select(Payment.outlet_id, receipt_numbers)
+        .where(
+            match_any_id(Payment.outlet_id, outlet_ids), col(Payment.receipt_number).is_not(None), is_recent
+        )
+        .group_by(col(Payment.outlet_id))
+    )
+    return dict(rows.all())
 
 
 def _find_back_office_entry(matches: Sequence[Payment], payment: PaymentCreate) -> Payment | None:
@@ -133,20 +150,11 @@ def _insert_payment(
 ) -> Payment:
     """Return the new row, or the row of a concurrent request with the same id."""
     ledger_date = min(company.get_local_date(payment.created_at), company.get_today())
-    values = {"type": "payment", "date": ledger_date, "amount": payment.amount, "note": payment.note}
-    inserted = session.scalar(_INSERT_PAYMENT, field_values | values)
-    if inserted is None:
-        return session.exec(select(Payment).where(Payment.field_id == payment.id)).one()
-
-    entry = {
-        "outlet_id": inserted.outlet_id,
-        "date": ledger_date,
-        "type": "payment",
-        "balance_change": -inserted.amount,
-        "payment_id": inserted.id,
-    }
-    session.connection().execute(_INSERT_LEDGER_ENTRY, entry)
-    return inserted
+    values = field_values | {"date": ledger_date, "amount": payment.amount, "note": payment.note}
+    inserted: Payment | None = session.scalar(
+        select(Payment).from_statement(_INSERT_PAYMENT_WITH_ENTRY), values
+    )
+    return inserted or session.exec(select(Payment).where(Payment.field_id == payment.id)).one()
 
 
 def _build_payment_read(payment: Payment) -> PaymentRead:

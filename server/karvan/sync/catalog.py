@@ -3,11 +3,10 @@
 from typing import Any
 
 from pydantic_core import to_json
-from sqlalchemy import ColumnElement, Select, Text, and_, cast, func
+from sqlalchemy import ARRAY, ColumnElement, Select, Text, and_, cast, func
 from sqlmodel import Session, col, select
 
 from karvan.auth.sessions import Caller
-from karvan.catalog.schemas import PromotionRead
 from karvan.catalog.tables import ListPrice, Product, Promotion, Stock
 from karvan.outlets.scope import filter_readable_outlets
 from karvan.outlets.tables import Outlet
@@ -53,9 +52,8 @@ def encode_stock(session: Session, rep: Caller, shard: Shard) -> EncodedFields:
 
 
 def select_price_hashes(rep: Caller) -> Select[Any]:
-    row_hash = func.hashtextextended(
-        ListPrice.price_list + ":" + cast(ListPrice.price, Text), ListPrice.product_id
-    )
+    content = func.concat(ListPrice.price_list, ":", ListPrice.price)
+    row_hash = func.hashtextextended(content, ListPrice.product_id)
     return select(ListPrice.product_id, row_hash).where(_filter_used_prices(rep))
 
 
@@ -71,12 +69,21 @@ def encode_prices(session: Session, rep: Caller, shard: Shard) -> EncodedFields:
 
 
 def encode_promotions(session: Session, rep: Caller) -> EncodedFields:
-    promotions = session.exec(
-        select(Promotion)
-        .where(Promotion.company_id == rep.company.id, Promotion.ends_at >= rep.company.get_today())
+    promotions: Select[Any] = (
+        Select(
+            cast(Promotion.id, Text).label("id"),
+            cast(Promotion.product_ids, ARRAY(Text)).label("productIds"),
+            col(Promotion.type),
+            func.trim_scale(Promotion.value).label("value"),
+            col(Promotion.buy_qty).label("buyQty"),
+            col(Promotion.free_qty).label("freeQty"),
+            col(Promotion.starts_at).label("startsAt"),
+            col(Promotion.ends_at).label("endsAt"),
+        )
+        .where(col(Promotion.company_id) == rep.company.id, col(Promotion.ends_at) >= rep.company.get_today())
         .order_by(col(Promotion.id))
     )
-    return {"promotions": to_json([PromotionRead.model_validate(promotion) for promotion in promotions])}
+    return {"promotions": encode_rows(session, rows=promotions)}
 
 
 def _select_stock(rep: Caller, value: ColumnElement[Any]) -> Select[Any]:

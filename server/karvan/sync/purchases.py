@@ -15,7 +15,7 @@ USUAL_ORDER_DAY_COUNT = 6
 MAX_USUAL_ORDER_LINE_COUNT = 40
 
 _SELECT_MONTHLY_PURCHASES = text("""
-    SELECT outlet_id, to_char(month, 'YYYY-MM'), amount
+    SELECT outlet_id, to_char(month, 'YYYY-MM') AS month, amount
     FROM (
         SELECT outlet_id, date_trunc('month', CAST(date AS timestamp)) AS month, sum(balance_change) AS amount
         FROM ledger_entry
@@ -25,7 +25,7 @@ _SELECT_MONTHLY_PURCHASES = text("""
         GROUP BY outlet_id, month
     ) AS monthly
     WHERE amount > 0
-    ORDER BY outlet_id, month
+    ORDER BY outlet_id, monthly.month
 """)
 
 # percentile_disc takes the lower of two middle values, so the median is a quantity that was really bought.
@@ -62,7 +62,7 @@ def get_monthly_purchases(
 ) -> dict[int, list[MonthlyAmount]]:
     parameters = {"outlet_ids": list(outlet_ids), "today": today}
     purchases = defaultdict(list)
-    for outlet_id, month, amount in session.connection().execute(_SELECT_MONTHLY_PURCHASES, parameters):
+    for outlet_id, month, amount in session.connection().execute(_SELECT_MONTHLY_PURCHASES, parameters).all():
         purchases[outlet_id].append(MonthlyAmount(month=month, amount=amount))
     return purchases
 
@@ -78,7 +78,9 @@ def get_usual_orders(
         "day_count": USUAL_ORDER_DAY_COUNT,
     }
     orders: dict[int, list[tuple[str, int]]] = defaultdict(list)
-    for outlet_id, product_id, median_qty in session.connection().execute(_SELECT_USUAL_ORDERS, parameters):
+    for outlet_id, product_id, median_qty in (
+        session.connection().execute(_SELECT_USUAL_ORDERS, parameters).all()
+    ):
         if len(orders[outlet_id]) < MAX_USUAL_ORDER_LINE_COUNT:
             # An invoice may hold a fractional quantity, and an order may not.
             orders[outlet_id].append((str(product_id), min(max(round(median_qty), 1), MAX_QTY)))

@@ -6,7 +6,7 @@ from typing import Any
 from sqlalchemy import ColumnElement, Integer, Select, func
 from sqlmodel import Session
 
-MAX_SHARD_COUNT = 1024
+MAX_SHARD_COUNT = 256
 
 
 @dataclass(frozen=True)
