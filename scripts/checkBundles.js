@@ -3,6 +3,7 @@ const fs = require('node:fs');
 const path = require('node:path');
 
 const { PROJECT_ROOT, exitWithError, runExpoOrExit } = require('../dev/environment');
+const LOGINS = require('../dev/logins.json');
 
 const PLATFORMS = ['android', 'ios'];
 const OUTPUT_DIRECTORY = path.join(PROJECT_ROOT, 'build/bundles');
@@ -19,6 +20,10 @@ const checkBundle = (platform) => {
   if (!sources.includes('/App.js')) exitWithError(`the source map of ${bundle} does not list /App.js`);
   const devSources = sources.filter((source) => source.startsWith('/dev/'));
   if (devSources.length > 0) exitWithError(`the ${platform} bundle holds ${devSources.join(', ')}`);
+  // JSON modules have no entry in a source map, so the test logins are searched for in the bytecode.
+  if (fs.readFileSync(bundlePath).includes(LOGINS.AZ.owner.password)) {
+    exitWithError(`the ${platform} bundle holds the test password of dev/logins.json`);
+  }
   console.log(`${platform}: ${sources.length} sources, none from dev/`);
 };
 

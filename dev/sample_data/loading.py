@@ -14,6 +14,7 @@ from dev.sample_data.files import write_import_files
 from dev.sample_data.profiles import read_profile
 from karvan.auth.accounts import issue_account
 from karvan.auth.tables import Account
+from karvan.commands.environment import exit_with_error
 from karvan.companies.tables import Company, Country
 
 KARVAN_PATH = Path(sys.executable).with_name("karvan")
@@ -35,7 +36,9 @@ def load_company(engine: Engine, country: Country) -> str:
     with TemporaryDirectory() as import_directory:
         write_import_files(country, Path(import_directory))
         command = [KARVAN_PATH, "import", "--company", logins.company_id, import_directory]
-        subprocess.run(command, check=True, stdout=subprocess.DEVNULL)
+        result = subprocess.run(command, capture_output=True, text=True)
+    if result.returncode != 0:
+        exit_with_error(f"the sample data of {country} was not imported:\n{result.stdout}{result.stderr}")
     with Session(engine) as session, session.begin():
         for credentials in (logins.owner, logins.rep, logins.other_rep):
             issue_account(session, company_id=logins.company_id, **credentials.model_dump())

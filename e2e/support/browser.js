@@ -35,6 +35,8 @@ const PHONE_CONTEXT_OPTIONS = {
   hasTouch: true,
   isMobile: true,
   locale: 'en-US',
+  // A page that was reloaded offline counts as a public site, which needs this to call a loopback API.
+  permissions: ['local-network-access'],
 };
 
 module.exports = { PHONE_CONTEXT_OPTIONS, getLaunchOptions };
