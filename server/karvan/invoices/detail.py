@@ -46,7 +46,7 @@ def _list_lines(session: Session, invoice_id: int) -> list[InvoiceLineRead]:
         select(InvoiceLine)
         .add_columns(col(Product.sku), col(Product.name).label("product_name"))
         .join(Product, col(Product.id) == InvoiceLine.product_id)
-        .where(InvoiceLine.invoice_id == invoice_id)
+        .where(col(InvoiceLine.invoice_id) == invoice_id)
         .order_by(col(InvoiceLine.position))
     )
     return [InvoiceLineRead(**row) for row in session.connection().execute(statement).mappings()]

@@ -1,33 +1,38 @@
-"""The invoice list and its search."""
+"""The invoice list."""
 
-from collections.abc import Collection
-from typing import Any
+from collections.abc import Collection, Sequence
 
-from sqlalchemy import ColumnElement, RowMapping, and_, exists, func, or_, true
+from sqlalchemy import RowMapping, func
+from sqlalchemy.orm import aliased
 from sqlmodel import Session, col, select
 
 from karvan.auth.sessions import Caller
 from karvan.catalog.tables import Product
 from karvan.invoices.schemas import InvoiceQuery, InvoiceSummary
+from karvan.invoices.search import SearchTerm, build_rare_term_conditions, match_lines, resolve_search_terms
 from karvan.invoices.settlement import get_invoice_status, get_remaining_amounts
 from karvan.invoices.tables import Invoice, InvoiceLine
+from karvan.ledger.conditions import match_any_id
 from karvan.ledger.paging import build_range_conditions
 from karvan.ledger.snapshot import begin_snapshot
 from karvan.outlets.scope import resolve_outlet_ids
 from karvan.outlets.tables import Outlet
 from karvan.pagination import build_page
 from karvan.schemas import Page
-from karvan.search import fold_search_text
 
 PRODUCT_NAME_COUNT = 2
+
+_NEWEST_FIRST = (col(Invoice.date).desc(), col(Invoice.id).desc())
 
 
 def list_invoices(session: Session, *, caller: Caller, query: InvoiceQuery) -> Page[InvoiceSummary]:
     begin_snapshot(session)
     outlet_ids = resolve_outlet_ids(session, caller=caller, outlet_id=query.outlet_id)
-    rows = _load_summary_rows(session, caller.company.id, outlet_ids, query)
+    terms = resolve_search_terms(session, company_id=caller.company.id, search_text=query.query)
+    invoice_ids = _list_page_ids(session, outlet_ids, terms, query)
+    rows = _load_summary_rows(session, invoice_ids, terms)
     remaining_amounts = get_remaining_amounts(
-        session, invoice_ids=[row["id"] for row in rows], outlet_ids={row["outlet_id"] for row in rows}
+        session, invoice_ids=invoice_ids, outlet_ids={row["outlet_id"] for row in rows}
     )
     items = [
         InvoiceSummary(
@@ -40,57 +45,49 @@ def list_invoices(session: Session, *, caller: Caller, query: InvoiceQuery) -> P
     return build_page(items, limit=query.limit, get_key=lambda item: (item.date, item.id))
 
 
+def _list_page_ids(
+    session: Session, outlet_ids: Collection[int], terms: list[SearchTerm], query: InvoiceQuery
+) -> Sequence[int]:
+    sorted_invoices = (
+        select(Invoice)
+        .where(match_any_id(Invoice.outlet_id, outlet_ids), *build_range_conditions(Invoice, query))
+        .where(Invoice.type == query.type, ~col(Invoice.cancelled), *build_rare_term_conditions(terms))
+        .order_by(*_NEWEST_FIRST)
+    )
+    if not terms:
+        return session.scalars(
+            sorted_invoices.with_only_columns(col(Invoice.id)).limit(query.limit + 1)
+        ).all()
+
+    # OFFSET keeps the search outside the sort, so that lines are read only until the page is full.
+    invoice = aliased(Invoice, sorted_invoices.offset(0).subquery())
+    first_match = select(InvoiceLine.position).where(match_lines(invoice, terms)).limit(1)
+    return session.exec(
+        select(invoice.id)
+        .where(first_match.scalar_subquery().is_not(None))
+        .order_by(col(invoice.date).desc(), col(invoice.id).desc())
+        .limit(query.limit + 1)
+    ).all()
+
+
 def _load_summary_rows(
-    session: Session, company_id: str, outlet_ids: Collection[int], query: InvoiceQuery
-) -> list[RowMapping]:
-    is_own_line = col(InvoiceLine.invoice_id) == Invoice.id
-    is_matching_line = and_(is_own_line, _match_search_terms(company_id, query.query))
-    line_count = select(func.count()).where(is_own_line).correlate(Invoice)
+    session: Session, invoice_ids: Collection[int], terms: list[SearchTerm]
+) -> Sequence[RowMapping]:
     product_names = (
         select(select(Product.name).where(Product.id == InvoiceLine.product_id).scalar_subquery())
         .select_from(InvoiceLine)
-        .where(is_matching_line)
+        .where(match_lines(Invoice, terms))
         .order_by(col(InvoiceLine.position))
         .limit(PRODUCT_NAME_COUNT)
-        .correlate(Invoice)
     )
     statement = (
         select(Invoice)
         .add_columns(
             select(Outlet.name).where(Outlet.id == Invoice.outlet_id).label("outlet_name"),
-            line_count.label("line_count"),
+            select(func.count()).where(InvoiceLine.invoice_id == Invoice.id).label("line_count"),
             func.array(product_names.scalar_subquery()).label("product_names"),
         )
-        .where(
-            col(Invoice.outlet_id).in_(outlet_ids), col(Invoice.type) == query.type, ~col(Invoice.cancelled)
-        )
-        .where(*build_range_conditions(Invoice, query))
-        .order_by(col(Invoice.date).desc(), col(Invoice.id).desc())
-        .limit(query.limit + 1)
+        .where(match_any_id(Invoice.id, invoice_ids))
+        .order_by(*_NEWEST_FIRST)
     )
-    if query.query:
-        statement = statement.where(exists().where(is_matching_line).correlate(Invoice))
-    return list(session.connection().execute(statement).mappings())
-
-
-def _match_search_terms(company_id: str, search_text: str) -> ColumnElement[bool]:
-    """Match a line when each term is part of its invoice's number or of its product's names or SKU.
-
-    All terms apply to one line, so that "black tea" does not find black pepper beside green tea.
-    """
-    conditions = []
-    for term in dict.fromkeys(fold_search_text(search_text).split()):
-        product_ids = select(Product.id).where(
-            Product.company_id == company_id, _contains(Product.search_text, term)
-        )
-        conditions.append(
-            or_(
-                _contains(Invoice.search_text, term),
-                col(InvoiceLine.product_id).in_(product_ids.correlate(None)),
-            )
-        )
-    return and_(true(), *conditions)
-
-
-def _contains(column: Any, term: str) -> ColumnElement[bool]:
-    return func.strpos(column, term) > 0
+    return session.connection().execute(statement).mappings().all()

@@ -7,6 +7,7 @@ from sqlmodel import Session, select
 
 from karvan.invoices.schemas import InvoiceStatus
 from karvan.ledger.balances import select_due_items
+from karvan.ledger.conditions import match_any_id
 from karvan.money import ZERO
 
 
@@ -17,7 +18,7 @@ def get_remaining_amounts(
     due_item = select_due_items(outlet_ids)
     rows = session.exec(
         select(due_item.c.invoice_id, due_item.c.remaining_amount).where(
-            due_item.c.invoice_id.in_(invoice_ids)
+            match_any_id(due_item.c.invoice_id, invoice_ids)
         )
     )
     return dict.fromkeys(invoice_ids, ZERO) | dict(rows.all())

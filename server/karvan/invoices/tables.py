@@ -24,8 +24,8 @@ InvoiceType = Literal["invoice", "credit_note"]
 class Invoice(SQLModel, table=True):
     __table_args__ = (
         UniqueConstraint("company_id", "type", "year", "number"),
-        Index(None, "outlet_id", "date", "id"),
-        Index(None, "rep_id", "date"),
+        Index(None, "outlet_id", "date", "id", postgresql_include=["type", "cancelled", "search_text"]),
+        Index(None, "rep_id", "date", postgresql_include=["type", "cancelled", "total"]),
         Index(None, "document_id", postgresql_where=text("document_id IS NOT NULL")),
         check_one_of("type", InvoiceType),
         CheckConstraint("year = extract(year FROM date)", name="year"),
@@ -51,6 +51,7 @@ class Invoice(SQLModel, table=True):
 class InvoiceLine(SQLModel, table=True):
     __tablename__ = "invoice_line"
     __table_args__ = (
+        Index(None, "product_id"),
         CheckConstraint("qty > 0", name="qty"),
         CheckConstraint("price >= 0 AND discount >= 0 AND line_total >= 0", name="amounts"),
     )

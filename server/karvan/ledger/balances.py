@@ -6,6 +6,7 @@ from decimal import Decimal
 from sqlalchemy import Subquery, func
 from sqlmodel import Session, col, select
 
+from karvan.ledger.conditions import match_any_id
 from karvan.ledger.tables import LedgerEntry
 from karvan.money import ZERO
 
@@ -13,7 +14,7 @@ from karvan.money import ZERO
 def get_balances(session: Session, *, outlet_ids: Collection[int]) -> dict[int, Decimal]:
     totals = session.exec(
         select(LedgerEntry.outlet_id, func.sum(LedgerEntry.balance_change))
-        .where(col(LedgerEntry.outlet_id).in_(outlet_ids))
+        .where(match_any_id(LedgerEntry.outlet_id, outlet_ids))
         .group_by(col(LedgerEntry.outlet_id))
     )
     return dict.fromkeys(outlet_ids, ZERO) | dict(totals.all())
@@ -37,7 +38,7 @@ def select_due_items(outlet_ids: Collection[int]) -> Subquery:
             change.label("amount"),
             func.greatest(0, func.least(change, unpaid_through_item)).label("remaining_amount"),
         )
-        .where(col(LedgerEntry.outlet_id).in_(outlet_ids))
+        .where(match_any_id(LedgerEntry.outlet_id, outlet_ids))
         .subquery()
     )
     return entries.select().where(entries.c.due_date.is_not(None)).subquery("due_item")

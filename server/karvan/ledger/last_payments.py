@@ -3,6 +3,7 @@ from collections.abc import Collection
 from sqlalchemy import true
 from sqlmodel import Session, col, select
 
+from karvan.ledger.conditions import match_any_id
 from karvan.ledger.tables import LedgerEntry
 from karvan.outlets.schemas import LastPayment
 from karvan.outlets.tables import Outlet
@@ -20,6 +21,6 @@ def get_last_payments(session: Session, *, outlet_ids: Collection[int]) -> dict[
     rows = session.exec(
         select(Outlet.id, last_entry.c.date, -last_entry.c.balance_change)
         .join(last_entry, true())
-        .where(col(Outlet.id).in_(outlet_ids))
+        .where(match_any_id(Outlet.id, outlet_ids))
     )
     return {outlet_id: LastPayment(date=date, amount=amount) for outlet_id, date, amount in rows}

@@ -9,6 +9,7 @@ from sqlmodel import Session, col, select
 
 from karvan.auth.sessions import Caller
 from karvan.invoices.tables import Invoice
+from karvan.ledger.conditions import match_any_id
 from karvan.ledger.paging import build_range_conditions
 from karvan.ledger.schemas import LedgerEntryRead, LedgerPage, LedgerQuery
 from karvan.ledger.snapshot import begin_snapshot
@@ -38,7 +39,7 @@ def _list_entries(session: Session, outlet_ids: Collection[int], query: LedgerQu
     newest_first = (col(LedgerEntry.date).desc(), col(LedgerEntry.id).desc())
     key_statement = (
         select(LedgerEntry.id, LedgerEntry.outlet_id)
-        .where(col(LedgerEntry.outlet_id).in_(outlet_ids), *build_range_conditions(LedgerEntry, query))
+        .where(match_any_id(LedgerEntry.outlet_id, outlet_ids), *build_range_conditions(LedgerEntry, query))
         .order_by(*newest_first)
         .limit(query.limit + 1)
     )
@@ -67,7 +68,7 @@ def _list_entries(session: Session, outlet_ids: Collection[int], query: LedgerQu
         .join(Outlet, col(Outlet.id) == LedgerEntry.outlet_id)
         .outerjoin(Invoice, col(Invoice.id) == LedgerEntry.invoice_id)
         .outerjoin(Payment, col(Payment.id) == LedgerEntry.payment_id)
-        .where(col(LedgerEntry.id).in_(list(outlet_ids_by_entry_id)))
+        .where(match_any_id(LedgerEntry.id, outlet_ids_by_entry_id))
         .order_by(*newest_first)
     )
     return [LedgerEntryRead(**row) for row in session.connection().execute(statement).mappings()]
@@ -79,7 +80,7 @@ def _select_running_balances(outlet_ids: Collection[int]) -> Subquery:
     )
     return (
         select(LedgerEntry.id, running_balance.label("running_balance"))
-        .where(col(LedgerEntry.outlet_id).in_(outlet_ids))
+        .where(match_any_id(LedgerEntry.outlet_id, outlet_ids))
         .subquery()
     )
 
@@ -90,7 +91,7 @@ def _get_range_balances(
     total = func.sum(LedgerEntry.balance_change)
     opening_balance, closing_balance = session.exec(
         select(total.filter(col(LedgerEntry.date) < (query.from_date or date.min)), total).where(
-            col(LedgerEntry.outlet_id).in_(outlet_ids), LedgerEntry.date <= (query.to_date or date.max)
+            match_any_id(LedgerEntry.outlet_id, outlet_ids), LedgerEntry.date <= (query.to_date or date.max)
         )
     ).one()
     return opening_balance or ZERO, closing_balance or ZERO

@@ -18,7 +18,13 @@ class LedgerEntry(SQLModel, table=True):
 
     __tablename__ = "ledger_entry"
     __table_args__ = (
-        Index(None, "outlet_id", "date", "id", postgresql_include=["balance_change", "type", "due_date"]),
+        Index(
+            None,
+            "outlet_id",
+            "date",
+            "id",
+            postgresql_include=["balance_change", "type", "due_date", "invoice_id"],
+        ),
         UniqueConstraint("invoice_id"),
         UniqueConstraint("payment_id"),
         check_one_of("type", LedgerEntryType),

@@ -2,6 +2,8 @@ from datetime import date
 
 import pytest
 
+from karvan.invoices import search
+
 
 @pytest.fixture
 def list_invoices(owner_client):
@@ -105,3 +107,20 @@ def test_search_covers_translations_and_sku(outlet, create_product, create_invoi
     create_invoice(outlet, "1.00", number="B")
 
     assert list_numbers(query=query) == ["A"]
+
+
+def test_common_term_finds_the_same_invoices(invoice_products, list_numbers, monkeypatch):
+    monkeypatch.setattr(search, "MAX_RARE_TERM_PRODUCT_COUNT", 1)
+    invoice_products("A", "Black tea")
+    invoice_products("B", "Sugar")
+    invoice_products("C", "Green tea")
+
+    assert list_numbers(query="tea") == ["C", "A"]
+
+
+def test_search_continues_on_the_next_page(owner_client, invoice_products, list_numbers):
+    for number, product_name in [("A", "Tea"), ("B", "Sugar"), ("C", "Tea")]:
+        invoice_products(number, product_name)
+    cursor = owner_client.get("/invoices", params={"query": "tea", "limit": 1}).json()["nextCursor"]
+
+    assert list_numbers(query="tea", cursor=cursor) == ["A"]
