@@ -66,9 +66,14 @@ def _issue_missing_accounts(company_id: str) -> None:
         writer.writerow(["role", "login", "name", "password"])
         for account in accounts:
             holder = account.holder
-            writer.writerow([holder.role, holder.login, holder.name, account.password])
+            writer.writerow(map(_escape_formula, [holder.role, holder.login, holder.name, account.password]))
         # Flushed before the commit, so that a failed write leaves no account whose password nobody has.
         sys.stdout.flush()
+
+
+def _escape_formula(value: str) -> str:
+    """Keep a spreadsheet from evaluating an imported name."""
+    return f"'{value}" if value.lstrip().startswith(tuple("=+-@")) else value
 
 
 def _track_hashing(password_hashes: Iterable[str], total: int) -> Iterable[str]:

@@ -123,3 +123,9 @@ def test_bulk_issue_skips_existing_and_revoked_accounts(
     run_accounts("revoke", *OWNER_OPTIONS)
 
     assert issue_missing_accounts() == []
+
+
+def test_bulk_issue_keeps_a_formula_as_text(create_outlet, issue_missing_accounts):
+    create_outlet(owner_name="=1+1")
+
+    assert issue_missing_accounts()[-1]["name"] == "'=1+1"
