@@ -5,14 +5,13 @@ from typing import Any
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import ColumnElement, Select, and_, bindparam, func, select, tuple_
+from sqlalchemy import JSON, ColumnElement, Select, and_, bindparam, func, literal_column, select, tuple_
 from sqlmodel import Session, col
 
 from karvan.auth.sessions import Caller
-from karvan.catalog.tables import Product
 from karvan.documents.adjustments import format_server_note
 from karvan.documents.schemas import DocumentQuery, DocumentRead, DocumentSummary
-from karvan.documents.tables import Document, DocumentLine
+from karvan.documents.tables import Document
 from karvan.errors import NotFoundError
 from karvan.invoices.tables import Invoice
 from karvan.outlets.scope import filter_readable_outlets, get_readable_outlet
@@ -38,15 +37,21 @@ _SELECT_SUMMARIES: Select[Any] = select(
     func.array(_INVOICE_NUMBERS).label("invoice_numbers"),
 ).join(Outlet, col(Outlet.id) == Document.outlet_id)
 
-_SELECT_DOCUMENT = _SELECT_SUMMARIES.add_columns(col(Document.adjustments)).where(
-    col(Document.id) == bindparam("document_id")
-)
+# A subquery, so that the header and its lines come from one snapshot even during a resend.
+_LINES = literal_column(
+    """(
+    SELECT coalesce(json_agg(line ORDER BY position), '[]')
+    FROM (
+        SELECT position, product_id, sku, name, unit, qty, free_qty, unit_price, discount, line_total
+        FROM document_line JOIN product ON product.id = product_id
+        WHERE document_id = document.id
+    ) AS line
+)""",
+    JSON,
+).label("lines")
 
-_SELECT_LINES = (
-    select(DocumentLine, col(Product.sku), col(Product.name), col(Product.unit))
-    .join(Product, col(Product.id) == DocumentLine.product_id)
-    .where(col(DocumentLine.document_id) == bindparam("document_id"))
-    .order_by(col(DocumentLine.position))
+_SELECT_DOCUMENT = _SELECT_SUMMARIES.add_columns(col(Document.adjustments), _LINES).where(
+    col(Document.id) == bindparam("document_id")
 )
 
 
@@ -58,24 +63,13 @@ def filter_readable_documents(caller: Caller) -> ColumnElement[bool]:
 
 
 def get_document(session: Session, *, caller: Caller, document_id: UUID) -> DocumentRead:
-    # The lock keeps a concurrent resend from replacing the lines between the two queries.
-    statement = select(col(Document.id)).join(Outlet).with_for_update(read=True, of=Document)
-    if not session.scalar(
-        statement.where(col(Document.id) == document_id, filter_readable_documents(caller))
-    ):
-        raise NotFoundError("document", document_id)
-    return load_document(session, document_id=document_id)
+    return _load_document(session, _SELECT_DOCUMENT.where(filter_readable_documents(caller)), document_id)
 
 
 def load_document(session: Session, *, document_id: UUID) -> DocumentRead:
-    """Load a document that the caller has already authorized and locked."""
+    """Load a document that the caller has already authorized, with the session's pending changes."""
     session.flush()
-    connection = session.connection()
-    header = connection.execute(_SELECT_DOCUMENT, {"document_id": document_id}).mappings().one()
-    lines = connection.execute(_SELECT_LINES, {"document_id": document_id}).mappings()
-    document = DocumentRead.model_validate({**header, "lines": list(map(dict, lines)), "server_note": None})
-    document.server_note = format_server_note(document.rejection_reason, document.adjustments)
-    return document
+    return _load_document(session, _SELECT_DOCUMENT, document_id)
 
 
 def list_documents(session: Session, *, caller: Caller, query: DocumentQuery) -> Page[DocumentSummary]:
@@ -106,11 +100,19 @@ def list_recent_documents(session: Session, *, rep: Caller) -> list[DocumentSumm
     return _load_summaries(session, _select_newest_first(rep).where(start <= _LISTED_AT))
 
 
+def _load_document(session: Session, statement: Select[Any], document_id: UUID) -> DocumentRead:
+    row = session.connection().execute(statement, {"document_id": document_id}).first()
+    if row is None:
+        raise NotFoundError("document", document_id)
+    document = DocumentRead.model_validate(row._asdict() | {"server_note": None})
+    document.server_note = format_server_note(document.rejection_reason, document.adjustments)
+    return document
+
+
 def _select_newest_first(caller: Caller) -> Select[Any]:
     readable = _SELECT_SUMMARIES.where(filter_readable_documents(caller))
     return readable.order_by(_LISTED_AT.desc(), col(Document.id).desc())
 
 
 def _load_summaries(session: Session, statement: Select[Any]) -> list[DocumentSummary]:
-    rows = session.connection().execute(statement).mappings()
-    return [DocumentSummary.model_validate(dict(row)) for row in rows]
+    return [DocumentSummary.model_validate(row._asdict()) for row in session.connection().execute(statement)]

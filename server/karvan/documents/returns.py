@@ -2,10 +2,12 @@
 
 from collections import defaultdict
 from collections.abc import Collection, Sequence
+from dataclasses import dataclass
 from datetime import date
 from decimal import ROUND_HALF_UP, Decimal
 from uuid import UUID
 
+from pydantic_core import to_json
 from sqlalchemy import text
 from sqlmodel import Session
 
@@ -26,54 +28,65 @@ PRICE_PRECISION = Decimal("0.0001")
 
 OutletProduct = tuple[int, int]
 
+
+@dataclass
+class _LotScope:
+    outlet_id: int
+    first_date: date
+    product_ids: list[int]
+
+
+# Each query runs a LATERAL subquery for each outlet. As a plain join over many outlets, PostgreSQL
+# would scan every invoice line in the database.
 _SELECT_INVOICED_TOTALS = text("""
-    SELECT outlet_id, product_id, CAST(floor(sum(qty)) AS bigint), sum(line_total), sum(qty) % 1 = 0
-    FROM invoice JOIN invoice_line ON invoice_id = invoice.id
-    WHERE outlet_id = ANY(CAST(:outlet_ids AS bigint[])) AND type = 'invoice' AND NOT cancelled
-        AND date BETWEEN :first_date AND :today
-    GROUP BY outlet_id, product_id
+    SELECT scope.outlet_id, total.*
+    FROM unnest(CAST(:outlet_ids AS bigint[])) AS scope (outlet_id), LATERAL (
+        SELECT product_id, CAST(sum(qty) AS bigint), sum(line_total), sum(qty) % 1 = 0
+        FROM invoice JOIN invoice_line ON invoice_id = invoice.id
+        WHERE outlet_id = scope.outlet_id AND type = 'invoice' AND NOT cancelled
+            AND date BETWEEN :first_date AND :today
+        GROUP BY product_id
+    ) AS total
 """)
 
 # A credit note that names a return replaces that return's lines and inherits its date, because the
 # goods came back on that day, whenever the back office booked them.
 _SELECT_PAST_RETURNS = text("""
-    SELECT outlet_id, product_id, date, qty, allocations
-    FROM (
-        SELECT outlet_id, product_id, CAST(timezone(:time_zone, sent_at) AS date) AS date, sent_at,
+    SELECT scope.outlet_id, product_id, date, qty, allocations
+    FROM unnest(CAST(:outlet_ids AS bigint[])) AS scope (outlet_id), LATERAL (
+        SELECT product_id, CAST(timezone(:time_zone, sent_at) AS date) AS date, sent_at,
             CAST(qty AS numeric) AS qty, allocations
         FROM document JOIN document_line ON document_id = document.id
-        WHERE outlet_id = ANY(CAST(:outlet_ids AS bigint[])) AND type = 'return' AND status <> 'rejected'
+        WHERE outlet_id = scope.outlet_id AND type = 'return' AND status <> 'rejected'
             AND id IS DISTINCT FROM CAST(:excluded_document_id AS uuid)
-            AND NOT EXISTS (
-                SELECT FROM invoice
-                WHERE invoice.document_id = document.id AND invoice.type = 'credit_note' AND NOT cancelled
-            )
+            AND NOT EXISTS (SELECT FROM invoice WHERE invoice.document_id = document.id AND NOT cancelled)
         UNION ALL
-        SELECT invoice.outlet_id, invoice_line.product_id,
-            coalesce(CAST(timezone(:time_zone, sent_at) AS date), invoice.date), sent_at,
-            sum(invoice_line.qty), allocations
+        SELECT invoice_line.product_id, coalesce(CAST(timezone(:time_zone, sent_at) AS date), invoice.date),
+            sent_at, sum(invoice_line.qty), allocations
         FROM invoice JOIN invoice_line ON invoice_id = invoice.id
-        LEFT JOIN document ON document.id = invoice.document_id AND document.type = 'return'
+        LEFT JOIN document ON document.id = invoice.document_id
         LEFT JOIN document_line
             ON document_line.document_id = document.id AND document_line.product_id = invoice_line.product_id
-        WHERE invoice.outlet_id = ANY(CAST(:outlet_ids AS bigint[])) AND invoice.type = 'credit_note'
-            AND NOT cancelled
-        GROUP BY 1, 2, 3, sent_at, allocations, CASE WHEN document.id IS NULL THEN invoice.id END
+        WHERE invoice.outlet_id = scope.outlet_id AND invoice.type = 'credit_note' AND NOT cancelled
+        GROUP BY 1, 2, sent_at, allocations, CASE WHEN document.id IS NULL THEN invoice.id END
     ) AS past_return
     ORDER BY date, sent_at NULLS LAST, qty
 """)
 
-# The key includes the amounts, so that a corrected invoice line is a new lot.
+# The key includes the amounts, so that a corrected invoice line is a new lot. OFFSET 0 keeps the
+# planner from flattening the subquery.
 _SELECT_LOTS = text("""
-    SELECT invoice.outlet_id, product_id, concat_ws(':', invoice.id, position, qty, line_total),
-        date, qty, line_total
-    FROM unnest(CAST(:outlet_ids AS bigint[]), CAST(:first_dates AS date[])) AS scope (outlet_id, first_date)
-    JOIN invoice ON invoice.outlet_id = scope.outlet_id AND date >= first_date
-    JOIN invoice_line ON invoice_id = invoice.id
-    WHERE type = 'invoice' AND NOT cancelled AND (invoice.outlet_id, product_id) IN (
-        SELECT * FROM unnest(CAST(:pair_outlet_ids AS bigint[]), CAST(:pair_product_ids AS bigint[]))
-    )
-    ORDER BY date, invoice.id, position
+    SELECT scope.outlet_id, product_id, concat_ws(':', id, position, qty, line_total), date, qty, line_total
+    FROM json_to_recordset(CAST(:scopes AS json))
+        AS scope (outlet_id bigint, first_date date, product_ids bigint[]),
+    LATERAL (
+        SELECT product_id, invoice.id, position, date, qty, line_total
+        FROM invoice JOIN invoice_line ON invoice_id = invoice.id
+        WHERE outlet_id = scope.outlet_id AND type = 'invoice' AND NOT cancelled
+            AND date >= first_date AND product_id = ANY(product_ids)
+        OFFSET 0
+    ) AS lot
+    ORDER BY date, id, position
 """)
 
 
@@ -164,15 +177,14 @@ def _load_remaining_lots(
     past_returns: dict[OutletProduct, list[PastReturn]],
     today: date,
 ) -> dict[OutletProduct, list[Lot]]:
-    earliest_dates = {outlet_id: today for outlet_id, _ in pairs}
-    for pair in past_returns.keys() & pairs:
-        earliest_dates[pair[0]] = min(earliest_dates[pair[0]], past_returns[pair][0].date)
-    parameters = {
-        "outlet_ids": list(earliest_dates),
-        "first_dates": [earliest_date - RETURN_WINDOW for earliest_date in earliest_dates.values()],
-        "pair_outlet_ids": [outlet_id for outlet_id, _ in pairs],
-        "pair_product_ids": [product_id for _, product_id in pairs],
-    }
+    scopes: dict[int, _LotScope] = {}
+    for pair in pairs:
+        outlet_id, product_id = pair
+        scope = scopes.setdefault(outlet_id, _LotScope(outlet_id, today - RETURN_WINDOW, []))
+        scope.product_ids.append(product_id)
+        if pair in past_returns:
+            scope.first_date = min(scope.first_date, past_returns[pair][0].date - RETURN_WINDOW)
+    parameters = {"scopes": to_json(list(scopes.values())).decode()}
 
     lots_by_pair: dict[OutletProduct, list[Lot]] = {pair: [] for pair in pairs}
     for outlet_id, product_id, *lot_fields in session.connection().execute(_SELECT_LOTS, parameters).all():
