@@ -20,7 +20,7 @@ def build_tables(country: Country) -> dict[str, list[Row]]:
         "country": country,
         **profile.model_dump(include={"name", "currency", "vat_rate", "tax_id", "address"}),
     }
-    company = Company(id=logins.company_id, **company_row)
+    company = Company.model_validate(company_row | {"id": logins.company_id})
     today = company.get_today()
 
     products = catalog.build_products(profile, random)

@@ -35,7 +35,7 @@ def load_company(engine: Engine, country: Country) -> str:
     logins = LOGINS[country]
     with TemporaryDirectory() as import_directory:
         write_import_files(country, Path(import_directory))
-        command = [KARVAN_PATH, "import", "--company", logins.company_id, import_directory]
+        command = [str(KARVAN_PATH), "import", "--company", logins.company_id, import_directory]
         result = subprocess.run(command, capture_output=True, text=True)
     if result.returncode != 0:
         exit_with_error(f"the sample data of {country} was not imported:\n{result.stdout}{result.stderr}")

@@ -1,5 +1,6 @@
 """The owner's lists and the reports. Every list is a single page."""
 
+from math import fsum
 from typing import Annotated
 
 from fastapi import APIRouter, Query
@@ -20,7 +21,8 @@ def filter_by_dates(records: list[Record], query: OutletRangeQuery) -> list[Reco
 
 
 def read_invoices() -> list[Record]:
-    invoices, products = read_fixture("invoices"), read_fixture("products")
+    invoices: list[Record] = read_fixture("invoices")
+    products = read_fixture("products")
     for invoice in invoices:
         for line in invoice["lines"]:
             product = get_record(products, line["productId"])
@@ -29,7 +31,7 @@ def read_invoices() -> list[Record]:
 
 
 def sum_signed_amounts(entries: list[Record]) -> float:
-    return round(sum(entry["amount"] * (1 if entry["type"] == "purchase" else -1) for entry in entries), 2)
+    return round(fsum(entry["amount"] * (1 if entry["type"] == "purchase" else -1) for entry in entries), 2)
 
 
 @router.get("/outlets")
@@ -82,4 +84,5 @@ def list_reminders() -> Record:
 
 @router.get("/reports/monthly")
 def get_monthly_report() -> Record:
-    return read_fixture("report")
+    report: Record = read_fixture("report")
+    return report

@@ -22,7 +22,8 @@ class WriteLog:
 
 
 def get_write_log(request: Request) -> WriteLog:
-    return request.app.state.write_log
+    write_log: WriteLog = request.app.state.write_log
+    return write_log
 
 
 Writes = Annotated[WriteLog, Depends(get_write_log)]
