@@ -73,7 +73,5 @@ def print_result(result: ImportResult) -> None:
     for warning in result.warnings:
         typer.echo(f"warning: {warning}", err=True)
     for kind, counts in result.counts.items():
-        removed = f", {counts.removed} removed" if counts.removed else ""
-        typer.echo(
-            f"{kind}: {counts.created} created, {counts.updated} updated, {counts.unchanged} unchanged{removed}"
-        )
+        line = f"{kind}: {counts.created} created, {counts.updated} updated, {counts.unchanged} unchanged"
+        typer.echo(f"{line}, {counts.removed} removed" if counts.removed else line)

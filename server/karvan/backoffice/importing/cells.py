@@ -1,5 +1,6 @@
 """Cells reach the parsers as text. A subclass keeps the type of an XLSX cell; a CSV cell is a plain str."""
 
+import re
 import unicodedata
 
 # Most columns repeat few values, so parsed cells are cached.
@@ -9,6 +10,9 @@ _INVISIBLE_CHARACTERS = "\u061c\u200b\u200e\u200f\u202a\u202b\u202c\u202d\u202e\
 _TOKEN_CHARACTERS = str.maketrans(
     "٠١٢٣٤٥٦٧٨٩۰۱۲۳۴۵۶۷۸۹\u00a0\u2009\u202f", "01234567890123456789   ", _INVISIBLE_CHARACTERS
 )
+
+# Excel writes a long number to CSV in this form, with only its first digits.
+SCIENTIFIC_NOTATION = re.compile(r"[0-9]([.,][0-9]+)?[Ee]\+[0-9]+")
 
 
 class TextCell(str):

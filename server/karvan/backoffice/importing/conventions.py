@@ -6,7 +6,7 @@ from decimal import Decimal
 from functools import cached_property, lru_cache
 from typing import Literal
 
-from karvan.backoffice.importing.cells import CELL_CACHE_SIZE, DateCell
+from karvan.backoffice.importing.cells import CELL_CACHE_SIZE, SCIENTIFIC_NOTATION, DateCell
 from karvan.backoffice.importing.date_forms import list_date_readings
 from karvan.backoffice.importing.number_forms import list_number_readings
 from karvan.backoffice.importing.options import ImportOptions
@@ -32,6 +32,8 @@ class FileConventions:
 
     def read_number(self, cell: str, *, allow_percent_sign: bool = False) -> Decimal:
         readings = list_number_readings(cell, allow_percent_sign=allow_percent_sign)
+        if SCIENTIFIC_NOTATION.fullmatch(cell):
+            raise ValueError("is in scientific notation, which may have lost digits; write it in full")
         if not readings:
             raise ValueError("is not a number; write it without a unit, currency or percent sign")
         separator = self._options.decimal_separator

@@ -1,8 +1,9 @@
 """Reads dates as clerks write them."""
 
 import re
+import time
 from contextlib import suppress
-from datetime import date, datetime
+from datetime import date
 
 from karvan.backoffice.importing.cells import normalize_token
 
@@ -21,7 +22,7 @@ def list_date_readings(cell: str, strptime_format: str | None = None) -> dict[st
     if strptime_format is not None:
         for candidate in (token, text):
             with suppress(ValueError):
-                parsed = datetime.strptime(candidate, strptime_format).date()
+                parsed = date(*time.strptime(candidate, strptime_format)[:3])
                 return dict.fromkeys((DAY_FIRST, MONTH_FIRST), parsed)
 
     if match := _YEAR_FIRST_DATE.fullmatch(text):

@@ -8,6 +8,8 @@ from itertools import islice
 from karvan.search import fold_search_text
 
 MAX_HEADER_ROW = 50
+# Every kind requires at least this many columns, and a title hardly names as many.
+MIN_HEADER_MATCHES = 3
 
 
 @dataclass(frozen=True)
@@ -27,10 +29,12 @@ def fold_name(name: str) -> str:
 
 
 def find_header(rows: Iterable[list[str]], column_names: Sequence[str]) -> Header:
-    """Return the first of the leading rows that names the most columns."""
+    """Return the first row that names MIN_HEADER_MATCHES columns, or else the closest to it."""
     names = {fold_name(name): name for name in column_names}
     candidates = (
         Header(row_number, cells, [names.get(fold_name(cell)) for cell in cells])
         for row_number, cells in enumerate(islice(rows, MAX_HEADER_ROW), start=1)
     )
-    return max(candidates, key=lambda header: header.match_count, default=Header(1, [], []))
+    return max(
+        candidates, key=lambda header: min(header.match_count, MIN_HEADER_MATCHES), default=Header(1, [], [])
+    )

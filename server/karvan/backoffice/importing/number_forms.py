@@ -6,6 +6,7 @@ from decimal import Decimal
 from karvan.backoffice.importing.cells import NumberCell, normalize_token
 
 _SIGNS = str.maketrans("\u2212\u2019\u066c\u066a", "-' %")
+_ACCOUNTING_NEGATIVE = re.compile(r"\((.+)\)|(.+)-")
 _ARABIC_DECIMAL_SEPARATOR = "\u066b"
 
 
@@ -23,6 +24,8 @@ def list_number_readings(cell: str, *, allow_percent_sign: bool = False) -> dict
     text = normalize_token(cell).translate(_SIGNS)
     if allow_percent_sign and text.count("%") == 1:
         text = text.strip("% ")
+    if negative := _ACCOUNTING_NEGATIVE.fullmatch(text):
+        text = f"-{negative[1] or negative[2]}"
     readings = {}
     for separator, pattern in _PATTERNS.items():
         if text.strip("+-") and (match := pattern.fullmatch(text)):

@@ -1,6 +1,7 @@
 import re
+import time
 from dataclasses import dataclass
-from datetime import date, datetime
+from datetime import date
 
 from karvan.errors import InvalidInputError
 
@@ -38,7 +39,7 @@ class ImportOptions:
 def _is_complete_date_format(strptime_format: str) -> bool:
     sample = date(2027, 3, 31)
     try:
-        return datetime.strptime(sample.strftime(strptime_format), strptime_format).date() == sample
+        return date(*time.strptime(sample.strftime(strptime_format), strptime_format)[:3]) == sample
     except (ValueError, re.error):
         return False
 

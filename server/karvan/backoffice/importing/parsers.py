@@ -9,12 +9,12 @@ from decimal import Decimal
 from typing import Any
 from uuid import UUID
 
-from karvan.backoffice.importing.cells import DateCell, NumberCell, normalize_token
+from karvan.backoffice.importing.cells import SCIENTIFIC_NOTATION, DateCell, NumberCell, normalize_token
 from karvan.backoffice.importing.conventions import FileConventions
 from karvan.backoffice.importing.header import fold_name
 from karvan.backoffice.importing.number_forms import list_number_readings
 from karvan.money import AMOUNT_LIMIT
-from karvan.schemas import MAX_NOTE_LENGTH, check_storable_text
+from karvan.schemas import MAX_NOTE_LENGTH
 from karvan.search import fold_search_text
 
 Parser = Callable[[str, FileConventions], Any]
@@ -29,7 +29,8 @@ _TRUE_WORDS = ("true", "yes", "y", "1", "bəli", "evet", "doğru", "да", "ис
 _FALSE_WORDS = ("false", "no", "n", "0", "xeyr", "hayır", "yanlış", "нет", "ложь", "არა", "لا", "نەخێر")
 _BOOLEANS = {fold_search_text(word): word in _TRUE_WORDS for word in _TRUE_WORDS + _FALSE_WORDS}
 _FORMULA_ESCAPE = re.compile(r"^'(?=[=+\-@])")
-_SCIENTIFIC_NOTATION = re.compile(r"[0-9]([.,][0-9]+)?[Ee]\+[0-9]+")
+_CONTROL_CHARACTER = re.compile(r"[\x00-\x08\x0b\x0c\x0e-\x1f\ud800-\udfff\ufffe\uffff]")
+_GROUPED_INTEGER = re.compile(r"[1-9][0-9]{0,2}([ .,])[0-9]{3}(\1[0-9]{3})*")
 _INTEGER_AS_FLOAT = re.compile(r"([1-9][0-9]*|0)\.0")
 _RETYPE_ADVICE = "format the column as text and enter the value again"
 
@@ -37,7 +38,9 @@ _RETYPE_ADVICE = "format the column as text and enter the value again"
 def parse_text(cell: str, _: FileConventions) -> str:
     if isinstance(cell, DateCell):
         raise ValueError(f"was turned into a date by the spreadsheet; {_RETYPE_ADVICE}")
-    text = unicodedata.normalize("NFC", check_storable_text(cell)).strip()
+    if control := _CONTROL_CHARACTER.search(cell):
+        raise ValueError(f"contains the control character U+{ord(control[0]):04X}")
+    text = unicodedata.normalize("NFC", cell).replace("\u00a0", " ").strip()
     if len(text) > MAX_NOTE_LENGTH:
         raise ValueError(f"has {len(text)} characters, above the limit of {MAX_NOTE_LENGTH}")
     # A CSV export puts an apostrophe before text that a spreadsheet would run as a formula.
@@ -47,7 +50,7 @@ def parse_text(cell: str, _: FileConventions) -> str:
 def parse_id(cell: str, conventions: FileConventions) -> str:
     text = normalize_token(parse_text(cell, conventions))
     is_inexact = isinstance(cell, NumberCell) and (not text.isdigit() or len(text) > MAX_EXACT_EXCEL_DIGITS)
-    if is_inexact or _SCIENTIFIC_NOTATION.fullmatch(text):
+    if is_inexact or SCIENTIFIC_NOTATION.fullmatch(text):
         raise ValueError(f"was turned into a number and may have lost digits; {_RETYPE_ADVICE}")
     if not text or re.search(r"[\x00-\x1f]", text):
         raise ValueError("contains a line break or an invisible character")
@@ -55,6 +58,17 @@ def parse_id(cell: str, conventions: FileConventions) -> str:
         raise ValueError(f"has {len(text)} characters, above the limit of {MAX_ID_LENGTH}")
     if type(cell) is str and (match := _INTEGER_AS_FLOAT.fullmatch(text)):
         return match[1]
+    return text
+
+
+def parse_document_number(cell: str, conventions: FileConventions) -> str:
+    """Parse an invoice number or payment reference. A second spelling would count its record twice."""
+    text = parse_id(cell, conventions)
+    grouped = _GROUPED_INTEGER.fullmatch(text)
+    if grouped and grouped[1] == " ":
+        return text.replace(" ", "")
+    if grouped and type(cell) is str:
+        raise ValueError("seems to have thousands separators; remove them, or use an XLSX text cell")
     return text
 
 

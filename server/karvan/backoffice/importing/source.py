@@ -65,12 +65,33 @@ class Source:
 
     def read_rows(self, *key: str) -> Iterator[Row]:
         """Yield the valid rows and report the others. The columns in `key` must be unique together."""
+        first_row_numbers: dict[tuple[Any, ...], int] = {}
+        for row in self._parse_rows():
+            if len(row.values) < len(self._columns):
+                if len(key) == 1 and key[0] in row.values:
+                    self._run.rejected_keys[self._run.current_kind].add(row.values[key[0]])
+                continue
+            if key:
+                first_row_number = first_row_numbers.setdefault(tuple(map(row.values.get, key)), row.number)
+                if first_row_number != row.number:
+                    self.add_error(row, key[-1], f"repeats the key of row {first_row_number}")
+                    continue
+            yield row
+
+    def add_error(self, row: Row, column: str, cause: str) -> None:
+        value = row.cells[self._sheet.header.names.index(column)] if self.has_column(column) else ""
+        self._run.errors.add(RowError(self.path, cause, row.number, column, str(value)))
+
+    def add_warning(self, message: str) -> None:
+        self._run.result.warnings.append(f"{self.path}: {message}")
+
+    def _parse_rows(self) -> Iterator[Row]:
+        """Yield each row with the values of its valid cells."""
         cache = lru_cache(maxsize=CELL_CACHE_SIZE, typed=True)
         parsers = [
             (index, column.name, cache(partial(self._parse_cell, column)))
             for index, column in self._columns.items()
         ]
-        first_rows: dict[tuple[Any, ...], int] = {}
         for row_number, cells in self._read_well_formed_rows():
             row = Row(row_number, {}, cells)
             for index, name, parse in parsers:
@@ -80,27 +101,7 @@ class Source:
                     self.add_error(row, name, str(error))
                 except RejectedReferenceError:
                     pass
-            if len(row.values) < len(parsers):
-                if key and key[-1] in row.values:
-                    self.mark_rejected(row.values[key[-1]])
-            elif (
-                key
-                and (first_row := first_rows.setdefault(tuple(map(row.values.get, key)), row_number))
-                != row_number
-            ):
-                self.add_error(row, key[-1], f"repeats the key of row {first_row}")
-            else:
-                yield row
-
-    def add_error(self, row: Row, column: str, cause: str) -> None:
-        value = row.cells[self._sheet.header.names.index(column)] if self.has_column(column) else ""
-        self._run.errors.add(RowError(self.path, cause, row.number, column, str(value)))
-
-    def add_warning(self, message: str) -> None:
-        self._run.result.warnings.append(f"{self.path}: {message}")
-
-    def mark_rejected(self, key: str) -> None:
-        self._run.rejected_keys[self._run.current_kind].add(key)
+            yield row
 
     def _check_header(self, columns: Sequence[Column]) -> None:
         header = self._sheet.header

@@ -41,7 +41,8 @@ def run_checks(run: ImportRun, source: Source, queries: Iterable[str], **paramet
     for query in queries:
         faults = run.execute_sql(
             f"""
-            SELECT *, count(*) OVER () AS total FROM ({query}) AS fault (row_number, column_name, value, cause)
+            SELECT *, count(*) OVER () AS total
+            FROM ({query}) AS fault (row_number, column_name, value, cause)
             ORDER BY row_number LIMIT {MAX_LISTED_ERRORS}
             """,
             **parameters,
@@ -73,7 +74,8 @@ def save_ledger_entries(run: ImportRun, source_column: str, entries_query: str) 
         inserted AS (
             INSERT INTO ledger_entry (outlet_id, date, type, balance_change, due_date, {source_column})
             SELECT outlet_id, date, type, balance_change, due_date, source_id FROM entry
-            WHERE NOT cancelled AND NOT EXISTS (SELECT FROM ledger_entry WHERE {source_column} = entry.source_id)
+            WHERE NOT cancelled
+                AND NOT EXISTS (SELECT FROM ledger_entry WHERE {source_column} = entry.source_id)
             ORDER BY row_number
         )
         SELECT DISTINCT outlet_id FROM entry

@@ -87,7 +87,8 @@ def _convert_cell(cell: Any) -> str:
     if value is None:
         return ""
     if isinstance(value, str | bool):
-        return TextCell(value)
+        # openpyxl leaves the escape of a carriage return in the text.
+        return TextCell(str(value).replace("_x000D_", ""))
     if isinstance(value, date | time | timedelta):
         return DateCell(value)
     # Digits beyond Excel's precision are binary noise, as in 0.1 + 0.2.

@@ -78,7 +78,8 @@ PRICE_LINES = """
     ),
     totalled AS (
         SELECT *,
-            CASE WHEN NOT :has_line_total AND (qty, price, discount) = (stored_qty, stored_price, stored_discount)
+            CASE WHEN NOT :has_line_total
+                    AND (qty, price, discount) = (stored_qty, stored_price, stored_discount)
                 THEN stored_total ELSE coalesce(given_total, round(qty * price, :scale) - discount)
             END AS line_total
         FROM discounted
@@ -86,8 +87,8 @@ PRICE_LINES = """
     SELECT row_number, first_row, position, product_id, name, unit, qty, price, discount, given_total,
         line_total, vat_rate, round(line_total * vat_rate / (100 + vat_rate), :scale) AS vat,
         (position, name, unit, qty, price, discount, line_total, vat_rate) IS DISTINCT FROM (
-            stored_position, stored_name, stored_unit, stored_qty, stored_price, stored_discount, stored_total,
-            stored_vat_rate
+            stored_position, stored_name, stored_unit, stored_qty, stored_price, stored_discount,
+            stored_total, stored_vat_rate
         ) AS is_changed
     FROM totalled
 """
@@ -106,8 +107,9 @@ FIND_CHANGED_INVOICES = """
     ) AS stored_lines USING (invoice_id)
     LEFT JOIN invoice AS stored ON stored.id = header.invoice_id
     WHERE lines.is_changed
-        OR (lines.line_count, header.date, header.due_date, header.document_id, header.cancelled) IS DISTINCT FROM
-            (stored_lines.line_count, stored.date, stored.due_date, stored.document_id, stored.cancelled)
+        OR (lines.line_count, header.date, header.due_date, header.document_id, header.cancelled)
+        IS DISTINCT FROM
+        (stored_lines.line_count, stored.date, stored.due_date, stored.document_id, stored.cancelled)
 """
 
 _CHECK_ROWS_AGREE = """
@@ -151,7 +153,7 @@ _CHECK_DOCUMENT = """
             WHEN document.outlet_id <> header.outlet_id THEN 'is a document of another outlet'
             WHEN (document.type = 'order') <> (header.type = 'invoice')
                 THEN format('has type=%s, which does not fit type=%s', document.type, header.type)
-            WHEN document.status <> 'approved' THEN format('has status=%s and is not approved', document.status)
+            WHEN document.status <> 'approved' THEN format('has status=%s, not approved', document.status)
         END AS cause
         FROM changed_invoice AS header
         LEFT JOIN document ON document.id = header.document_id AND document.company_id = :company_id
@@ -176,7 +178,7 @@ _CHECK_LINE_TOTAL = """
 """
 
 _CHECK_TOTAL = """
-    SELECT first_row, 'number', number, format('the total of %s is not below the limit of %s', total, :amount_limit)
+    SELECT first_row, 'number', number, format('total=%s is not below %s', total, :amount_limit)
     FROM changed_invoice WHERE total >= :amount_limit
 """
 
@@ -199,7 +201,7 @@ SELECT_LINKED_OUTLETS = """
 """
 
 SAVE_INVOICES = (
-    "DELETE FROM invoice_line USING changed_invoice WHERE invoice_line.invoice_id = changed_invoice.invoice_id",
+    "DELETE FROM invoice_line WHERE invoice_id IN (SELECT invoice_id FROM changed_invoice)",
     """
     UPDATE invoice
     SET date = changed.date, due_date = changed.due_date, total = changed.total, vat = changed.vat,

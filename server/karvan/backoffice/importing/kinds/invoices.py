@@ -1,6 +1,7 @@
 from collections.abc import Iterator
 from decimal import Decimal
 from functools import lru_cache
+from itertools import chain, groupby
 from pathlib import Path
 from typing import get_args
 
@@ -11,7 +12,7 @@ from karvan.backoffice.importing.parsers import (
     parse_amount,
     parse_boolean,
     parse_date,
-    parse_id,
+    parse_document_number,
     parse_percentage,
     parse_price,
     parse_text,
@@ -20,7 +21,7 @@ from karvan.backoffice.importing.parsers import (
 from karvan.backoffice.importing.references import ReferenceParser
 from karvan.backoffice.importing.results import Counts
 from karvan.backoffice.importing.run import ImportRun
-from karvan.backoffice.importing.source import Column, Source, Values
+from karvan.backoffice.importing.source import Column, Row, Source, Values
 from karvan.backoffice.importing.staging import copy_rows, create_table_as, run_checks, save_ledger_entries
 from karvan.invoices.tables import InvoiceType
 from karvan.money import AMOUNT_LIMIT, ZERO, round_amount
@@ -58,7 +59,7 @@ def import_invoices(run: ImportRun, path: Path) -> Counts:
 
 def _declare_columns(run: ImportRun) -> list[Column]:
     return [
-        Column("number", parse_id, required=True),
+        Column("number", parse_document_number, required=True),
         Column("outlet_id", ReferenceParser(run, "outlets"), required=True),
         Column("date", parse_date, required=True),
         Column("sku", ReferenceParser(run, "products"), required=True),
@@ -78,7 +79,7 @@ def _declare_columns(run: ImportRun) -> list[Column]:
 
 def _read_lines(source: Source) -> Iterator[Values]:
     fold_number = lru_cache(fold_search_text)
-    for row in source.read_rows():
+    for row in _read_rows_checking_copies(source):
         line = source.defaults | row.values
         if line["due_date"] is not None and line["due_date"] < line["date"]:
             source.add_error(row, "due_date", f"is before date={line['date']}")
@@ -87,3 +88,21 @@ def _read_lines(source: Source) -> Iterator[Values]:
         line["product_id"] = line["sku"]
         line["search_text"] = fold_number(line["number"])
         yield line
+
+
+def _read_rows_checking_copies(source: Source) -> Iterator[Row]:
+    """Report an invoice that the file holds twice, as after joining exports whose periods overlap."""
+    first_row_numbers: dict[int, int] = {}
+    for _, block in groupby(source.read_rows(), lambda row: (row.values["number"], row.values.get("type"))):
+        first_row = next(block)
+        digest = 0
+        for row in chain([first_row], block):
+            digest = hash((digest, *row.values.values()))
+            yield row
+        earlier_row_number = first_row_numbers.setdefault(digest, first_row.number)
+        if earlier_row_number != first_row.number:
+            cause = (
+                f"repeats the lines that start at row {earlier_row_number}; "
+                "remove the copy, or move it next to them if both were delivered"
+            )
+            source.add_error(first_row, "number", cause)

@@ -21,7 +21,8 @@ MAX_PAYMENT_TERM_DAYS = 3650
 
 _SELECT_OUTLETS_WITH_ENTRIES = """
     SELECT id FROM outlet
-    WHERE id = ANY(CAST(:outlet_ids AS bigint[])) AND EXISTS (SELECT FROM ledger_entry WHERE outlet_id = outlet.id)
+    WHERE id = ANY(CAST(:outlet_ids AS bigint[]))
+        AND EXISTS (SELECT FROM ledger_entry WHERE outlet_id = outlet.id)
 """
 _INSERT_FORMER_ASSIGNMENTS = """
     INSERT INTO former_assignment (outlet_id, rep_id)
@@ -54,7 +55,7 @@ def import_outlets(run: ImportRun, path: Path) -> Counts:
         for outlet_id in run.execute_sql(
             _SELECT_OUTLETS_WITH_ENTRIES, outlet_ids=list(owner_changes)
         ).scalars():
-            cause = "would show the outlet's ledger entries to another owner; pass --allow-owner-change to confirm"
+            cause = "would show the outlet's ledger to another owner; confirm with --allow-owner-change"
             source.add_error(owner_changes[outlet_id], "owner_tax_id", cause)
 
     counts = changes.save(run)

@@ -14,7 +14,7 @@ FILE_PAYMENT_COLUMNS = {
 }
 
 # Receipt numbers are not unique, so two different full ids never match, and the same outlet is preferred.
-# A field payment keeps the date and note of its receipt.
+# A cancelled mistake does not block the correct entry. A field payment keeps its own date and note.
 MATCH_PAYMENTS = r"""
     WITH candidate AS (
         SELECT row_number, payment.id, 0 AS rank
@@ -28,19 +28,24 @@ MATCH_PAYMENTS = r"""
         END
         FROM file_payment AS file
         JOIN (
-            SELECT id, outlet_id, amount, receipt_number, substring(
-                upper(regexp_replace(coalesce(CAST(field_id AS text), reference), '[\s-]', '', 'g')) FROM '^.{32}$'
-            ) AS full_id
+            SELECT id, outlet_id, amount, receipt_number, cancelled AND field_id IS NULL AS is_void,
+                substring(
+                    upper(regexp_replace(coalesce(CAST(field_id AS text), reference), '[\s-]', '', 'g'))
+                    FROM '^.{32}$'
+                ) AS full_id
             FROM payment WHERE company_id = :company_id AND receipt_number IS NOT NULL
         ) AS stored USING (receipt_number)
         WHERE coalesce(stored.full_id = file.full_id, true)
+            AND (NOT stored.is_void OR (stored.outlet_id, stored.amount) = (file.outlet_id, file.amount))
     ),
     best AS (SELECT DISTINCT ON (row_number) row_number, id FROM candidate ORDER BY row_number, rank, id)
     SELECT row_number, file.reference, file.receipt_number, file.full_id, file.outlet_id, file.amount,
-        stored.id AS payment_id, stored.field_id IS NOT NULL OR stored.reference <> file.reference AS is_receipt,
+        stored.id AS payment_id,
+        stored.field_id IS NOT NULL OR stored.reference <> file.reference AS is_receipt,
         CASE WHEN :has_type THEN file.type ELSE coalesce(stored.type, file.type) END AS type,
         CASE WHEN stored.field_id IS NULL THEN file.date ELSE stored.date END AS date,
-        CASE WHEN :has_note AND stored.field_id IS NULL THEN file.note ELSE coalesce(stored.note, '') END AS note,
+        CASE WHEN :has_note AND stored.field_id IS NULL THEN file.note
+            ELSE coalesce(stored.note, '') END AS note,
         CASE WHEN :has_cancelled THEN file.cancelled ELSE coalesce(stored.cancelled, false) END AS cancelled
     FROM file_payment AS file
     LEFT JOIN best USING (row_number)
@@ -49,12 +54,13 @@ MATCH_PAYMENTS = r"""
 
 # Two rows of one file can name the same payment, such as one by id and one by receipt number.
 FIND_REPEATED_PAYMENTS = """
-    SELECT DISTINCT ON (later.row_number) later.row_number, later.reference, earlier.row_number AS earlier_row,
+    SELECT DISTINCT ON (later.row_number) later.row_number, later.reference,
+        earlier.row_number AS earlier_row,
         (later.outlet_id, later.type, later.amount, later.cancelled)
             = (earlier.outlet_id, earlier.type, earlier.amount, earlier.cancelled) AS is_equal
     FROM matched_payment AS later
     JOIN matched_payment AS earlier USING (receipt_number)
-    WHERE earlier.row_number < later.row_number
+    WHERE earlier.row_number < later.row_number AND 'payment' = ALL (ARRAY[earlier.type, later.type])
         AND later.payment_id IS NOT DISTINCT FROM earlier.payment_id
         AND coalesce(later.full_id = earlier.full_id, true)
     ORDER BY later.row_number, earlier.row_number
@@ -70,7 +76,7 @@ CHECKS = (
     """,
     """
     SELECT row_number, 'outlet_id', outlet.code, format(
-        'conflict: payment %s belongs to outlet %s and cannot move; cancel it and import it under a new reference',
+        'conflict: payment %s belongs to outlet %s and cannot move; cancel it and use a new reference',
         matched.reference, stored_outlet.code
     )
     FROM matched_payment AS matched
@@ -95,8 +101,8 @@ CHECKS = (
 )
 
 FIND_CHANGED_PAYMENTS = """
-    SELECT row_number, payment_id, matched.outlet_id, matched.type, matched.date, matched.amount, matched.note,
-        matched.cancelled, coalesce(stored.reference, matched.reference) AS reference,
+    SELECT row_number, payment_id, matched.outlet_id, matched.type, matched.date, matched.amount,
+        matched.note, matched.cancelled, coalesce(stored.reference, matched.reference) AS reference,
         CASE matched.type WHEN 'payment' THEN matched.receipt_number END AS receipt_number
     FROM matched_payment AS matched
     LEFT JOIN payment AS stored ON stored.id = matched.payment_id

@@ -10,7 +10,7 @@ from karvan.backoffice.importing.parsers import (
     parse_amount,
     parse_boolean,
     parse_date,
-    parse_id,
+    parse_document_number,
     parse_text,
 )
 from karvan.backoffice.importing.references import ReferenceParser
@@ -28,7 +28,7 @@ parse_signed_amount = replace(parse_amount, minimum=-parse_amount.maximum)
 
 def import_payments(run: ImportRun, path: Path) -> Counts:
     columns = (
-        Column("reference", parse_id, required=True),
+        Column("reference", parse_document_number, required=True),
         Column("outlet_id", ReferenceParser(run, "outlets"), required=True),
         Column("date", parse_date, required=True),
         Column("amount", parse_signed_amount, required=True),
