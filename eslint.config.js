@@ -1,0 +1,57 @@
+const expoConfig = require('eslint-config-expo/flat');
+const { defineConfig, globalIgnores } = require('eslint/config');
+const globals = require('globals');
+
+// A directory of src/ may import from its own layer and from those after it.
+const LAYERS = [
+  ['navigation'],
+  ['screens'],
+  ['components', 'hooks', 'context'],
+  ['services'],
+  ['api'],
+  ['i18n'],
+  ['domain'],
+  ['styles', 'config', 'utils'],
+];
+
+const toPaths = (directories) => directories.map((directory) => `./src/${directory}`);
+
+const restrictedZones = [
+  ...LAYERS.slice(1).map((layer, index) => ({
+    target: toPaths(layer),
+    from: toPaths(LAYERS.slice(0, index + 1).flat()),
+  })),
+  {
+    target: ['./App.js', ...toPaths(LAYERS.flat())],
+    from: './src/device',
+    message: 'Use the `device` object.',
+  },
+  { target: ['./App.js', './index.js', './src'], from: ['./dev', './tests'] },
+];
+
+module.exports = defineConfig([
+  globalIgnores(['android', 'ios', 'build', 'server', 'test-results', '**/*.d.ts']),
+  expoConfig,
+  {
+    rules: {
+      'import/no-restricted-paths': ['error', { zones: restrictedZones }],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+    },
+  },
+  {
+    files: ['App.js', 'src/**'],
+    rules: { 'no-console': 'error', 'react/jsx-no-literals': 'error' },
+  },
+  {
+    files: ['src/{services,api,domain}/**'],
+    rules: { 'no-restricted-imports': ['error', 'react', 'react-native'] },
+  },
+  { files: ['tests/**'], languageOptions: { globals: globals.jest } },
+  {
+    files: ['*.config.js', '{benchmarks,dev,e2e,plugins,scripts,tests}/**'],
+    languageOptions: { globals: globals.node },
+    // Playwright's fixtures take an empty destructuring pattern.
+    rules: { 'no-empty-pattern': 'off' },
+  },
+]);

@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+import EmptyState from './EmptyState';
+
+/** A search or filter that matches nothing. */
+const NoResults = ({ onClear }) => {
+  const { t } = useTranslation();
+
+  return (
+    <EmptyState
+      icon="search-outline"
+      tone="neutral"
+      title={t('common.noResults')}
+      message={t('common.noResultsHint')}
+      actionLabel={t('common.showAll')}
+      onAction={onClear}
+    />
+  );
+};
+
+export default NoResults;

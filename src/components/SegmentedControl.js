@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, radius, shadows, sizes, spacing } from '../styles/theme';
+import Text from './Text';
+import Touchable from './Touchable';
+
+/** `options` are `{ value, label }`. `label` names the whole control for screen readers. */
+const SegmentedControl = ({ label, options, value, onChange }) => (
+  <View role="radiogroup" aria-label={label} style={styles.track}>
+    {options.map((option) => {
+      const isSelected = option.value === value;
+      return (
+        <Touchable
+          key={option.value}
+          role="radio"
+          aria-label={option.label}
+          aria-checked={isSelected}
+          onPress={() => onChange(option.value)}
+          style={[styles.segment, isSelected && styles.selected]}
+        >
+          <Text variant="bodyStrong" color={isSelected ? 'primary' : 'onGrey'} isCentered>
+            {option.label}
+          </Text>
+        </Touchable>
+      );
+    })}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  track: { flexDirection: 'row', padding: 3, borderRadius: radius.control, backgroundColor: colors.grey },
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
+    borderRadius: 10,
+  },
+  selected: { backgroundColor: colors.surface, boxShadow: shadows.raised },
+});
+
+export default SegmentedControl;

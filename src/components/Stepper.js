@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { MAX_QTY } from '../config/limits';
+import { useDevice } from '../context/ServicesContext';
+import { parseQuantityInput } from '../domain/numberInput';
+import { localizeDigits } from '../i18n/numbers';
+import { colors, radius } from '../styles/theme';
+import IconButton from './IconButton';
+import Input from './Input';
+
+/** A quantity of the product `name`, stepped or typed. Stepping below 1 reports 0, which removes the line. */
+const Stepper = ({ name, value, max = MAX_QTY, onChange, style }) => {
+  const { t, i18n } = useTranslation();
+  const { haptics } = useDevice();
+  // An emptied field is shown as typed, but does not change the quantity.
+  const [isEmptied, setIsEmptied] = useState(false);
+
+  const handleStep = (step) => {
+    haptics.playTap();
+    setIsEmptied(false);
+    onChange(Math.min(value + step, Math.max(max, 0)));
+  };
+
+  const handleChangeText = (text) => {
+    const qty = parseQuantityInput(text);
+    setIsEmptied(text === '' || qty === 0);
+    if (qty >= 1) onChange(Math.min(qty, max));
+  };
+
+  return (
+    <View style={[styles.stepper, style]}>
+      <IconButton
+        icon={value === 1 ? 'trash-outline' : 'remove'}
+        size={20}
+        color="primaryDark"
+        label={value === 1 ? t('stepper.remove', { name }) : t('stepper.decrease', { name })}
+        onPress={() => handleStep(-1)}
+      />
+      <Input
+        variant={value < 10_000 ? 'amount' : 'captionStrong'}
+        color="primaryDark"
+        isCentered
+        aria-label={t('stepper.quantity', { name })}
+        inputMode="numeric"
+        selectTextOnFocus
+        value={isEmptied ? '' : localizeDigits(value, i18n.language)}
+        onChangeText={handleChangeText}
+        onBlur={() => setIsEmptied(false)}
+      />
+      <IconButton
+        icon="add"
+        size={20}
+        color="primaryDark"
+        label={t('stepper.increase', { name })}
+        isDisabled={value >= max}
+        onPress={() => handleStep(1)}
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  stepper: { flexDirection: 'row', borderRadius: radius.control, backgroundColor: colors.primaryTint },
+});
+
+export default Stepper;

@@ -1,0 +1,19 @@
+export const isAwaitingApproval = (document) =>
+  document.status === 'confirmed' || document.status === 'adjusted';
+
+export const isEditable = (document) => document.status === 'draft' || isAwaitingApproval(document);
+
+const isLaterVersion = (summary, otherSummary) => {
+  const sentDifference = Date.parse(summary.sentAt) - Date.parse(otherSummary.sentAt);
+  return sentDifference > 0 || (sentDifference === 0 && isAwaitingApproval(otherSummary));
+};
+
+/** Merges the last refresh's summaries with the answers to this phone's own calls. Either can be the later. */
+export const mergeSummaries = (syncedSummaries, localSummaries) => {
+  const summariesById = new Map(syncedSummaries.map((summary) => [summary.id, summary]));
+  for (const summary of localSummaries) {
+    const synced = summariesById.get(summary.id);
+    if (!synced || isLaterVersion(summary, synced)) summariesById.set(summary.id, summary);
+  }
+  return [...summariesById.values()];
+};

@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import CatalogScreen from '../screens/rep/catalog/CatalogScreen';
+import ProductPickerScreen from '../screens/rep/catalog/ProductPickerScreen';
+import CustomerPickerScreen from '../screens/rep/customers/CustomerPickerScreen';
+import CustomerScreen from '../screens/rep/customers/CustomerScreen';
+import CustomersScreen from '../screens/rep/customers/CustomersScreen';
+import DocumentScreen from '../screens/rep/documents/DocumentScreen';
+import DocumentsScreen from '../screens/rep/documents/DocumentsScreen';
+import { commonScreens } from './commonScreens';
+import { Stack, stackOptions, Tabs, tabsProps } from './navigators';
+
+const RepTabs = () => {
+  const { t } = useTranslation();
+
+  return (
+    <Tabs.Navigator {...tabsProps}>
+      <Tabs.Screen
+        name="Customers"
+        component={CustomersScreen}
+        options={{ title: t('tabs.customers'), iconName: 'storefront' }}
+      />
+      <Tabs.Screen
+        name="Catalog"
+        component={CatalogScreen}
+        options={{ title: t('tabs.catalog'), iconName: 'grid' }}
+      />
+      <Tabs.Screen
+        name="Documents"
+        component={DocumentsScreen}
+        options={{ title: t('tabs.documents'), iconName: 'document-text' }}
+      />
+    </Tabs.Navigator>
+  );
+};
+
+const RepNavigator = () => (
+  <Stack.Navigator screenOptions={stackOptions}>
+    <Stack.Screen name="Tabs" component={RepTabs} />
+    <Stack.Screen name="Customer" component={CustomerScreen} />
+    <Stack.Screen name="CustomerPicker" component={CustomerPickerScreen} />
+    <Stack.Screen name="ProductPicker" component={ProductPickerScreen} />
+    <Stack.Screen name="Document" component={DocumentScreen} />
+    {commonScreens}
+  </Stack.Navigator>
+);
+
+export default RepNavigator;

@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import Icon from '../../../components/Icon';
+import Text from '../../../components/Text';
+import Touchable from '../../../components/Touchable';
+import { useDevice } from '../../../context/ServicesContext';
+import { useWorkspace } from '../../../context/WorkspaceContext';
+import { sizes, spacing } from '../../../styles/theme';
+
+/** Adds a whole case to `qty`. Draws nothing for a product without cases, or when a case would pass `max`. */
+const AddCaseButton = ({ name, unitsPerCase, qty, max, onChange }) => {
+  const { t } = useTranslation();
+  const { format } = useWorkspace();
+  const { haptics } = useDevice();
+
+  if (unitsPerCase <= 1 || qty + unitsPerCase > max) return null;
+
+  const handlePress = () => {
+    haptics.playTap();
+    onChange(qty + unitsPerCase);
+  };
+
+  return (
+    <Touchable aria-label={t('catalog.addCase', { name })} onPress={handlePress} style={styles.button}>
+      <Icon name="cube-outline" size={16} color="primaryDark" />
+      <Text variant="captionStrong" color="primaryDark">
+        {`+${format.number(unitsPerCase)}`}
+      </Text>
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  button: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.xs,
+  },
+});
+
+export default AddCaseButton;

@@ -1,0 +1,47 @@
+import { FlatList, StyleSheet, View } from 'react-native';
+import NoResults from '../../../components/NoResults';
+import { useWorkspace } from '../../../context/WorkspaceContext';
+import { useColumnCount } from '../../../hooks/useColumnCount';
+import { useRefreshControl } from '../../../hooks/useRefreshControl';
+import { spacing } from '../../../styles/theme';
+
+const MIN_TILE_WIDTH = 152;
+const ORDER_BAR_CLEARANCE = 120;
+
+/** The entries that pass `catalogFilter`, as tiles. `empty` is shown when no product is offered at all. */
+const ProductGrid = ({ catalogFilter, renderProduct, empty }) => {
+  const { refresh } = useWorkspace();
+  const columnCount = useColumnCount(MIN_TILE_WIDTH);
+  const { matchingEntries, offeredEntries, clear } = catalogFilter;
+
+  return (
+    <FlatList
+      // FlatList cannot change its number of columns while mounted.
+      key={columnCount}
+      numColumns={columnCount}
+      data={matchingEntries}
+      renderItem={({ item }) => (
+        <View style={[styles.cell, { width: `${100 / columnCount}%` }]}>{renderProduct(item.product)}</View>
+      )}
+      ListEmptyComponent={offeredEntries.length > 0 ? <NoResults onClear={clear} /> : empty}
+      refreshControl={useRefreshControl(refresh)}
+      initialNumToRender={4}
+      maxToRenderPerBatch={3}
+      windowSize={3}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.gutter - spacing.gap / 2,
+    paddingTop: spacing.card - spacing.gap / 2,
+    paddingBottom: ORDER_BAR_CLEARANCE,
+  },
+  cell: { padding: spacing.gap / 2 },
+});
+
+export default ProductGrid;

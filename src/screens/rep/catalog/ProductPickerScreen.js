@@ -1,0 +1,105 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import EmptyState from '../../../components/EmptyState';
+import QueryView from '../../../components/QueryView';
+import Screen from '../../../components/Screen';
+import { useWorkspace } from '../../../context/WorkspaceContext';
+import { getCustomerPrice } from '../../../domain/catalog';
+import { getHeldUnits, getReturnable } from '../../../domain/drafts';
+import { priceReturnLine } from '../../../domain/pricing';
+import { useCustomer } from '../../../hooks/useCustomers';
+import { useDocument, useQuantitySetter } from '../../../hooks/useDocument';
+import { useSnapshot } from '../../../hooks/useSnapshot';
+import CatalogToolbar from './CatalogToolbar';
+import OrderBar from './OrderBar';
+import ProductGrid from './ProductGrid';
+import ProductTile from './ProductTile';
+import { useCatalogFilter } from './useCatalogFilter';
+
+/** The catalog, while adding to an order or a return. */
+const ProductPickerScreen = ({ navigation, route }) => {
+  const { documentId } = route.params;
+  const { t } = useTranslation();
+  const { company } = useWorkspace();
+  const documentQuery = useDocument(documentId);
+  const handleChangeQty = useQuantitySetter(documentId);
+  const stock = useSnapshot((state) => state.stock);
+  const pricesByList = useSnapshot((state) => state.pricesByList);
+
+  const document = documentQuery.data;
+  const customer = useCustomer(document?.outletId);
+  const isReturn = document?.type === 'return';
+  const heldUnits = isReturn ? (document.heldUnits ?? getHeldUnits(document)) : null;
+  const returnableIds = useMemo(
+    () => heldUnits && new Set(Object.keys({ ...customer?.returnables, ...heldUnits })),
+    [customer, heldUnits],
+  );
+  const catalogFilter = useCatalogFilter({ usualOrder: customer?.usualOrder, returnableIds });
+
+  const getTerms = (product) => {
+    if (isReturn) {
+      const returnable = getReturnable(product.id, customer, heldUnits);
+      const { lineTotal } = priceReturnLine({ qty: 1, currency: company.currency, ...returnable });
+      return { price: lineTotal, returnableQty: returnable.returnableQty };
+    }
+    return {
+      price: getCustomerPrice(product, customer, pricesByList),
+      promotions: catalogFilter.promotionsByProduct.get(product.id),
+      stockQty: stock[product.id],
+    };
+  };
+
+  const renderProduct = (product) => (
+    <ProductTile
+      product={product}
+      qty={document.lines.find((line) => line.productId === product.id)?.qty}
+      onChangeQty={handleChangeQty}
+      {...getTerms(product)}
+    />
+  );
+
+  return (
+    <Screen
+      title={t(`document.new.${isReturn ? 'return' : 'order'}`)}
+      subtitle={document?.outletName}
+      toolbar={
+        <CatalogToolbar
+          catalogFilter={catalogFilter}
+          hasUsualOrder={customer?.usualOrder.length > 0}
+          hasChips={!isReturn}
+        />
+      }
+    >
+      <QueryView query={documentQuery}>
+        {() => (
+          <>
+            <ProductGrid
+              catalogFilter={catalogFilter}
+              renderProduct={renderProduct}
+              empty={
+                isReturn ? (
+                  <EmptyState
+                    icon="arrow-undo-outline"
+                    title={t('catalog.nothingReturnable')}
+                    message={t('catalog.nothingReturnableHint')}
+                  />
+                ) : (
+                  <EmptyState
+                    icon="grid-outline"
+                    title={t('catalog.empty')}
+                    message={t('catalog.emptyHint')}
+                  />
+                )
+              }
+            />
+            {document.lineCount > 0 && (
+              <OrderBar document={document} onReview={() => navigation.popTo('Document', { documentId })} />
+            )}
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+};
+
+export default ProductPickerScreen;

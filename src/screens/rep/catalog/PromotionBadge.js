@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+import Badge from '../../../components/Badge';
+import { useWorkspace } from '../../../context/WorkspaceContext';
+
+const PromotionBadge = ({ promotion }) => {
+  const { t } = useTranslation();
+  const { format } = useWorkspace();
+
+  return promotion.type === 'percent' ? (
+    <Badge
+      tone="success"
+      icon="pricetag"
+      label={t('catalog.percentOff', { percent: format.percent(promotion.value) })}
+    />
+  ) : (
+    <Badge
+      tone="success"
+      icon="gift"
+      label={t('catalog.freeUnits', { buyQty: promotion.buyQty, freeQty: promotion.freeQty })}
+    />
+  );
+};
+
+export default PromotionBadge;

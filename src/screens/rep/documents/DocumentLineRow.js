@@ -1,0 +1,111 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Badge from '../../../components/Badge';
+import Stepper from '../../../components/Stepper';
+import Text from '../../../components/Text';
+import { MAX_QTY } from '../../../config/limits';
+import { useWorkspace } from '../../../context/WorkspaceContext';
+import { addAmounts } from '../../../domain/money';
+import { spacing } from '../../../styles/theme';
+import AddCaseButton from '../catalog/AddCaseButton';
+import { describeCases } from '../catalog/describeCases';
+import PromotionBadge from '../catalog/PromotionBadge';
+import AdjustmentBadge from './AdjustmentBadge';
+
+/** A line of a draft or of the server's document. Without `onChangeQty` it is read-only. */
+const DocumentLineRow = ({ line, adjustment, unitsPerCase = 1, maxQty = MAX_QTY, onChangeQty }) => {
+  const { t } = useTranslation();
+  const { format } = useWorkspace();
+  const name = format.productName(line.name);
+  const priceTerms = { price: format.amount(line.unitPrice), unit: format.unit(line.unit), qty: line.qty };
+  const earlierTotal = adjustment?.old.lineTotal ?? addAmounts(line.lineTotal, line.discount);
+
+  const handleChange = (qty) => onChangeQty(line.productId, qty);
+
+  const renderDiscountBadge = () => {
+    if (line.freeQty > 0) {
+      const label = t('document.paidAndFree', { paidQty: line.qty - line.freeQty, freeQty: line.freeQty });
+      return <Badge tone="success" icon="gift" label={label} />;
+    }
+    if (line.promotion) return <PromotionBadge promotion={line.promotion} />;
+    return (
+      line.discount > 0 && <Badge tone="success" icon="pricetag" label={format.amount(-line.discount)} />
+    );
+  };
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.heading}>
+        <View style={styles.titles}>
+          <Text variant="bodyStrong">{name}</Text>
+          <Text variant="caption" color="secondary">
+            {format.join(
+              onChangeQty ? t('document.pricePerUnit', priceTerms) : t('document.qtyAtPrice', priceTerms),
+              describeCases(line.qty, unitsPerCase, t),
+            )}
+          </Text>
+        </View>
+        <View style={styles.amounts}>
+          <Text variant="amount">{format.amount(line.lineTotal)}</Text>
+          {earlierTotal !== line.lineTotal && (
+            <Text variant="caption" color="secondary" style={styles.earlierTotal}>
+              {format.amount(earlierTotal)}
+            </Text>
+          )}
+        </View>
+      </View>
+      <View style={styles.controls}>
+        <View style={styles.notes}>
+          {adjustment && <AdjustmentBadge adjustment={adjustment} />}
+          {renderDiscountBadge()}
+          {onChangeQty && maxQty < MAX_QTY && (
+            <Badge
+              tone={line.qty > maxQty ? 'danger' : 'neutral'}
+              label={t('document.returnLimit', { qty: maxQty })}
+            />
+          )}
+          {line.unitsToNextFree > 0 && (
+            <Text variant="caption" color="secondary">
+              {t(line.freeQty > 0 ? 'document.moreForNextFree' : 'document.moreForFirstFree', {
+                qty: line.unitsToNextFree,
+              })}
+            </Text>
+          )}
+        </View>
+        {onChangeQty && (
+          <View style={styles.quantity}>
+            <AddCaseButton
+              name={name}
+              unitsPerCase={unitsPerCase}
+              qty={line.qty}
+              max={maxQty}
+              onChange={handleChange}
+            />
+            <Stepper
+              name={name}
+              value={line.qty}
+              max={maxQty}
+              onChange={handleChange}
+              style={styles.stepper}
+            />
+          </View>
+        )}
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { gap: spacing.xs, paddingHorizontal: spacing.card, paddingVertical: spacing.gap },
+  heading: { flexDirection: 'row', gap: spacing.gap },
+  titles: { flex: 1 },
+  amounts: { alignItems: 'flex-end' },
+  earlierTotal: { textDecorationLine: 'line-through' },
+  controls: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
+  notes: { maxWidth: '100%', alignItems: 'flex-start', gap: spacing.xs },
+  quantity: { flexDirection: 'row', gap: spacing.sm, marginStart: 'auto' },
+  stepper: { width: 132 },
+});
+
+export default memo(DocumentLineRow);

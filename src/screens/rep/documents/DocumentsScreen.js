@@ -1,0 +1,104 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import CardList from '../../../components/CardList';
+import Chip from '../../../components/Chip';
+import ChipRow from '../../../components/ChipRow';
+import DocumentRow from '../../../components/DocumentRow';
+import EmptyState from '../../../components/EmptyState';
+import IconButton from '../../../components/IconButton';
+import NoResults from '../../../components/NoResults';
+import QueryView from '../../../components/QueryView';
+import Screen from '../../../components/Screen';
+import { useWorkspace } from '../../../context/WorkspaceContext';
+import { isAwaitingApproval } from '../../../domain/documents';
+import { useDrafts, useSentDocuments } from '../../../hooks/useDocumentLists';
+import { useSnapshotQuery } from '../../../hooks/useSnapshot';
+import { sortBy } from '../../../utils/collections';
+
+const GROUPS = ['toApprove', 'draft', 'approved', 'rejected'];
+
+const getGroup = (document) => (isAwaitingApproval(document) ? 'toApprove' : document.status);
+
+const DocumentsScreen = ({ navigation }) => {
+  const { t } = useTranslation();
+  const { documents, format } = useWorkspace();
+  const catalogQuery = useSnapshotQuery('hasCatalog');
+  const drafts = useDrafts();
+  const sentDocuments = useSentDocuments();
+  const [chosenGroup, setChosenGroup] = useState(null);
+
+  const handleNewOrder = () => navigation.navigate('CustomerPicker');
+
+  const renderList = () => {
+    const uneditedDocuments = sentDocuments.filter(({ id }) => !drafts.some((draft) => draft.id === id));
+    const allDocuments = sortBy(
+      [...drafts.map(documents.price), ...uneditedDocuments],
+      (document) => -Date.parse(document.sentAt ?? document.updatedAt),
+    );
+    const sections = (chosenGroup ? [chosenGroup] : GROUPS).map((group) => {
+      const items = allDocuments.filter((document) => getGroup(document) === group);
+      return { key: group, title: t(`documents.group.${group}`), detail: format.number(items.length), items };
+    });
+
+    return (
+      <CardList
+        sections={sections}
+        renderItem={(document) => (
+          <DocumentRow
+            document={document}
+            onPress={() => navigation.navigate('Document', { documentId: document.id })}
+          />
+        )}
+        minColumnWidth={340}
+        onRefresh={catalogQuery.reload}
+        empty={
+          allDocuments.length > 0 ? (
+            <NoResults onClear={() => setChosenGroup(null)} />
+          ) : (
+            <EmptyState
+              icon="document-text-outline"
+              title={t('documents.empty')}
+              message={t('documents.emptyHint')}
+              actionLabel={t('document.new.order')}
+              onAction={handleNewOrder}
+            />
+          )
+        }
+      />
+    );
+  };
+
+  return (
+    <Screen
+      isTab
+      title={t('tabs.documents')}
+      subtitle={t('documents.subtitle')}
+      action={
+        <IconButton
+          icon="add-circle"
+          size={28}
+          color="primary"
+          label={t('documents.add')}
+          onPress={handleNewOrder}
+        />
+      }
+      toolbar={
+        <ChipRow>
+          <Chip label={t('common.all')} isSelected={!chosenGroup} onPress={() => setChosenGroup(null)} />
+          {GROUPS.map((group) => (
+            <Chip
+              key={group}
+              label={t(`documents.group.${group}`)}
+              isSelected={group === chosenGroup}
+              onPress={() => setChosenGroup(group)}
+            />
+          ))}
+        </ChipRow>
+      }
+    >
+      <QueryView query={catalogQuery}>{renderList}</QueryView>
+    </Screen>
+  );
+};
+
+export default DocumentsScreen;

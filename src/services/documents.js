@@ -1,0 +1,231 @@
+import { ApiError } from '../api/client';
+import { MAX_LINE_COUNT } from '../config/limits';
+import { getToday } from '../domain/calendar';
+import { copyLines, getHeldUnits, priceDraft, setLineQuantity } from '../domain/drafts';
+import { createStore } from '../utils/store';
+
+const SUMMARIES_KEY = 'documentSummaries';
+const MAX_LOCAL_SUMMARY_COUNT = 100;
+
+export const getDocumentQueryKey = (id) => ['document', id];
+
+/** Orders and returns. A draft lives only on this phone, and hides the server's document of the same id. */
+export const createDocuments = (dependencies) => {
+  const { api, company, connection, snapshot, queryCache, draftStorage, cacheStorage } = dependencies;
+  const { createId, getVisitId } = dependencies;
+  /** `summaries` are the server's answers to this phone, which a refresh may not include yet. */
+  const store = createStore({ drafts: {}, summaries: [], sendingIds: [], unsavedIds: [] });
+
+  const getDraft = (id) => store.getState().drafts[id];
+  const getQuery = (id) => queryCache.getQuery(getDocumentQueryKey(id));
+  const getSentDocument = (id) => getQuery(id).store.getState().data;
+
+  const setMembership = (listName, id, isMember) => {
+    const ids = store.getState()[listName];
+    if (ids.includes(id) === isMember) return;
+    store.setState({ [listName]: isMember ? [...ids, id] : ids.filter((otherId) => otherId !== id) });
+  };
+
+  const saveDraft = async (draft) => {
+    store.setState({ drafts: { ...store.getState().drafts, [draft.id]: draft } });
+    try {
+      const isWorthKeeping = draft.lines.length > 0 || draft.wasSent;
+      await (isWorthKeeping ? draftStorage.write(draft.id, draft) : draftStorage.remove(draft.id));
+      setMembership('unsavedIds', draft.id, false);
+    } catch (error) {
+      setMembership('unsavedIds', draft.id, true);
+      throw error;
+    }
+  };
+
+  /** A failure shows in `unsavedIds`, and the next edit writes the whole draft again. */
+  const saveInBackground = (draft) => {
+    saveDraft(draft).catch(() => {});
+    return draft.id;
+  };
+
+  const removeDraft = (id) => {
+    const { [id]: _, ...drafts } = store.getState().drafts;
+    store.setState({ drafts });
+    return draftStorage.remove(id);
+  };
+
+  const createDraft = ({ type, outletId, outletName }, lines) => {
+    const updatedAt = new Date().toISOString();
+    const visitId = getVisitId(outletId);
+    return {
+      id: createId(),
+      type,
+      outletId,
+      outletName,
+      visitId,
+      updatedAt,
+      wasSent: false,
+      lines,
+      heldUnits: {},
+    };
+  };
+
+  const reopenDocument = (document) => {
+    const { id, type, outletId, outletName, visitId, updatedAt } = document;
+    const draft = { id, type, outletId, outletName, visitId, updatedAt, wasSent: true };
+    return { ...draft, lines: copyLines(document), heldUnits: getHeldUnits(document) };
+  };
+
+  const editLines = (id, getLines) => {
+    if (store.getState().sendingIds.includes(id)) return;
+    const draft = getDraft(id) ?? reopenDocument(getSentDocument(id));
+    const lines = getLines(draft.lines);
+    if (lines.length > MAX_LINE_COUNT) {
+      throw new ApiError({
+        status: 422,
+        code: 'too_many_lines',
+        detail: `lineCount exceeds ${MAX_LINE_COUNT}`,
+      });
+    }
+    // The server ignores an older version, so the time must grow even if the phone's clock was set back.
+    const updatedAt = new Date(Math.max(Date.now(), Date.parse(draft.updatedAt) + 1)).toISOString();
+    saveInBackground({ ...draft, lines, updatedAt });
+  };
+
+  /** @param {import('../api/schema').components['schemas']['DocumentRead']} document */
+  const acceptDocument = (document) => {
+    const { lines, adjustments, serverNote, ...summary } = document;
+    const otherSummaries = store.getState().summaries.filter(({ id }) => id !== document.id);
+    const summaries = [summary, ...otherSummaries].slice(0, MAX_LOCAL_SUMMARY_COUNT);
+    getQuery(document.id).setData(document);
+    store.setState({ summaries });
+    // The next refresh brings the same summaries.
+    cacheStorage.write(SUMMARIES_KEY, summaries).catch(() => {});
+    return document;
+  };
+
+  const reloadDocument = async (id) => acceptDocument(await api.get(`/documents/${id}`));
+
+  const requireConnection = () => {
+    if (!connection.getState().isOnline)
+      throw new ApiError({ code: 'network', detail: 'the phone is offline' });
+  };
+
+  const price = (draft) =>
+    priceDraft(draft, {
+      snapshot: snapshot.store.getState(),
+      currency: company.currency,
+      today: getToday(company),
+    });
+
+  const postDraft = async (draft) => {
+    await saveDraft({ ...draft, wasSent: true });
+    const { id, type, outletId, visitId, updatedAt, subtotal, discountTotal, total, lines } = price(draft);
+    const bodyLines = lines.map(({ productId, qty, unitPrice, discount, lineTotal }) => ({
+      productId,
+      qty,
+      unitPrice,
+      discount,
+      lineTotal,
+    }));
+    return api.post('/documents', {
+      id,
+      type,
+      outletId,
+      visitId,
+      updatedAt,
+      subtotal,
+      discountTotal,
+      total,
+      lines: bodyLines,
+    });
+  };
+
+  /** An approval whose answer was lost has locked the document, so the later edits move to a new draft. */
+  const detachFromApproved = async (draft) => {
+    await reloadDocument(draft.id);
+    await saveDraft(createDraft(draft, copyLines(draft)));
+    await removeDraft(draft.id);
+  };
+
+  return {
+    store,
+    price,
+
+    load: async () => {
+      const [drafts, summaries] = await Promise.all([
+        draftStorage.readAll(),
+        cacheStorage.read(SUMMARIES_KEY),
+      ]);
+      store.setState({
+        drafts: Object.fromEntries(drafts.map((draft) => [draft.id, draft])),
+        summaries: summaries ?? [],
+      });
+    },
+
+    /** Returns the id of the customer's unsent draft of that type, or of a new one. */
+    openDraft: (type, customer) => {
+      const draft = Object.values(store.getState().drafts).find(
+        (candidate) => candidate.type === type && candidate.outletId === customer.id && !candidate.wasSent,
+      );
+      if (draft) return saveInBackground({ ...draft, visitId: getVisitId(customer.id) ?? draft.visitId });
+      return saveInBackground(createDraft({ type, outletId: customer.id, outletName: customer.name }, []));
+    },
+
+    /** Returns the new draft's id. A document rejected for lack of stock has only its dropped lines to copy. */
+    copyToDraft: (document) => {
+      const droppedLines = document.adjustments.map(({ productId, old }) => ({ productId, qty: old.qty }));
+      return saveInBackground(
+        createDraft(document, document.lines.length > 0 ? copyLines(document) : droppedLines),
+      );
+    },
+
+    setQuantity: (id, productId, qty) => editLines(id, (lines) => setLineQuantity(lines, productId, qty)),
+
+    /** Adds the `{ productId, qty }` lines whose products the draft does not have yet. */
+    addMissingLines: (id, newLines) =>
+      editLines(id, (lines) => [
+        ...lines,
+        ...newLines.filter((newLine) => !lines.some((line) => line.productId === newLine.productId)),
+      ]),
+
+    save: (id) => saveDraft(getDraft(id)),
+
+    /** Resolves to the server's document. On a failure the draft stays. */
+    send: async (id) => {
+      requireConnection();
+      const draft = getDraft(id);
+      setMembership('sendingIds', id, true);
+      try {
+        const document = acceptDocument(await postDraft(draft));
+        await removeDraft(id);
+        return document;
+      } catch (error) {
+        if (error.code === 'document_locked') await detachFromApproved(draft);
+        throw error;
+      } finally {
+        setMembership('sendingIds', id, false);
+      }
+    },
+
+    approve: async (id) => {
+      requireConnection();
+      try {
+        return acceptDocument(
+          await api.post(`/documents/${id}/approve`, { updatedAt: getSentDocument(id).updatedAt }),
+        );
+      } catch (error) {
+        if (error.status === 409) await reloadDocument(id);
+        throw error;
+      }
+    },
+
+    /** Deletes a draft, and withdraws what the server holds of it, which releases its stock. */
+    discard: async (id) => {
+      if (getDraft(id)?.wasSent !== false) {
+        requireConnection();
+        await api.delete(`/documents/${id}`).then(acceptDocument, (error) => {
+          // The send never arrived, or it was approved and only the later edits remain to discard.
+          if (!getDraft(id) || ![404, 409].includes(error.status)) throw error;
+        });
+      }
+      await removeDraft(id);
+    },
+  };
+};

@@ -1,0 +1,82 @@
+import { createStore } from '../utils/store';
+
+const MAX_STORED_QUERY_COUNT = 150;
+const RECENT_KEYS = 'recentKeys';
+
+/** Server reads by key. The last answer for each is stored, so it opens at once and works offline. */
+export const createQueryCache = ({ storage }) => {
+  const values = storage.getScope('values');
+  const queries = new Map();
+  let recentKeys = null;
+
+  const storeValue = async (key, value) => {
+    const storedKeys = recentKeys ?? (await storage.read(RECENT_KEYS)) ?? [];
+    const keys = [key, ...(recentKeys ?? storedKeys).filter((recentKey) => recentKey !== key)];
+    recentKeys = keys.slice(0, MAX_STORED_QUERY_COUNT);
+    await Promise.all([
+      storage.write(RECENT_KEYS, recentKeys),
+      values.write(key, value),
+      ...keys.slice(MAX_STORED_QUERY_COUNT).map(values.remove),
+    ]);
+  };
+
+  const createQuery = (key, isStored) => {
+    const store = createStore({ data: undefined, updatedAt: null, error: null, isFetching: false });
+    let lastRequestId = 0;
+    let lastFetchData = null;
+    let shownCount = 0;
+
+    // A failed read or write of the cache loses nothing: the server still has the data.
+    const restoration = (isStored ? values.read(key) : Promise.resolve(null))
+      .then((value) => value && store.getState().data === undefined && store.setState(value))
+      .catch(() => {});
+
+    /** Also discards the answer of any request in flight, which is older. */
+    const setData = (data, updatedAt = Date.now()) => {
+      lastRequestId += 1;
+      store.setState({ data, updatedAt, error: null, isFetching: false });
+      if (isStored) storeValue(key, { data, updatedAt }).catch(() => {});
+    };
+
+    const runRequest = async (fetchData, getUpdatedAt) => {
+      const requestId = ++lastRequestId;
+      store.setState({ isFetching: true });
+      try {
+        const data = await fetchData(store.getState().data);
+        if (requestId === lastRequestId) setData(data, getUpdatedAt());
+      } catch (error) {
+        await restoration;
+        if (requestId === lastRequestId) store.setState({ error, isFetching: false });
+      }
+    };
+
+    return {
+      store,
+      setData,
+      /** Never rejects: a failure becomes the state's `error`, beside any earlier `data`. */
+      load: (fetchData) => {
+        lastFetchData = fetchData;
+        return runRequest(fetchData, Date.now);
+      },
+      /** Like `load`, for a further page: the data stays as old as its first page. */
+      extend: (fetchData) => runRequest(fetchData, () => store.getState().updatedAt),
+      /** Returns the function that undoes it. */
+      markShown: () => {
+        shownCount += 1;
+        return () => {
+          shownCount -= 1;
+        };
+      },
+      reloadIfShown: () => (shownCount > 0 ? runRequest(lastFetchData, Date.now) : undefined),
+    };
+  };
+
+  return {
+    getQuery: (keyParts, { isStored = true } = {}) => {
+      const key = JSON.stringify(keyParts);
+      if (!queries.has(key)) queries.set(key, createQuery(key, isStored));
+      return queries.get(key);
+    },
+    reloadShownQueries: () => Promise.all([...queries.values()].map((query) => query.reloadIfShown())),
+  };
+};
