@@ -16,9 +16,10 @@ import field from './locales/en/field.json';
 import invoices from './locales/en/invoices.json';
 import orders from './locales/en/orders.json';
 import owner from './locales/en/owner.json';
+import route from './locales/en/route.json';
 import { formatMagnitude } from './numbers';
 
-const en = { ...common, ...orders, ...owner, ...invoices, ...field, ...equipment };
+const en = { ...common, ...orders, ...owner, ...invoices, ...field, ...route, ...equipment };
 
 export const createI18n = () => {
   const i18n = createInstance();

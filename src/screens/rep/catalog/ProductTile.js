@@ -17,6 +17,9 @@ import PromotionBadge from './PromotionBadge';
 
 const LOW_STOCK_QTY = 24;
 
+/** Prevents a line break inside a final "450 g". */
+const keepSizeTogether = (name) => name.replace(/(\d) (?=\S{1,3}$)/, '$1\u00a0');
+
 /** An order's tile has `stockQty`, and a return's has `returnableQty`. Without `onChangeQty` it only shows. */
 const ProductTile = ({ product, price, promotions = [], stockQty, returnableQty, qty = 0, onChangeQty }) => {
   const { t } = useTranslation();
@@ -57,7 +60,7 @@ const ProductTile = ({ product, price, promotions = [], stockQty, returnableQty,
         {renderStatusBadge()}
       </View>
       <Text variant="bodyStrong" numberOfLines={3} style={styles.name}>
-        {name}
+        {keepSizeTogether(name)}
       </Text>
       <Text variant="caption" color="secondary">
         {format.join(format.unit(product.unit), packaging)}

@@ -7,6 +7,7 @@ import EmptyState from '../../../components/EmptyState';
 import IconButton from '../../../components/IconButton';
 import QueryView from '../../../components/QueryView';
 import Screen from '../../../components/Screen';
+import SummaryRow from '../../../components/SummaryRow';
 import { useDialog } from '../../../context/DialogContext';
 import { useWorkspace } from '../../../context/WorkspaceContext';
 import { isEditable } from '../../../domain/documents';
@@ -19,6 +20,9 @@ import { spacing } from '../../../styles/theme';
 import DocumentActions from './DocumentActions';
 import DocumentBanners from './DocumentBanners';
 import DocumentLineRow from './DocumentLineRow';
+
+// With more lines the totals are off the screen, so the footer repeats the total.
+const MAX_LINES_ABOVE_TOTALS = 2;
 
 const getProductId = (line) => line.productId;
 
@@ -128,7 +132,20 @@ const DocumentScreen = ({ navigation, route }) => {
           <IconButton icon="trash-outline" label={t('document.discard')} onPress={handleDiscard} />
         )
       }
-      footer={document && <DocumentActions document={document} />}
+      footer={
+        document && (
+          <>
+            {document.lineCount > MAX_LINES_ABOVE_TOTALS && (
+              <SummaryRow
+                isTotal
+                label={t('common.productCount', { count: document.lineCount })}
+                value={format.amount(document.total)}
+              />
+            )}
+            <DocumentActions document={document} />
+          </>
+        )
+      }
     >
       <QueryView query={documentQuery}>{renderLines}</QueryView>
     </Screen>

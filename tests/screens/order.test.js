@@ -1,0 +1,212 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import {
+  advanceTime,
+  launchAs,
+  openCustomer,
+  press,
+  pressTab,
+  restartApp,
+  setOnline,
+  typeText,
+} from '../support/app';
+import { createFakeServer } from '../support/fakeServer';
+import { buildCustomer, buildDocument, buildProduct, buildPromotion, REP } from '../support/fixtures';
+
+jest.useFakeTimers();
+
+const createOrderServer = (syncData, getDocumentFields = () => ({})) => {
+  const server = createFakeServer(syncData);
+  let document = null;
+  server.on('POST /documents', ({ body }) => (document = buildDocument(body, getDocumentFields(body))));
+  server.on('POST /documents/:id/approve', () => (document = { ...document, status: 'approved' }));
+  server.on(
+    'DELETE /documents/:id',
+    () => (document = { ...document, status: 'rejected', rejectionReason: 'withdrawn' }),
+  );
+  server.on('GET /documents/:id', () => document);
+  return server;
+};
+
+const buildOrder = async (qty) => {
+  await openCustomer();
+  await press('Order');
+  await press('Add Black tea');
+  await typeText('Quantity of Black tea', String(qty));
+  await press('Review order');
+};
+
+const reduceToTwoUnits = ({ lines: [line] }) => {
+  const name = { default: 'Black tea' };
+  const newLine = { ...line, name, unit: 'pack', freeQty: 0, qty: 2, lineTotal: 10 };
+  const adjustment = { productId: line.productId, name, reason: 'stock', old: line, new: newLine };
+  return { status: 'adjusted', lines: [newLine], adjustments: [adjustment], subtotal: 10, total: 10 };
+};
+
+test('acceptance check 4: offline, the catalog loads and the draft saves', async () => {
+  const device = await launchAs(REP, createOrderServer());
+  await setOnline(device, false);
+  await restartApp(device);
+
+  await buildOrder(4);
+  await press('Save Draft');
+  await restartApp(device);
+  await pressTab('Documents');
+
+  expect(screen.getByRole('button', { name: 'Corner shop' })).toHaveTextContent(/₼20.00Draft/);
+});
+
+test('acceptance check 5: offline, Send is blocked and the status stays draft', async () => {
+  const device = await launchAs(REP, createOrderServer());
+  await setOnline(device, false);
+  await buildOrder(4);
+
+  await press('Send');
+
+  expect(screen.getByText('Connection needed to send')).toBeOnTheScreen();
+  expect(screen.getByText('Draft')).toBeOnTheScreen();
+});
+
+test('acceptance check 6: 10% off 4 units at 5.00 is a discount of 2.00 and a total of 18.00', async () => {
+  await launchAs(REP, createOrderServer({ promotions: [buildPromotion({ value: 10 })] }));
+
+  await buildOrder(4);
+
+  expect(screen.getByText('−₼2.00')).toBeOnTheScreen();
+  expect(screen.getAllByText('₼18.00')).toHaveLength(2);
+});
+
+test('acceptance check 7: buy 5 get 1 prices 2 of 11 units at zero', async () => {
+  await launchAs(
+    REP,
+    createOrderServer({ promotions: [buildPromotion({ type: 'buyXgetY', buyQty: 5, freeQty: 1 })] }),
+  );
+
+  await buildOrder(11);
+
+  expect(screen.getByText('9 paid + 2 free')).toBeOnTheScreen();
+  expect(screen.getAllByText('₼45.00')).toHaveLength(2);
+});
+
+test('acceptance check 8: a reduced line makes the order adjusted, with a note and Approve enabled', async () => {
+  await launchAs(REP, createOrderServer({}, reduceToTwoUnits));
+  await buildOrder(4);
+
+  await press('Send');
+
+  expect(screen.getByText('Adjusted')).toBeOnTheScreen();
+  expect(screen.getByText('4 → 2: no more in stock')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Approve' })).toBeEnabled();
+});
+
+test('a line says how many more units earn the next free one', async () => {
+  await launchAs(
+    REP,
+    createOrderServer({ promotions: [buildPromotion({ type: 'buyXgetY', buyQty: 5, freeQty: 1 })] }),
+  );
+
+  await buildOrder(11);
+
+  expect(screen.getByText('4 more for another free')).toBeOnTheScreen();
+});
+
+test('adding a case twice gives one line of both cases', async () => {
+  await launchAs(REP, createOrderServer({ catalog: [buildProduct({ unitsPerCase: 3 })] }));
+  await openCustomer();
+  await press('Order');
+
+  await press('Add a case of Black tea');
+  await press('Add a case of Black tea');
+
+  expect(screen.getByLabelText('Quantity of Black tea')).toHaveDisplayValue('6');
+});
+
+test("the customer's price list replaces the product's price", async () => {
+  const priceLists = [{ name: 'key accounts', prices: { 1: 4.5 } }];
+  await launchAs(
+    REP,
+    createOrderServer({ priceLists, customers: [buildCustomer({ priceList: 'key accounts' })] }),
+  );
+
+  await buildOrder(2);
+
+  expect(screen.getByText('₼4.50 per pack')).toBeOnTheScreen();
+});
+
+test('an order above the available credit warns and can still be sent', async () => {
+  await launchAs(REP, createOrderServer({ customers: [buildCustomer({ creditLimit: 100, balance: 90 })] }));
+
+  await buildOrder(4);
+
+  expect(screen.getByText(/₼10.00 over the available credit/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Send' })).toBeEnabled();
+});
+
+test('Approve locks the document', async () => {
+  await launchAs(REP, createOrderServer());
+  await buildOrder(4);
+  await press('Send');
+
+  await press('Approve');
+
+  expect(screen.getByText('Approved')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Quantity of Black tea')).toBeNull();
+});
+
+test('a double tap on Send does not approve', async () => {
+  const server = createOrderServer();
+  await launchAs(REP, server);
+  await buildOrder(4);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Send' }));
+  await advanceTime(200);
+  await press('Approve');
+
+  expect(server.getRequests('POST /documents/:id/approve')).toEqual([]);
+});
+
+test('editing a confirmed order makes it a draft again', async () => {
+  await launchAs(REP, createOrderServer());
+  await buildOrder(4);
+  await press('Send');
+
+  await press('More Black tea');
+
+  expect(screen.getByText('Draft')).toBeOnTheScreen();
+});
+
+test('an approved order can be copied to a new draft', async () => {
+  const server = createOrderServer();
+  await launchAs(REP, server);
+  await buildOrder(4);
+  await press('Send');
+  await press('Approve');
+
+  await press('Copy to draft');
+  await press('Send');
+
+  const [original, copy] = server.getRequests('POST /documents').map((request) => request.body);
+  expect(copy.lines).toEqual(original.lines);
+  expect(copy.id).not.toBe(original.id);
+});
+
+test('discarding a confirmed order withdraws it from the server', async () => {
+  const server = createOrderServer();
+  await launchAs(REP, server);
+  await buildOrder(4);
+  await press('Send');
+
+  await press('Discard');
+  fireEvent.press(screen.getAllByRole('button', { name: 'Discard' }).at(-1));
+  await advanceTime();
+
+  expect(server.getRequests('DELETE /documents/:id')).toHaveLength(1);
+});
+
+test('a draft that the phone could not store says so', async () => {
+  const device = await launchAs(REP, createOrderServer());
+  device.storage.setItem = () => Promise.reject(new Error('disk full'));
+
+  await buildOrder(4);
+
+  expect(screen.getByText('Draft not saved')).toBeOnTheScreen();
+});

@@ -1,0 +1,85 @@
+import { createFakeDevice } from '../support/fakeDevice';
+import { createFakeServer, Problem } from '../support/fakeServer';
+import { buildCustomer, buildDocument, OTHER_REP, REP } from '../support/fixtures';
+import { flushPromises, launchServices, signInTo } from '../support/services';
+
+jest.useFakeTimers();
+
+const startWithDraft = async () => {
+  const server = createFakeServer();
+  server.on('POST /documents', ({ body }) => buildDocument(body));
+  const device = createFakeDevice(server);
+  const services = await launchServices(device);
+  const { documents } = await signInTo(services, REP);
+  const id = documents.openDraft('order', buildCustomer());
+  documents.setQuantity(id, '1', 3);
+  await flushPromises();
+  return { server, device, services, documents, id };
+};
+
+const getDrafts = (workspace) => Object.values(workspace.documents.store.getState().drafts);
+
+test('a document that was sending at a restart is a draft', async () => {
+  const { server, device, documents, id } = await startWithDraft();
+  server.on('POST /documents', () => new Promise(() => {}));
+  documents.send(id);
+  await flushPromises();
+
+  const workspace = (await launchServices(device)).getWorkspace();
+
+  expect(workspace.documents.store.getState()).toMatchObject({ drafts: { [id]: { id } }, sendingIds: [] });
+});
+
+test('a send that gets no answer in 15 s fails and keeps the draft', async () => {
+  const { server, services, documents, id } = await startWithDraft();
+  server.on(
+    'POST /documents',
+    ({ signal }) => new Promise((_, reject) => signal.addEventListener('abort', reject)),
+  );
+
+  const failure = documents.send(id).catch((error) => error);
+  await jest.advanceTimersByTimeAsync(15_000);
+
+  expect(await failure).toMatchObject({ code: 'timeout' });
+  expect(getDrafts(services.getWorkspace())).toHaveLength(1);
+});
+
+test('an edit is later than the version before it, even if the clock was set back', async () => {
+  const { server, documents, id } = await startWithDraft();
+  await documents.send(id);
+  jest.setSystemTime(Date.now() - 3_600_000);
+
+  documents.setQuantity(id, '1', 4);
+  await documents.send(id);
+
+  const [first, second] = server.getRequests('POST /documents').map(({ body }) => Date.parse(body.updatedAt));
+  expect(second).toBeGreaterThan(first);
+});
+
+test('edits to a document that turns out to be approved move to a new draft', async () => {
+  const { server, services, documents, id } = await startWithDraft();
+  const document = await documents.send(id);
+  documents.setQuantity(id, '1', 4);
+  server.on('POST /documents', () => Promise.reject(new Problem(409, 'document_locked')));
+  server.on('GET /documents/:id', { ...document, status: 'approved' });
+
+  await expect(documents.send(id)).rejects.toMatchObject({ code: 'document_locked' });
+
+  expect(getDrafts(services.getWorkspace())).toMatchObject([{ wasSent: false, lines: [{ qty: 4 }] }]);
+});
+
+test('a draft survives sign-out', async () => {
+  const { services, id } = await startWithDraft();
+
+  await services.session.signOut();
+
+  expect(getDrafts(await signInTo(services, REP))).toMatchObject([{ id }]);
+});
+
+test('another user of the phone does not see a draft', async () => {
+  const { services } = await startWithDraft();
+
+  await services.session.signOut();
+
+  expect(getDrafts(await signInTo(services, OTHER_REP))).toEqual([]);
+});
