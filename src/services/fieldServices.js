@@ -1,37 +1,43 @@
 import { createDocuments } from './documents';
+import { createOutbox } from './outbox';
 import { createSnapshot } from './snapshot';
+import { createVisits } from './visits';
 
 /** The services that only a representative has, and the order in which they load and refresh. */
 export const createFieldServices = (dependencies) => {
   const { api, device, cacheStorage, workStorage } = dependencies;
   const snapshot = createSnapshot({ api, storage: cacheStorage.getScope('snapshot') });
+  const outbox = createOutbox({ ...dependencies, storage: workStorage.getScope('outbox') });
+  const visits = createVisits({ ...dependencies, snapshot, outbox });
   const documents = createDocuments({
     ...dependencies,
     snapshot,
     createId: device.createId,
-    getVisitId: () => null,
+    getVisitId: visits.getVisitId,
     draftStorage: workStorage.getScope('drafts'),
   });
   let snapshotLoading = null;
 
   return {
-    services: { snapshot, documents },
+    services: { snapshot, documents, outbox, visits },
 
     /** Resolves once the unsent work is loaded. The snapshot goes on loading behind the first screen. */
     start: async () => {
-      await documents.load();
+      await Promise.all([documents.load(), outbox.start()]);
       snapshotLoading = snapshot.load();
     },
 
     refresh: async () => {
       await snapshotLoading;
-      await snapshot.refresh();
+      await outbox.flushAndRefresh(snapshot.refresh);
     },
 
     countUnsentItems: () =>
+      outbox.listUnsentItems().length +
       Object.values(documents.store.getState().drafts).filter((draft) => draft.lines.length > 0).length,
-    retryFailedItems: async () => {},
-    getSyncError: () => snapshot.store.getState().error,
-    stop: () => {},
+    retryFailedItems: outbox.retryFailedItems,
+    getSyncError: () =>
+      snapshot.store.getState().error ?? outbox.listUnsentItems().find((item) => item.error)?.error,
+    stop: outbox.stop,
   };
 };

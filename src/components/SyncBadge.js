@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useWorkspace } from '../context/WorkspaceContext';
+import { isUnsent } from '../domain/outboxItems';
+import { useOutboxItems } from '../hooks/useFieldWork';
+import { useSnapshot } from '../hooks/useSnapshot';
+import { sizes } from '../styles/theme';
+import Badge from './Badge';
+import { SYNC_STATE_STYLES } from './SyncStateBadge';
+import Touchable from './Touchable';
+
+/** The last sync time and the count of unsent items. It opens the outbox. */
+const SyncBadge = () => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { format } = useWorkspace();
+  const syncedAt = useSnapshot((state) => state.syncedAt);
+  const unsentItems = useOutboxItems().filter(isUnsent);
+
+  const count = unsentItems.length;
+  const hasFailed = unsentItems.some((item) => item.syncState === 'failed');
+  const syncState = hasFailed ? 'failed' : count > 0 || !syncedAt ? 'pending' : 'synced';
+  const time = syncedAt && format.timestamp(syncedAt);
+  const countLabel = hasFailed ? t('syncBadge.notSent', { count }) : t('syncBadge.waiting', { count });
+  const timeLabel = time ? t('syncBadge.syncedAt', { time }) : t('outbox.neverSynced');
+  const label = count > 0 ? format.join(time, countLabel) : timeLabel;
+
+  return (
+    <Touchable
+      aria-label={t('syncBadge.label', { status: label })}
+      onPress={() => navigation.navigate('Outbox')}
+      style={styles.target}
+    >
+      <Badge label={label} numberOfLines={2} {...SYNC_STATE_STYLES[syncState]} />
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  target: { minHeight: sizes.touchTarget, maxWidth: 160, flexShrink: 1, justifyContent: 'center' },
+});
+
+export default SyncBadge;

@@ -1,0 +1,104 @@
+import { getToday } from '../domain/calendar';
+import { findOpenVisit, mergeVisits } from '../domain/visits';
+import { createSerialQueue } from '../utils/async';
+
+const GPS_TIMEOUT_MS = 10_000;
+
+export class VisitError extends Error {
+  constructor(code, message) {
+    super(message);
+    this.code = code;
+  }
+}
+
+/** Resolves to null if the permission is denied, or if the GPS fails or times out. */
+const findPosition = async (location) => {
+  let timer = null;
+  try {
+    if (!(await location.requestPermission())) return null;
+    const timeout = new Promise((resolve) => {
+      timer = setTimeout(resolve, GPS_TIMEOUT_MS, null);
+    });
+    return await Promise.race([location.getPosition(), timeout]);
+  } catch {
+    return null;
+  } finally {
+    clearTimeout(timer);
+  }
+};
+
+/** Visits, skips and the cash taken in a visit. They have no state beyond the snapshot and the outbox. */
+export const createVisits = ({ company, device, snapshot, outbox }) => {
+  // A second start must see the result of the first, which may still be waiting for the GPS.
+  const runInOrder = createSerialQueue();
+
+  const getOpenVisit = () =>
+    findOpenVisit(mergeVisits(snapshot.store.getState(), outbox.store.getState().items));
+
+  const getVisitId = (outletId) => {
+    const visit = getOpenVisit();
+    return visit?.outletId === outletId ? visit.id : null;
+  };
+
+  const findTodayStopId = (outletId) =>
+    snapshot.store
+      .getState()
+      .route.find((stop) => stop.outletId === outletId && stop.date === getToday(company))?.id ?? null;
+
+  const enqueueVisit = ({ id, stopId, outletId, outletName, startedAt, endedAt, startLat, startLng }) => {
+    const body = { id, stopId, outletId, startedAt, endedAt, startLat, startLng };
+    return outbox.enqueue({ kind: 'visit', body, outletId, outletName });
+  };
+
+  const startVisit = async (customer, stopId) => {
+    const openVisit = getOpenVisit();
+    if (openVisit?.outletId === customer.id) return openVisit;
+    if (openVisit) throw new VisitError('visit_open', `visit id=${openVisit.id} is still open`);
+
+    const startedAt = new Date().toISOString();
+    const position = await findPosition(device.location);
+    await enqueueVisit({
+      id: device.createId(),
+      stopId: stopId ?? findTodayStopId(customer.id),
+      outletId: customer.id,
+      outletName: customer.name,
+      startedAt,
+      endedAt: null,
+      startLat: position?.lat ?? null,
+      startLng: position?.lng ?? null,
+    });
+    return getOpenVisit();
+  };
+
+  const closeVisit = async () => {
+    const visit = getOpenVisit();
+    if (visit) await enqueueVisit({ ...visit, endedAt: new Date().toISOString() });
+  };
+
+  return {
+    getOpenVisit,
+    /** The id of the visit that is open at the outlet, or null. */
+    getVisitId,
+
+    /** Resolves to the open visit. `stopId` defaults to the outlet's stop of today, if it has one. */
+    start: (customer, stopId) => runInOrder(() => startVisit(customer, stopId)),
+
+    close: () => runInOrder(closeVisit),
+
+    skip: ({ id: stopId, outletId }, reason) => {
+      const body = { id: device.createId(), stopId, reason, skippedAt: new Date().toISOString() };
+      const outletName = snapshot.store.getState().customersById.get(outletId)?.name ?? '';
+      return outbox.enqueue({ kind: 'skip', body, outletId, outletName });
+    },
+
+    /** Resolves to the payment's id once it is stored. */
+    recordPayment: async ({ id: outletId, name: outletName }, { amount, note }) => {
+      const visitId = getVisitId(outletId);
+      if (!visitId) throw new VisitError('visit_required', `no visit is open at outletId=${outletId}`);
+      const createdAt = new Date().toISOString();
+      const body = { id: device.createId(), outletId, visitId, amount, note, createdAt };
+      await outbox.enqueue({ kind: 'payment', body, outletId, outletName });
+      return body.id;
+    },
+  };
+};
