@@ -1,6 +1,11 @@
 import * as Notifications from 'expo-notifications';
+import { createSerialQueue } from '../utils/async';
+import { createSerialQueue } from '../utils/async';
 
 const CHANNEL_ID = 'reminders';
+
+// Overlapping replacements would interleave, and leave notifications scheduled after sign-out.
+const enqueue = createSerialQueue();
 
 // Without a handler, a notification that fires while the app is open is not shown.
 Notifications.setNotificationHandler({
@@ -11,6 +16,21 @@ Notifications.setNotificationHandler({
     shouldSetBadge: false,
   }),
 });
+
+// Overlapping replacements would leave notifications of the earlier list scheduled.
+const enqueue = createSerialQueue();
+
+const replaceScheduled = async (scheduledNotifications) => {
+  await Notifications.cancelAllScheduledNotificationsAsync();
+  // iOS rejects a date that has passed.
+  for (const { id, title, body, date } of scheduledNotifications.filter((item) => item.date > Date.now())) {
+    await Notifications.scheduleNotificationAsync({
+      identifier: id,
+      content: { title, body },
+      trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date, channelId: CHANNEL_ID },
+    });
+  }
+};
 
 export const notifications = {
   requestPermission: async ({ channelName }) => {
@@ -23,14 +43,5 @@ export const notifications = {
   },
 
   /** @param {{ id: string, title: string, body: string, date: Date }[]} scheduledNotifications */
-  replaceScheduled: async (scheduledNotifications) => {
-    await Notifications.cancelAllScheduledNotificationsAsync();
-    for (const { id, title, body, date } of scheduledNotifications) {
-      await Notifications.scheduleNotificationAsync({
-        identifier: id,
-        content: { title, body },
-        trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date, channelId: CHANNEL_ID },
-      });
-    }
-  },
+  replaceScheduled: (scheduledNotifications) => enqueue(() => replaceScheduled(scheduledNotifications)),
 };

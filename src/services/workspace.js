@@ -2,6 +2,7 @@ import { coalesceCalls } from '../utils/async';
 import { createFieldServices } from './fieldServices';
 import { createLiveUpdates } from './liveUpdates';
 import { createQueryCache } from './queryCache';
+import { createReminders } from './reminders';
 
 /**
  * The services of one signed-in user, and when they refresh.
@@ -13,6 +14,7 @@ export const createWorkspace = (dependencies) => {
   const { role, api, device, connection, cacheStorage, getToken, refreshProfile } = dependencies;
   const queryCache = createQueryCache({ storage: cacheStorage.getScope('queries') });
   const fieldServices = role === 'rep' ? createFieldServices({ ...dependencies, queryCache }) : null;
+  const reminders = role === 'owner' ? createReminders(dependencies) : null;
   let isStopped = false;
   let subscriptions = [];
 
@@ -42,6 +44,7 @@ export const createWorkspace = (dependencies) => {
     connection,
     queryCache,
     cacheStorage,
+    reminders,
     ...fieldServices?.services,
     refresh,
     countUnsentItems: () => fieldServices?.countUnsentItems() ?? 0,
@@ -64,6 +67,7 @@ export const createWorkspace = (dependencies) => {
       subscriptions.forEach((unsubscribe) => unsubscribe());
       liveUpdates.disconnect();
       fieldServices?.stop();
+      reminders?.stop();
     },
   };
 };
