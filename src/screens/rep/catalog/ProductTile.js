@@ -1,19 +1,19 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import AddCaseButton from '../../../components/AddCaseButton';
 import Badge from '../../../components/Badge';
 import Card from '../../../components/Card';
 import Icon from '../../../components/Icon';
+import PromotionBadge from '../../../components/PromotionBadge';
 import Stepper from '../../../components/Stepper';
 import Text from '../../../components/Text';
 import Touchable from '../../../components/Touchable';
 import { MAX_QTY } from '../../../config/limits';
 import { useDevice } from '../../../context/ServicesContext';
 import { useWorkspace } from '../../../context/WorkspaceContext';
+import { describeCases } from '../../../i18n/describeCases';
 import { colors, radius, sizes, spacing } from '../../../styles/theme';
-import AddCaseButton from './AddCaseButton';
-import { describeCases } from './describeCases';
-import PromotionBadge from './PromotionBadge';
 
 const LOW_STOCK_QTY = 24;
 

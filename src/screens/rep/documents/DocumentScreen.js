@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../../components/Button';
 import CardList from '../../../components/CardList';
+import DocumentLineRow from '../../../components/DocumentLineRow';
 import DocumentTotals from '../../../components/DocumentTotals';
 import EmptyState from '../../../components/EmptyState';
 import IconButton from '../../../components/IconButton';
@@ -19,7 +20,6 @@ import { useSnapshot } from '../../../hooks/useSnapshot';
 import { spacing } from '../../../styles/theme';
 import DocumentActions from './DocumentActions';
 import DocumentBanners from './DocumentBanners';
-import DocumentLineRow from './DocumentLineRow';
 
 // With more lines the totals are off the screen, so the footer repeats the total.
 const MAX_LINES_ABOVE_TOTALS = 2;

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import Badge from '../../../components/Badge';
-import { useWorkspace } from '../../../context/WorkspaceContext';
+import { useWorkspace } from '../context/WorkspaceContext';
+import Badge from './Badge';
 
 const PromotionBadge = ({ promotion }) => {
   const { t } = useTranslation();

@@ -1,17 +1,17 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Badge from '../../../components/Badge';
-import Stepper from '../../../components/Stepper';
-import Text from '../../../components/Text';
-import { MAX_QTY } from '../../../config/limits';
-import { useWorkspace } from '../../../context/WorkspaceContext';
-import { addAmounts } from '../../../domain/money';
-import { spacing } from '../../../styles/theme';
-import AddCaseButton from '../catalog/AddCaseButton';
-import { describeCases } from '../catalog/describeCases';
-import PromotionBadge from '../catalog/PromotionBadge';
+import { MAX_QTY } from '../config/limits';
+import { useWorkspace } from '../context/WorkspaceContext';
+import { addAmounts } from '../domain/money';
+import { describeCases } from '../i18n/describeCases';
+import { spacing } from '../styles/theme';
+import AddCaseButton from './AddCaseButton';
 import AdjustmentBadge from './AdjustmentBadge';
+import Badge from './Badge';
+import PromotionBadge from './PromotionBadge';
+import Stepper from './Stepper';
+import Text from './Text';
 
 /** A line of a draft or of the server's document. Without `onChangeQty` it is read-only. */
 const DocumentLineRow = ({ line, adjustment, unitsPerCase = 1, maxQty = MAX_QTY, onChangeQty }) => {
