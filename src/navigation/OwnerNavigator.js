@@ -1,17 +1,41 @@
 import { useTranslation } from 'react-i18next';
-import AccountScreen from '../screens/owner/AccountScreen';
+import { useReminderScheduling } from '../hooks/useReminders';
+import AccountScreen from '../screens/owner/account/AccountScreen';
+import ApprovedDocumentScreen from '../screens/owner/account/ApprovedDocumentScreen';
+import RemindersScreen from '../screens/owner/reminders/RemindersScreen';
+import RepresentativeScreen from '../screens/owner/representative/RepresentativeScreen';
+import ScheduleScreen from '../screens/owner/schedule/ScheduleScreen';
 import { Stack, stackOptions, Tabs, tabsProps } from './navigators';
 import { commonScreens } from './commonScreens';
 
+// Every tab mounts at launch and stores its data, so a tab that was never visited opens offline.
+const tabOptions = { ...tabsProps.screenOptions, lazy: false };
+
 const OwnerTabs = () => {
   const { t } = useTranslation();
+  useReminderScheduling();
 
   return (
-    <Tabs.Navigator {...tabsProps}>
+    <Tabs.Navigator {...tabsProps} screenOptions={tabOptions}>
       <Tabs.Screen
         name="Account"
         component={AccountScreen}
         options={{ title: t('tabs.account'), iconName: 'wallet' }}
+      />
+      <Tabs.Screen
+        name="Schedule"
+        component={ScheduleScreen}
+        options={{ title: t('tabs.schedule'), iconName: 'calendar' }}
+      />
+      <Tabs.Screen
+        name="Reminders"
+        component={RemindersScreen}
+        options={{ title: t('tabs.reminders'), iconName: 'notifications' }}
+      />
+      <Tabs.Screen
+        name="Representative"
+        component={RepresentativeScreen}
+        options={{ title: t('tabs.representative'), iconName: 'person' }}
       />
     </Tabs.Navigator>
   );
@@ -20,6 +44,7 @@ const OwnerTabs = () => {
 const OwnerNavigator = () => (
   <Stack.Navigator screenOptions={stackOptions}>
     <Stack.Screen name="Tabs" component={OwnerTabs} />
+    <Stack.Screen name="Document" component={ApprovedDocumentScreen} />
     {commonScreens}
   </Stack.Navigator>
 );

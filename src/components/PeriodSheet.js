@@ -1,0 +1,87 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useDevice } from '../context/ServicesContext';
+import { useWorkspace } from '../context/WorkspaceContext';
+import { getPeriodRange } from '../domain/periods';
+import { spacing } from '../styles/theme';
+import Button from './Button';
+import Card from './Card';
+import FittedText from './FittedText';
+import PeriodPresetChips from './PeriodPresetChips';
+import Sheet from './Sheet';
+import Text from './Text';
+
+const SUGGESTED_PERIOD = { preset: 'days30' };
+
+/** Chooses one of `presets` or two dates. `onClose` gets the new period, or nothing when dismissed. */
+const PeriodSheet = ({ period, presets, onClose }) => {
+  const { t } = useTranslation();
+  const { format, today } = useWorkspace();
+  const { DatePicker } = useDevice();
+  const [range, setRange] = useState({
+    ...getPeriodRange(SUGGESTED_PERIOD, today),
+    ...getPeriodRange(period, today),
+  });
+  const [editedEnd, setEditedEnd] = useState(null);
+
+  const handlePick = (date) => {
+    setRange({ ...range, [editedEnd]: date });
+    setEditedEnd(null);
+  };
+
+  return (
+    <Sheet title={t('period.title')} onClose={onClose}>
+      <ScrollView contentContainerStyle={styles.content}>
+        {presets && (
+          <View style={styles.presets}>
+            <PeriodPresetChips presets={presets} period={period} onChange={onClose} />
+          </View>
+        )}
+        <View style={styles.ends}>
+          {['from', 'to'].map((end) => (
+            <Card
+              key={end}
+              variant={end === editedEnd ? 'active' : undefined}
+              aria-expanded={end === editedEnd}
+              onPress={() => setEditedEnd(end === editedEnd ? null : end)}
+              style={styles.end}
+            >
+              <Text variant="caption" color="secondary">
+                {t(`period.${end}`)}
+              </Text>
+              <FittedText variant="largeStrong" color="primary">
+                {format.dateWithYear(range[end])}
+              </FittedText>
+            </Card>
+          ))}
+        </View>
+        {editedEnd && (
+          <View style={styles.picker}>
+            <DatePicker
+              key={editedEnd}
+              value={range[editedEnd]}
+              minDate={editedEnd === 'to' ? range.from : undefined}
+              maxDate={editedEnd === 'from' ? range.to : today}
+              language={format.language}
+              onPick={handlePick}
+              onDismiss={() => setEditedEnd(null)}
+            />
+          </View>
+        )}
+        <Button label={t('period.apply')} onPress={() => onClose(range)} />
+      </ScrollView>
+    </Sheet>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.gap, paddingHorizontal: spacing.gutter },
+  presets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  ends: { flexDirection: 'row', gap: spacing.gap },
+  end: { flex: 1, padding: spacing.gap },
+  // The iOS calendar needs the full width of a small phone.
+  picker: { alignItems: 'center', marginHorizontal: -spacing.gutter },
+});
+
+export default PeriodSheet;

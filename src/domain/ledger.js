@@ -1,0 +1,14 @@
+import { sumAmounts } from './money';
+
+const ENTRY_TYPES = ['purchase', 'payment', 'return', 'adjustment'];
+
+/** The signed effect on the debt. The server sends every amount as positive, except an adjustment's. */
+export const getBalanceChange = ({ type, amount }) =>
+  type === 'payment' || type === 'return' ? -amount : amount;
+
+/** Returns `{ type, total }` for each type that occurs, with `total` signed as a balance change. */
+export const sumEntriesByType = (entries) =>
+  ENTRY_TYPES.flatMap((type) => {
+    const typeEntries = entries.filter((entry) => entry.type === type);
+    return typeEntries.length > 0 ? [{ type, total: sumAmounts(typeEntries, getBalanceChange) }] : [];
+  });

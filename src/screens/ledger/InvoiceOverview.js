@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Banner from '../../components/Banner';
+import Card from '../../components/Card';
+import Divider from '../../components/Divider';
+import InvoiceStatusBadge from '../../components/InvoiceStatusBadge';
+import SummaryRow from '../../components/SummaryRow';
+import Text from '../../components/Text';
+import { useWorkspace } from '../../context/WorkspaceContext';
+import { countDaysBetween } from '../../domain/calendar';
+import { isCreditNote } from '../../domain/invoices';
+import { spacing } from '../../styles/theme';
+import { listInvoiceTotals } from './listInvoiceTotals';
+
+/** Everything but the lines. It comes before them, since an invoice can have hundreds. */
+const InvoiceOverview = ({ invoice }) => {
+  const { t } = useTranslation();
+  const { format, today } = useWorkspace();
+  const overdueDayCount = countDaysBetween(invoice.dueDate, today);
+  const isOverdue = invoice.remainingAmount > 0 && overdueDayCount > 0;
+
+  return (
+    <>
+      {isOverdue && (
+        <Banner
+          tone="danger"
+          icon="alert-circle-outline"
+          title={t('invoice.overdue', { count: overdueDayCount })}
+          message={t('invoices.amountLeft', { amount: format.amount(invoice.remainingAmount) })}
+        />
+      )}
+      <Card style={styles.card}>
+        <View style={styles.heading}>
+          <View style={styles.outlet}>
+            <Text variant="largeStrong">{invoice.outletName}</Text>
+            {Boolean(invoice.outletAddress) && (
+              <Text variant="caption" color="secondary">
+                {invoice.outletAddress}
+              </Text>
+            )}
+          </View>
+          <InvoiceStatusBadge invoice={invoice} />
+        </View>
+        <Divider />
+        <SummaryRow label={t('invoice.date')} value={format.dateWithYear(invoice.date)} />
+        {!isCreditNote(invoice) && (
+          <SummaryRow
+            label={t('invoice.dueDate')}
+            value={format.dateWithYear(invoice.dueDate)}
+            valueColor={isOverdue ? 'danger' : undefined}
+          />
+        )}
+        <Divider />
+        {listInvoiceTotals(invoice, { t, format }).map(({ label, value, isMain, color }) => (
+          <SummaryRow key={label} label={label} value={value} valueColor={color} isTotal={isMain} />
+        ))}
+      </Card>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { gap: 10 },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  outlet: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+});
+
+export default InvoiceOverview;

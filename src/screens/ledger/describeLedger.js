@@ -1,0 +1,11 @@
+/** Text that the ledger's screens and PDFs share. */
+
+/** A negative balance is money that the supplier holds for the shop. */
+export const describeBalance = (balance, { t, format }) =>
+  balance < 0 ? t('statement.amountInCredit', { amount: format.amount(-balance) }) : format.amount(balance);
+
+/** Returns the parts to join: how it was paid, the invoice or receipt number, and the note. */
+export const listEntryDetails = (entry, { t, format }) =>
+  [entry.isCash && t('statement.cash'), entry.reference && format.code(entry.reference), entry.note].filter(
+    Boolean,
+  );

@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import CardList from '../../components/CardList';
+import EmptyState from '../../components/EmptyState';
+import ListRow from '../../components/ListRow';
+import QueryView from '../../components/QueryView';
+import Screen from '../../components/Screen';
+import { useWorkspace } from '../../context/WorkspaceContext';
+import { sumAmounts } from '../../domain/money';
+import { groupByMonth } from '../../domain/periods';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { listEntryDetails } from '../ledger/describeLedger';
+
+const PaymentsScreen = ({ navigation }) => {
+  const { t } = useTranslation();
+  const { format } = useWorkspace();
+  const query = usePagedQuery(['paymentRecord'], '/ledger', { type: 'payment' });
+
+  const buildSections = (page) =>
+    groupByMonth(page.items).map(({ month, items }, index, groups) => {
+      // The oldest loaded month may continue on the next page, so its total is not known yet.
+      const isComplete = !page.nextCursor || index < groups.length - 1;
+      const total = format.amount(sumAmounts(items, (payment) => payment.amount));
+      return { key: month, title: format.month(month), detail: isComplete ? total : '', items };
+    });
+
+  const renderPayment = (payment) => (
+    <ListRow
+      icon={payment.isCash ? 'cash-outline' : 'arrow-down'}
+      iconTone="success"
+      title={payment.outletName}
+      subtitle={format.join(format.date(payment.date), ...listEntryDetails(payment, { t, format }))}
+      value={format.amount(payment.amount)}
+      valueColor="success"
+      onPress={() =>
+        navigation.navigate('Statement', { outletId: payment.outletId, outletName: payment.outletName })
+      }
+    />
+  );
+
+  return (
+    <Screen title={t('paymentRecord.title')} subtitle={t('invoices.allOutlets')}>
+      <QueryView query={query}>
+        {(page) => (
+          <CardList
+            sections={buildSections(page)}
+            renderItem={renderPayment}
+            empty={
+              <EmptyState
+                icon="cash-outline"
+                title={t('paymentRecord.empty')}
+                message={t('paymentRecord.emptyHint')}
+              />
+            }
+            paging={query}
+            onRefresh={query.reload}
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+};
+
+export default PaymentsScreen;
