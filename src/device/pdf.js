@@ -3,7 +3,20 @@ import { File, Paths } from 'expo-file-system';
 import * as Print from 'expo-print';
 import * as Sharing from 'expo-sharing';
 
-const A4_POINTS = { width: 595, height: 842 };
+const MARGIN_POINTS = 36;
+
+const PRINT_OPTIONS = {
+  // A4, in points.
+  width: 595,
+  height: 842,
+  // iOS only. Android takes its margins from the document's `@page` rule.
+  margins: { top: MARGIN_POINTS, right: MARGIN_POINTS, bottom: MARGIN_POINTS, left: MARGIN_POINTS },
+  // Android only. The default follows the phone's font size.
+  textZoom: 100,
+};
+
+// A name can hold a supplier's invoice number, such as "A/17". These characters break a path or a file URI.
+const toSafeFileName = (fileName) => fileName.replace(/[/\\:*?"<>|#%^`[\]{}]/g, '-');
 
 export const pdf = {
   /** expo-print has no base URL on Android, so a template embeds its fonts. */
@@ -14,9 +27,14 @@ export const pdf = {
 
   /** Prints `html` to a PDF named `fileName`, and opens the share sheet. */
   share: async ({ html, fileName }) => {
-    const { uri } = await Print.printToFileAsync({ html, ...A4_POINTS });
-    const namedFile = new File(Paths.cache, fileName);
+    const { uri } = await Print.printToFileAsync({ html, ...PRINT_OPTIONS });
+    const namedFile = new File(Paths.cache, toSafeFileName(fileName));
     await new File(uri).move(namedFile, { overwrite: true });
-    await Sharing.shareAsync(namedFile.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+    try {
+      await Sharing.shareAsync(namedFile.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+    } catch (error) {
+      // Android refuses a second share sheet while the first is open, which is no failure to the user.
+      if (error.code !== 'ERR_SHARING_IN_PROGRESS') throw error;
+    }
   },
 };
