@@ -1,0 +1,78 @@
+import { useTranslation } from 'react-i18next';
+import Banner from '../../../components/Banner';
+import EmptyState from '../../../components/EmptyState';
+import QueryView from '../../../components/QueryView';
+import RowGroup from '../../../components/RowGroup';
+import Screen from '../../../components/Screen';
+import ScrollContent from '../../../components/ScrollContent';
+import Text from '../../../components/Text';
+import { useWorkspace } from '../../../context/WorkspaceContext';
+import { getDueReminders, getNotificationTime } from '../../../domain/reminders';
+import { useReminders, useReminderToggle } from '../../../hooks/useReminders';
+import { useStore } from '../../../hooks/useStore';
+import { sortBy } from '../../../utils/collections';
+import ReminderRow from './ReminderRow';
+import ReorderButton from './ReorderButton';
+
+const RemindersScreen = () => {
+  const { t } = useTranslation();
+  const { company, today, format, refresh, reminders } = useWorkspace();
+  const query = useReminders();
+  const { triggers, error } = useStore(reminders.store);
+  const handleToggle = useReminderToggle();
+  const items = sortBy(query.data ?? [], (reminder) => reminder.nextDate);
+
+  const renderList = () => (
+    <>
+      {error && (
+        <Banner
+          tone="danger"
+          icon="alert-circle-outline"
+          title={t('reminders.notScheduled')}
+          message={t('common.tryAgain')}
+          onPress={() => reminders.reschedule()}
+        />
+      )}
+      <Text variant="caption" color="secondary">
+        {t('reminders.switchHint', { time: format.time(getNotificationTime(today, company)) })}
+      </Text>
+      <RowGroup>
+        {items.map((reminder) => (
+          <ReminderRow
+            key={reminder.productId}
+            reminder={reminder}
+            isEnabled={reminder.productId in triggers}
+            onToggle={handleToggle}
+          />
+        ))}
+      </RowGroup>
+    </>
+  );
+
+  return (
+    <Screen
+      isTab
+      title={t('tabs.reminders')}
+      subtitle={t('reminders.subtitle')}
+      footer={items.length > 0 && <ReorderButton dueReminders={getDueReminders(items, today, company)} />}
+    >
+      <QueryView query={{ ...query, reload: refresh }}>
+        {() => (
+          <ScrollContent onRefresh={refresh}>
+            {items.length > 0 ? (
+              renderList()
+            ) : (
+              <EmptyState
+                icon="notifications-outline"
+                title={t('reminders.empty')}
+                message={t('reminders.emptyHint')}
+              />
+            )}
+          </ScrollContent>
+        )}
+      </QueryView>
+    </Screen>
+  );
+};
+
+export default RemindersScreen;

@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import ListRow from '../../../components/ListRow';
+import Text from '../../../components/Text';
+import { useWorkspace } from '../../../context/WorkspaceContext';
+import { countDaysBetween } from '../../../domain/calendar';
+import { getDuePeriod } from '../../../domain/schedule';
+import { colors, spacing, tones } from '../../../styles/theme';
+
+const PERIOD_TONES = { overdue: tones.danger, thisWeek: tones.warning, later: tones.neutral };
+
+/** `outletName` is undefined until the outlets are loaded. */
+const DueItemRow = ({ item, outletName, onPress }) => {
+  const { t } = useTranslation();
+  const { company, today, format } = useWorkspace();
+  const period = getDuePeriod(item.dueDate, today, company);
+  const { foreground, background } = PERIOD_TONES[period];
+  const isOverdue = period === 'overdue';
+  const reference = item.invoiceNumber ? format.code(item.invoiceNumber) : t('schedule.adjustment');
+  const overdueLabel =
+    isOverdue && t('schedule.daysOverdue', { count: countDaysBetween(item.dueDate, today) });
+  const [title, ...details] = [overdueLabel, outletName, reference].filter(Boolean);
+  const color = isOverdue ? 'danger' : undefined;
+  const captionColor = isOverdue ? 'onGrey' : undefined;
+
+  return (
+    <ListRow
+      leading={
+        <View style={[styles.date, { backgroundColor: colors[background] }]}>
+          <Text variant="bodyStrong" color={foreground}>
+            {format.number(Number(item.dueDate.slice(8)))}
+          </Text>
+          <Text variant="caption" color={foreground} isCentered style={styles.month}>
+            {format.shortMonth(item.dueDate)}
+          </Text>
+        </View>
+      }
+      title={title}
+      titleColor={color}
+      subtitle={format.join(...details)}
+      subtitleColor={captionColor}
+      value={format.amount(item.remainingAmount)}
+      valueColor={color}
+      valueCaption={
+        item.remainingAmount < item.amount && t('schedule.ofAmount', { amount: format.amount(item.amount) })
+      }
+      valueCaptionColor={captionColor}
+      onPress={onPress}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  date: {
+    minWidth: 44,
+    maxWidth: 64,
+    alignItems: 'center',
+    padding: spacing.xs,
+    borderRadius: 10,
+  },
+  month: { marginTop: -2 },
+});
+
+export default DueItemRow;
