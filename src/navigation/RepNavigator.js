@@ -6,6 +6,9 @@ import CustomerScreen from '../screens/rep/customers/CustomerScreen';
 import CustomersScreen from '../screens/rep/customers/CustomersScreen';
 import DocumentScreen from '../screens/rep/documents/DocumentScreen';
 import DocumentsScreen from '../screens/rep/documents/DocumentsScreen';
+import OutboxScreen from '../screens/rep/outbox/OutboxScreen';
+import PaymentScreen from '../screens/rep/payments/PaymentScreen';
+import ReceiptScreen from '../screens/rep/payments/ReceiptScreen';
 import { commonScreens } from './commonScreens';
 import { Stack, stackOptions, Tabs, tabsProps } from './navigators';
 
@@ -40,6 +43,9 @@ const RepNavigator = () => (
     <Stack.Screen name="CustomerPicker" component={CustomerPickerScreen} />
     <Stack.Screen name="ProductPicker" component={ProductPickerScreen} />
     <Stack.Screen name="Document" component={DocumentScreen} />
+    <Stack.Screen name="Payment" component={PaymentScreen} />
+    <Stack.Screen name="Receipt" component={ReceiptScreen} />
+    <Stack.Screen name="Outbox" component={OutboxScreen} />
     {commonScreens}
   </Stack.Navigator>
 );

@@ -4,12 +4,15 @@ import { createSerialQueue } from '../utils/async';
 
 const GPS_TIMEOUT_MS = 10_000;
 
-export class VisitError extends Error {
+class VisitError extends Error {
   constructor(code, message) {
     super(message);
     this.code = code;
   }
 }
+
+/** The server refuses NUL, and the half of a surrogate pair that a length limit can leave. */
+const toStorableText = (text) => text.replace(/[\0\ud800-\udfff]/gu, '').trim();
 
 /** Resolves to null if the permission is denied, or if the GPS fails or times out. */
 const findPosition = async (location) => {
@@ -86,7 +89,12 @@ export const createVisits = ({ company, device, snapshot, outbox }) => {
     close: () => runInOrder(closeVisit),
 
     skip: ({ id: stopId, outletId }, reason) => {
-      const body = { id: device.createId(), stopId, reason, skippedAt: new Date().toISOString() };
+      const body = {
+        id: device.createId(),
+        stopId,
+        reason: toStorableText(reason),
+        skippedAt: new Date().toISOString(),
+      };
       const outletName = snapshot.store.getState().customersById.get(outletId)?.name ?? '';
       return outbox.enqueue({ kind: 'skip', body, outletId, outletName });
     },
@@ -96,7 +104,14 @@ export const createVisits = ({ company, device, snapshot, outbox }) => {
       const visitId = getVisitId(outletId);
       if (!visitId) throw new VisitError('visit_required', `no visit is open at outletId=${outletId}`);
       const createdAt = new Date().toISOString();
-      const body = { id: device.createId(), outletId, visitId, amount, note, createdAt };
+      const body = {
+        id: device.createId(),
+        outletId,
+        visitId,
+        amount,
+        note: toStorableText(note),
+        createdAt,
+      };
       await outbox.enqueue({ kind: 'payment', body, outletId, outletName });
       return body.id;
     },
