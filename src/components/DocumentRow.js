@@ -13,7 +13,7 @@ const STATUS_TONES = {
 };
 
 /** An order or a return in a list. `document` is a summary or a priced draft. */
-const DocumentRow = ({ document, onPress }) => {
+const DocumentRow = ({ document, title = document.outletName, onPress }) => {
   const { t } = useTranslation();
   const { format } = useWorkspace();
   const isReturn = document.type === 'return';
@@ -23,7 +23,7 @@ const DocumentRow = ({ document, onPress }) => {
     <ListRow
       icon={isReturn ? 'arrow-undo-outline' : 'cart-outline'}
       iconTone={isReturn ? 'warning' : 'primary'}
-      title={document.outletName}
+      title={title}
       subtitle={format.join(
         t(`document.type.${document.type}`),
         format.timestamp(document.approvedAt ?? document.sentAt ?? document.updatedAt),

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useWorkspace } from '../context/WorkspaceContext';
 import { mergeSummaries } from '../domain/documents';
+import { sortBy } from '../utils/collections';
 import { useSnapshot } from './useSnapshot';
 import { useStore } from './useStore';
 
@@ -18,4 +19,16 @@ export const useSentDocuments = () => {
   const localSummaries = useStore(useWorkspace().documents.store, (state) => state.summaries);
   const syncedSummaries = useSnapshot((state) => state.documents);
   return useMemo(() => mergeSummaries(syncedSummaries, localSummaries), [syncedSummaries, localSummaries]);
+};
+
+/** Priced drafts, and the summaries that no draft hides, newest first. Drafts wait for the catalog. */
+export const useAllDocuments = () => {
+  const { documents } = useWorkspace();
+  const { hasCatalog } = useSnapshot((state) => state);
+  const drafts = useDrafts();
+  const uneditedDocuments = useSentDocuments().filter(({ id }) => !drafts.some((draft) => draft.id === id));
+  return sortBy(
+    [...(hasCatalog ? drafts.map(documents.price) : []), ...uneditedDocuments],
+    (document) => -Date.parse(document.sentAt ?? document.updatedAt),
+  );
 };

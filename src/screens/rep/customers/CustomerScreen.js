@@ -1,28 +1,83 @@
 import { useTranslation } from 'react-i18next';
-import Button from '../../../components/Button';
-import MetricTile from '../../../components/MetricTile';
+import Banner from '../../../components/Banner';
+import EmptyState from '../../../components/EmptyState';
+import IconButton from '../../../components/IconButton';
+import QueryView from '../../../components/QueryView';
 import Screen from '../../../components/Screen';
 import ScrollContent from '../../../components/ScrollContent';
-import { useWorkspace } from '../../../context/WorkspaceContext';
+import { buildCallUrl } from '../../../domain/links';
 import { useCustomer } from '../../../hooks/useCustomers';
+import { useOpenVisit } from '../../../hooks/useFieldWork';
+import { useLinkOpener } from '../../../hooks/useLinkOpener';
+import { useSnapshotQuery } from '../../../hooks/useSnapshot';
+import BalanceCard from './BalanceCard';
+import CustomerActions from './CustomerActions';
+import CustomerActivity from './CustomerActivity';
+import CustomerContacts from './CustomerContacts';
+import DueDates from './DueDates';
+import PurchaseHistory from './PurchaseHistory';
+import UsualOrderCard from './UsualOrderCard';
+import VisitBanner from './VisitBanner';
+import VisitButton from './VisitButton';
 
-const CustomerScreen = ({ navigation, route }) => {
+const CustomerScreen = ({ route }) => {
+  const { outletId } = route.params;
   const { t } = useTranslation();
-  const { documents, format } = useWorkspace();
-  const customer = useCustomer(route.params.outletId);
+  const openLink = useLinkOpener();
+  const snapshotQuery = useSnapshotQuery();
+  const customer = useCustomer(outletId);
+  const isInVisit = useOpenVisit()?.outletId === outletId;
 
-  const handleOrder = () =>
-    navigation.navigate('ProductPicker', { documentId: documents.openDraft('order', customer) });
+  const renderCard = () => (
+    <ScrollContent onRefresh={snapshotQuery.reload}>
+      {!customer.active && (
+        <Banner
+          tone="warning"
+          icon="lock-closed-outline"
+          title={t('customers.closed')}
+          message={t('customerCard.closedHint')}
+        />
+      )}
+      <VisitBanner outletId={outletId} />
+      <BalanceCard customer={customer} />
+      <CustomerActions customer={customer} />
+      {customer.active && <UsualOrderCard customer={customer} />}
+      <CustomerActivity outletId={outletId} />
+      <DueDates customer={customer} />
+      <PurchaseHistory customer={customer} />
+      <CustomerContacts customer={customer} />
+    </ScrollContent>
+  );
+
+  const renderFormerCustomer = () => (
+    <ScrollContent onRefresh={snapshotQuery.reload}>
+      <EmptyState
+        icon="storefront-outline"
+        tone="neutral"
+        title={t('route.formerCustomer')}
+        message={t('customerCard.goneHint')}
+      />
+      <CustomerActivity outletId={outletId} />
+    </ScrollContent>
+  );
 
   return (
     <Screen
-      title={customer.name}
-      subtitle={customer.address}
-      footer={<Button icon="cart-outline" label={t('document.type.order')} onPress={handleOrder} />}
+      title={customer?.name ?? t('tabs.customers')}
+      subtitle={customer?.address}
+      action={
+        Boolean(customer?.phone) && (
+          <IconButton
+            icon="call-outline"
+            color="primary"
+            label={t('customerCard.callShop', { name: customer.name })}
+            onPress={() => openLink(buildCallUrl(customer.phone))}
+          />
+        )
+      }
+      footer={(Boolean(customer) || isInVisit) && <VisitButton outletId={outletId} />}
     >
-      <ScrollContent>
-        <MetricTile label={t('common.balance')} value={format.amount(customer.balance)} />
-      </ScrollContent>
+      <QueryView query={snapshotQuery}>{customer ? renderCard : renderFormerCustomer}</QueryView>
     </Screen>
   );
 };

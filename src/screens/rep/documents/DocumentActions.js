@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { isConnectionError } from '../../../api/client';
 import Button from '../../../components/Button';
+import { DOUBLE_TAP_MS } from '../../../config/limits';
 import { useDialog } from '../../../context/DialogContext';
 import { useDevice } from '../../../context/ServicesContext';
 import { useWorkspace } from '../../../context/WorkspaceContext';
@@ -10,9 +11,6 @@ import { isAwaitingApproval } from '../../../domain/documents';
 import { useGuardedAction } from '../../../hooks/useGuardedAction';
 import { spacing } from '../../../styles/theme';
 import { sleep } from '../../../utils/async';
-
-// Approve appears where Send was, so it waits until a double tap on Send is over.
-const DOUBLE_TAP_MS = 400;
 
 const DocumentActions = ({ document }) => {
   const { t } = useTranslation();
@@ -32,6 +30,7 @@ const DocumentActions = ({ document }) => {
     });
   };
 
+  // Approve appears where Send was, so it waits until a double tap on Send is over.
   const [handleSend, isSending] = useGuardedAction(async () => {
     try {
       const [{ status }] = await Promise.all([documents.send(document.id), sleep(DOUBLE_TAP_MS)]);

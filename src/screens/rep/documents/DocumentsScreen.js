@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import CardList from '../../../components/CardList';
 import Chip from '../../../components/Chip';
@@ -11,30 +10,24 @@ import QueryView from '../../../components/QueryView';
 import Screen from '../../../components/Screen';
 import { useWorkspace } from '../../../context/WorkspaceContext';
 import { isAwaitingApproval } from '../../../domain/documents';
-import { useDrafts, useSentDocuments } from '../../../hooks/useDocumentLists';
+import { useAllDocuments } from '../../../hooks/useDocumentLists';
 import { useSnapshotQuery } from '../../../hooks/useSnapshot';
-import { sortBy } from '../../../utils/collections';
 
 const GROUPS = ['toApprove', 'draft', 'approved', 'rejected'];
 
 const getGroup = (document) => (isAwaitingApproval(document) ? 'toApprove' : document.status);
 
-const DocumentsScreen = ({ navigation }) => {
+const DocumentsScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
-  const { documents, format } = useWorkspace();
+  const { format } = useWorkspace();
   const catalogQuery = useSnapshotQuery('hasCatalog');
-  const drafts = useDrafts();
-  const sentDocuments = useSentDocuments();
-  const [chosenGroup, setChosenGroup] = useState(null);
+  const allDocuments = useAllDocuments();
+  const chosenGroup = route.params?.group;
 
+  const setChosenGroup = (group) => navigation.setParams({ group });
   const handleNewOrder = () => navigation.navigate('CustomerPicker');
 
   const renderList = () => {
-    const uneditedDocuments = sentDocuments.filter(({ id }) => !drafts.some((draft) => draft.id === id));
-    const allDocuments = sortBy(
-      [...drafts.map(documents.price), ...uneditedDocuments],
-      (document) => -Date.parse(document.sentAt ?? document.updatedAt),
-    );
     const sections = (chosenGroup ? [chosenGroup] : GROUPS).map((group) => {
       const items = allDocuments.filter((document) => getGroup(document) === group);
       return { key: group, title: t(`documents.group.${group}`), detail: format.number(items.length), items };

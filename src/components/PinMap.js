@@ -1,0 +1,103 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useDevice } from '../context/ServicesContext';
+import { fitRegion } from '../domain/maps';
+import { useIsOnline } from '../hooks/useIsOnline';
+import { colors, radius, shadows, spacing } from '../styles/theme';
+import Icon from './Icon';
+import Text from './Text';
+
+const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
+
+/**
+ * A map fitted to `pins`: `{ id, lat, lng, color, label?, isRaised?, onPress? }`, at least one.
+ * Screen readers skip it, so the screen must also list what it shows.
+ */
+const PinMap = ({ pins, isMovable = false }) => {
+  const { t } = useTranslation();
+  const { MapView, Marker, isAvailable } = useDevice().maps;
+  const isOnline = useIsOnline();
+
+  if (!isAvailable || !isOnline) {
+    return (
+      <View style={[styles.frame, styles.placeholder]}>
+        <Icon name="map-outline" color="onGrey" />
+        <Text color="onGrey" style={styles.placeholderText}>
+          {isAvailable ? t('pinMap.offline') : t('pinMap.unavailable')}
+        </Text>
+      </View>
+    );
+  }
+
+  const region = fitRegion(pins);
+
+  return (
+    <View aria-hidden style={styles.frame}>
+      <MapView
+        // A new set of pins fits the map again. Any other render keeps the user's zoom.
+        key={Object.values(region).join()}
+        initialRegion={region}
+        scrollEnabled={isMovable}
+        zoomEnabled={isMovable}
+        rotateEnabled={false}
+        pitchEnabled={false}
+        toolbarEnabled={false}
+        moveOnMarkerPress={false}
+        userInterfaceStyle="light"
+        style={styles.map}
+      >
+        {pins.map((pin) => (
+          <Marker
+            // Android draws a marker's view once, so a changed pin needs a new marker.
+            key={`${pin.id}/${pin.color}/${pin.label}`}
+            coordinate={{ latitude: pin.lat, longitude: pin.lng }}
+            anchor={CENTER_ANCHOR}
+            zIndex={pin.isRaised ? 1 : 0}
+            onPress={pin.onPress}
+          >
+            <View style={[styles.pin, { backgroundColor: colors[pin.color] }]}>
+              {pin.label ? (
+                <Text variant="captionStrong" color="surface" maxFontSizeMultiplier={1}>
+                  {pin.label}
+                </Text>
+              ) : (
+                <Icon name="storefront" size={14} color="surface" />
+              )}
+            </View>
+          </Marker>
+        ))}
+      </MapView>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  frame: {
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.control,
+    backgroundColor: colors.grey,
+  },
+  map: { height: 148 },
+  placeholder: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    padding: spacing.card,
+  },
+  placeholderText: { flexShrink: 1 },
+  pin: {
+    minWidth: 28,
+    height: 28,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 2,
+    borderColor: colors.surface,
+    borderRadius: radius.pill,
+    boxShadow: shadows.raised,
+  },
+});
+
+export default PinMap;

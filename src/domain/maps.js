@@ -1,0 +1,29 @@
+// About 600 m, so that a single pin shows its streets.
+const MIN_SPAN_DEGREES = 0.006;
+// Leaves room for the pins at the edges.
+const SPAN_MULTIPLIER = 1.5;
+
+export const hasCoordinates = (outlet) => Number.isFinite(outlet?.lat) && Number.isFinite(outlet.lng);
+
+const fitAxis = (values) => {
+  const [min, max] = [Math.min(...values), Math.max(...values)];
+  return [(min + max) / 2, Math.max((max - min) * SPAN_MULTIPLIER, MIN_SPAN_DEGREES)];
+};
+
+/** The map region that shows all `points` (`{ lat, lng }`, at least one). */
+export const fitRegion = (points) => {
+  const [latitude, latitudeDelta] = fitAxis(points.map((point) => point.lat));
+  const [longitude, longitudeDelta] = fitAxis(points.map((point) => point.lng));
+  return { latitude, longitude, latitudeDelta, longitudeDelta };
+};
+
+/** Opens the outlet in the phone's maps app: at its coordinates, or else by a search for its address. */
+export const buildMapUrl = (outlet, platform) => {
+  const isLocated = hasCoordinates(outlet);
+  const coordinates = `${outlet.lat},${outlet.lng}`;
+  const query = encodeURIComponent(isLocated ? outlet.name : outlet.address);
+  if (platform === 'ios') return `https://maps.apple.com/?${isLocated ? `ll=${coordinates}&` : ''}q=${query}`;
+  if (!isLocated) return `geo:0,0?q=${query}`;
+  // Parentheses delimit the label, and encodeURIComponent leaves them as they are.
+  return `geo:${coordinates}?q=${coordinates}(${query.replace(/[()]/g, '')})`;
+};

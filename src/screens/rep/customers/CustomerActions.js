@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Card from '../../../components/Card';
+import IconDisc from '../../../components/IconDisc';
+import Text from '../../../components/Text';
+import { useWorkspace } from '../../../context/WorkspaceContext';
+import { spacing } from '../../../styles/theme';
+
+// Below this width, at the default text size, the four labels do not fit in one row.
+const MIN_SINGLE_ROW_WIDTH = 350;
+
+const CustomerActions = ({ customer }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { documents } = useWorkspace();
+  const { width, fontScale } = useWindowDimensions();
+  const isSingleRow = width / fontScale >= MIN_SINGLE_ROW_WIDTH;
+
+  const openPicker = (type) =>
+    navigation.navigate('ProductPicker', { documentId: documents.openDraft(type, customer) });
+  const openScreen = (name) => navigation.navigate(name, { outletId: customer.id });
+
+  const renderAction = ({ label, icon, tone, onPress, isDisabled = false }) => (
+    <Card
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={[styles.action, !isSingleRow && styles.halfWidth, isDisabled && styles.disabled]}
+    >
+      <IconDisc name={icon} tone={isDisabled ? 'neutral' : tone} />
+      <Text variant="captionStrong" isCentered>
+        {label}
+      </Text>
+    </Card>
+  );
+
+  return (
+    <View style={styles.actions}>
+      {renderAction({
+        label: t('document.type.order'),
+        icon: 'cart-outline',
+        tone: 'primary',
+        isDisabled: !customer.active,
+        onPress: () => openPicker('order'),
+      })}
+      {renderAction({
+        label: t('customerCard.cash'),
+        icon: 'cash-outline',
+        tone: 'success',
+        onPress: () => openScreen('Payment'),
+      })}
+      {renderAction({
+        label: t('document.type.return'),
+        icon: 'arrow-undo-outline',
+        tone: 'warning',
+        isDisabled: !customer.active,
+        onPress: () => openPicker('return'),
+      })}
+      {renderAction({
+        label: t('customerCard.equipment'),
+        icon: 'camera-outline',
+        tone: 'neutral',
+        onPress: () => openScreen('Equipment'),
+      })}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  // A tile widens for a long label, where equal widths would break the word.
+  action: {
+    flexGrow: 1,
+    minWidth: 68,
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.gap,
+  },
+  halfWidth: { flexBasis: '40%' },
+  disabled: { opacity: 0.5 },
+});
+
+export default CustomerActions;
