@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { useReminderScheduling } from '../hooks/useReminders';
 import AccountScreen from '../screens/owner/account/AccountScreen';
 import ApprovedDocumentScreen from '../screens/owner/account/ApprovedDocumentScreen';
+import InvoicesScreen from '../screens/owner/invoices/InvoicesScreen';
+import PaymentsScreen from '../screens/owner/PaymentsScreen';
 import RemindersScreen from '../screens/owner/reminders/RemindersScreen';
 import RepresentativeScreen from '../screens/owner/representative/RepresentativeScreen';
 import ScheduleScreen from '../screens/owner/schedule/ScheduleScreen';
@@ -21,6 +23,11 @@ const OwnerTabs = () => {
         name="Account"
         component={AccountScreen}
         options={{ title: t('tabs.account'), iconName: 'wallet' }}
+      />
+      <Tabs.Screen
+        name="Invoices"
+        component={InvoicesScreen}
+        options={{ title: t('tabs.invoices'), iconName: 'receipt' }}
       />
       <Tabs.Screen
         name="Schedule"
@@ -45,6 +52,7 @@ const OwnerNavigator = () => (
   <Stack.Navigator screenOptions={stackOptions}>
     <Stack.Screen name="Tabs" component={OwnerTabs} />
     <Stack.Screen name="Document" component={ApprovedDocumentScreen} />
+    <Stack.Screen name="Payments" component={PaymentsScreen} />
     {commonScreens}
   </Stack.Navigator>
 );
