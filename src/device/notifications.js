@@ -1,11 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { createSerialQueue } from '../utils/async';
-import { createSerialQueue } from '../utils/async';
 
 const CHANNEL_ID = 'reminders';
-
-// Overlapping replacements would interleave, and leave notifications scheduled after sign-out.
-const enqueue = createSerialQueue();
 
 // Without a handler, a notification that fires while the app is open is not shown.
 Notifications.setNotificationHandler({
