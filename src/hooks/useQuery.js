@@ -19,7 +19,8 @@ export const useQuery = (key, fetchData, { isEnabled = true, isStored = true } =
 
   useEffect(() => {
     if (!isEnabled) return undefined;
-    loadOnChange();
+    // Screens that mount together share one request.
+    if (!query.isFetchingWhileShown()) loadOnChange();
     return query.markShown();
   }, [query, isEnabled, today]);
 

@@ -67,6 +67,7 @@ export const createQueryCache = ({ storage }) => {
           shownCount -= 1;
         };
       },
+      isFetchingWhileShown: () => shownCount > 0 && store.getState().isFetching,
       reloadIfShown: () => (shownCount > 0 ? runRequest(lastFetchData, Date.now) : undefined),
     };
   };
