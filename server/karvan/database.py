@@ -1,11 +1,12 @@
-"""The connection pool and the per-request transaction."""
+"""The connection pool, the per-request transaction, and query helpers that belong to no domain."""
 
-from collections.abc import AsyncIterator, Iterator
+from collections.abc import AsyncIterator, Collection, Iterator
 from typing import Annotated
 
 from fastapi import Depends, Request
-from sqlalchemy import Engine, create_engine, make_url
-from sqlmodel import Session
+from sqlalchemy import BigInteger, ColumnElement, Engine, any_, create_engine, func, literal, make_url
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlmodel import Session, col, select
 
 from karvan.settings import StorageSettings
 
@@ -43,3 +44,20 @@ def open_session(
 
 # scope="function" commits before the response is sent, so a failed commit is never reported as success.
 DatabaseSession = Annotated[Session, Depends(open_session, scope="function")]
+
+
+def begin_snapshot(session: Session) -> None:
+    """Make the session's next queries see one state of the database, whatever commits between them."""
+    # Authentication has begun a transaction, and the isolation level can only be set before one.
+    session.commit()
+    session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+
+
+def match_any_id(column: ColumnElement[int] | int, ids: Collection[int]) -> ColumnElement[bool]:
+    """Bind `ids` as one array. `in_` binds a parameter for each id, which is slow for a thousand outlets."""
+    return col(column) == any_(literal(list(ids), ARRAY(BigInteger)))
+
+
+def acquire_advisory_lock(session: Session, *, namespace: str, key: str) -> None:
+    """Wait for the exclusive lock on `key`. It is released when the transaction ends."""
+    session.exec(select(func.pg_advisory_xact_lock(func.hashtext(namespace), func.hashtext(key))))

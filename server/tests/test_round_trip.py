@@ -10,7 +10,7 @@ from sqlmodel import select
 from karvan.catalog.tables import Product, Stock
 from karvan.companies.tables import Representative
 from karvan.outlets.tables import Outlet
-from tests.documents.helpers import build_document, build_line, send_and_approve
+from tests.fixtures.documents import build_document, build_line, send_and_approve
 from tests.fixtures.field import build_payment_body
 
 COMPANY_ID = "acme"

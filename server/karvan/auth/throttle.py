@@ -4,10 +4,10 @@ from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from math import ceil
 
-from sqlalchemy import func
 from sqlmodel import Session, col, select
 
 from karvan.auth.tables import SignInFailure
+from karvan.database import acquire_advisory_lock
 from karvan.errors import TooManyRequestsError
 
 MAX_FAILURE_COUNT = 10
@@ -42,8 +42,7 @@ def record_attempt(session: Session, *, key: ThrottleKey, succeeded: bool) -> No
 
     A success clears no failures: the same login can belong to someone else at another supplier.
     """
-    lock_name = f"{key.client_address} {key.login}"
-    session.exec(select(func.pg_advisory_xact_lock(func.hashtext("sign_in"), func.hashtext(lock_name))))
+    acquire_advisory_lock(session, namespace="sign_in", key=f"{key.client_address} {key.login}")
     check_failure_limit(session, key=key)
     if not succeeded:
         failed_at = datetime.now(UTC)

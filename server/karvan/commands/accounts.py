@@ -11,6 +11,7 @@ from sqlmodel import Session
 from karvan.auth.accounts import issue_account, issue_missing_accounts, revoke_account
 from karvan.auth.passwords import generate_password
 from karvan.auth.tables import Role
+from karvan.backoffice.formulas import escape_formula
 from karvan.commands.environment import CompanyOption, exit_with_error, open_database
 
 LOGIN_HELP = "An owner's tax ID, or a representative's login."
@@ -66,14 +67,9 @@ def _issue_missing_accounts(company_id: str) -> None:
         writer.writerow(["role", "login", "name", "password"])
         for account in accounts:
             holder = account.holder
-            writer.writerow(map(_escape_formula, [holder.role, holder.login, holder.name, account.password]))
+            writer.writerow(map(escape_formula, [holder.role, holder.login, holder.name, account.password]))
         # Flushed before the commit, so that a failed write leaves no account whose password nobody has.
         sys.stdout.flush()
-
-
-def _escape_formula(value: str) -> str:
-    """Keep a spreadsheet from evaluating an imported name."""
-    return f"'{value}" if value.lstrip().startswith(tuple("=+-@")) else value
 
 
 def _track_hashing(password_hashes: Iterable[str], total: int) -> Iterable[str]:

@@ -4,6 +4,7 @@ from typing import Literal
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import CheckConstraint, Text, UniqueConstraint
+from sqlalchemy.dialects.postgresql import ExcludeConstraint
 from sqlmodel import Field, SQLModel
 
 from karvan.columns import PERCENTAGE, check_one_of, declare_column, declare_company_key, declare_identity_key
@@ -45,8 +46,16 @@ class Company(SQLModel, table=True):
 class Representative(SQLModel, table=True):
     __table_args__ = (
         UniqueConstraint("company_id", "code"),
-        # Deferred so that one import can swap two logins.
-        UniqueConstraint("login", "company_id", deferrable=True, initially="DEFERRED"),
+        # Deferred so that one import can swap two logins. As a unique constraint it would make login a
+        # key, and an update of a key blocks every write that refers to the representative.
+        ExcludeConstraint(
+            ("login", "="),
+            ("company_id", "="),
+            name="ex_representative_login_company_id",
+            using="btree",
+            deferrable=True,
+            initially="DEFERRED",
+        ),
         CheckConstraint("login = lower(login)", name="login_is_lower_case"),
     )
 

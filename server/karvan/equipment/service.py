@@ -10,13 +10,13 @@ from fastapi.concurrency import run_in_threadpool
 from sqlmodel import Session, col, select
 
 from karvan.auth.sessions import Caller
+from karvan.database import match_any_id
 from karvan.equipment.photos import build_photo_path, check_photo, write_photo
 from karvan.equipment.schemas import EquipmentCheckCreate, EquipmentCheckRead, EquipmentRead
 from karvan.equipment.tables import Equipment, EquipmentCheck
 from karvan.errors import InvalidInputError, NotFoundError
 from karvan.events.publishing import record_outlet_change
 from karvan.idempotency import insert_once
-from karvan.ledger.conditions import match_any_id
 from karvan.outlets.scope import filter_readable_outlets, get_current_or_former_outlet
 from karvan.outlets.tables import Outlet
 

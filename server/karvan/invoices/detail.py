@@ -2,11 +2,11 @@ from sqlmodel import Session, col, select
 
 from karvan.auth.sessions import Caller
 from karvan.catalog.tables import Product
+from karvan.database import begin_snapshot
 from karvan.errors import NotFoundError
 from karvan.invoices.schemas import InvoiceLineRead, InvoiceRead
 from karvan.invoices.settlement import get_invoice_status, get_remaining_amounts
 from karvan.invoices.tables import Invoice, InvoiceLine
-from karvan.ledger.snapshot import begin_snapshot
 from karvan.money import ZERO
 from karvan.outlets.scope import filter_readable_outlets
 from karvan.outlets.tables import Outlet

@@ -8,13 +8,12 @@ from sqlmodel import Session, col, select
 
 from karvan.auth.sessions import Caller
 from karvan.catalog.tables import Product
+from karvan.database import begin_snapshot, match_any_id
 from karvan.invoices.schemas import InvoiceQuery, InvoiceSummary
 from karvan.invoices.search import SearchTerm, build_rare_term_conditions, match_lines, resolve_search_terms
 from karvan.invoices.settlement import get_invoice_status, get_remaining_amounts
 from karvan.invoices.tables import Invoice, InvoiceLine
-from karvan.ledger.conditions import match_any_id
 from karvan.ledger.paging import build_range_conditions
-from karvan.ledger.snapshot import begin_snapshot
 from karvan.outlets.scope import resolve_outlet_ids
 from karvan.outlets.tables import Outlet
 from karvan.pagination import build_page

@@ -5,9 +5,9 @@ from decimal import Decimal
 
 from sqlmodel import Session, select
 
+from karvan.database import match_any_id
 from karvan.invoices.schemas import InvoiceStatus
 from karvan.ledger.balances import select_due_items
-from karvan.ledger.conditions import match_any_id
 from karvan.money import ZERO
 
 

@@ -67,3 +67,13 @@ class InvoiceLine(SQLModel, table=True):
     line_total: Decimal = declare_column(AMOUNT)
     vat_rate: Decimal = declare_column(PERCENTAGE)
     vat: Decimal = declare_column(AMOUNT)
+
+
+class ProductAlias(SQLModel, table=True):
+    """A name that invoice lines may carry besides the product's own: a former name, or the line's."""
+
+    __tablename__ = "product_alias"
+
+    product_id: int = declare_foreign_key("product", primary_key=True)
+    name: str = Field(primary_key=True)
+    search_text: str  # The name, folded.

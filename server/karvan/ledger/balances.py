@@ -6,7 +6,7 @@ from decimal import Decimal
 from sqlalchemy import Subquery, func
 from sqlmodel import Session, col, select
 
-from karvan.ledger.conditions import match_any_id
+from karvan.database import match_any_id
 from karvan.ledger.tables import LedgerEntry
 from karvan.money import ZERO
 

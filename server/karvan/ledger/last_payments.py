@@ -3,7 +3,7 @@ from collections.abc import Collection
 from sqlalchemy import true
 from sqlmodel import Session, col, select
 
-from karvan.ledger.conditions import match_any_id
+from karvan.database import match_any_id
 from karvan.ledger.tables import LedgerEntry
 from karvan.outlets.schemas import LastPayment
 from karvan.outlets.tables import Outlet

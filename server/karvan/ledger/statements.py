@@ -8,11 +8,10 @@ from sqlalchemy import Subquery, case, func
 from sqlmodel import Session, col, select
 
 from karvan.auth.sessions import Caller
+from karvan.database import begin_snapshot, match_any_id
 from karvan.invoices.tables import Invoice
-from karvan.ledger.conditions import match_any_id
 from karvan.ledger.paging import build_range_conditions
 from karvan.ledger.schemas import LedgerEntryRead, LedgerPage, LedgerQuery
-from karvan.ledger.snapshot import begin_snapshot
 from karvan.ledger.tables import LedgerEntry
 from karvan.money import ZERO
 from karvan.outlets.scope import resolve_outlet_ids

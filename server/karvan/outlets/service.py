@@ -3,9 +3,9 @@ from sqlmodel import Session, col, select
 
 from karvan.auth.sessions import Caller
 from karvan.companies.tables import Representative
+from karvan.database import begin_snapshot
 from karvan.ledger.balances import get_balances
 from karvan.ledger.last_payments import get_last_payments
-from karvan.ledger.snapshot import begin_snapshot
 from karvan.outlets.schemas import OutletRead
 from karvan.outlets.scope import filter_readable_outlets
 from karvan.outlets.tables import Outlet

@@ -19,14 +19,14 @@ def format_receipt_number(payment_id: UUID) -> str:
 
 def parse_receipt_number(reference: str) -> str | None:
     """Return the receipt number that `reference` names, as a payment id or as a receipt number."""
-    digits = _normalize_reference(reference)
+    digits = normalize_reference(reference)
     return _group_hex_digits(digits) if _HEX_REFERENCE.fullmatch(digits) else None
 
 
 def is_reference_of_payment(reference: str, payment_id: UUID) -> bool:
     """Two ids can share a receipt number, so a reference that is a whole id must match in full."""
     digits = payment_id.hex.upper()
-    return _normalize_reference(reference) in (digits, digits[:12])
+    return normalize_reference(reference) in (digits, digits[:12])
 
 
 def lock_payment_matching(session: Session, *, company_id: str, exclusive: bool) -> None:
@@ -38,7 +38,7 @@ def lock_payment_matching(session: Session, *, company_id: str, exclusive: bool)
     session.connection().execute(statement, {"company_id": company_id})
 
 
-def _normalize_reference(reference: str) -> str:
+def normalize_reference(reference: str) -> str:
     return re.sub(r"[\s-]", "", reference).upper()
 
 

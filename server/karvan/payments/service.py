@@ -10,9 +10,9 @@ from sqlmodel import Session, col, select
 
 from karvan.auth.sessions import Caller
 from karvan.companies.tables import Company
+from karvan.database import match_any_id
 from karvan.errors import ConflictError, InvalidInputError, NotFoundError
 from karvan.events.publishing import record_outlet_change
-from karvan.ledger.conditions import match_any_id
 from karvan.outlets.scope import get_current_or_former_outlet
 from karvan.outlets.tables import Outlet
 from karvan.payments.cash_cap import CASH_CAP_FACTOR, is_within_cash_cap
@@ -30,7 +30,6 @@ _LOCK_MATCHING_PAYMENTS = (
             and_(
                 col(Payment.company_id) == bindparam("company_id"),
                 col(Payment.receipt_number) == bindparam("receipt_number"),
-                col(Payment.outlet_id) == bindparam("outlet_id"),
                 col(Payment.type) == "payment",
                 col(Payment.field_id).is_(None),
             ),
@@ -66,13 +65,13 @@ def record_payment(session: Session, *, rep: Caller, payment: PaymentCreate) -> 
         "field_id": payment.id,
         "company_id": rep.company.id,
         "receipt_number": format_receipt_number(payment.id),
-        "outlet_id": outlet.id,
     }
     matches = session.exec(_LOCK_MATCHING_PAYMENTS, params=key).all()
     stored = next((match for match in matches if match.field_id == payment.id), None)
 
     if stored is None:
         field_values = key | {
+            "outlet_id": outlet.id,
             "rep_id": rep.rep_id,
             "visit_id": payment.visit_id,
             "created_at": payment.created_at.astimezone(UTC),
@@ -83,6 +82,9 @@ def record_payment(session: Session, *, rep: Caller, payment: PaymentCreate) -> 
         if stored is None:
             _check_cash_cap(payment, outlet)
             stored = _insert_payment(session, company=rep.company, payment=payment, field_values=field_values)
+        elif stored.outlet_id != outlet.id:
+            detail = f"the back office has entered payment id={payment.id} for another outlet"
+            raise ConflictError("payment_conflict", detail)
         else:
             stored.sqlmodel_update(field_values | {"note": stored.note or payment.note})
         record_outlet_change(session, outlet_ids=[outlet.id], topic="ledger")
@@ -129,14 +131,18 @@ def get_recorded_receipts(
 
 
 def _find_back_office_entry(matches: Sequence[Payment], payment: PaymentCreate) -> Payment | None:
-    """Prefer an entry with the payment's amount. A cancelled entry with another amount is no conflict."""
+    """Prefer an entry with the payment's outlet and amount. A cancelled entry with others is no conflict."""
+
+    def has_other_values(entry: Payment) -> bool:
+        return (entry.outlet_id, entry.amount) != (payment.outlet_id, payment.amount)
+
     entries = [
         match
         for match in matches
         if is_reference_of_payment(match.reference or "", payment.id)
-        and (match.amount == payment.amount or not match.cancelled)
+        and not (match.cancelled and has_other_values(match))
     ]
-    return min(entries, key=lambda entry: (entry.cancelled, entry.amount != payment.amount), default=None)
+    return min(entries, key=lambda entry: (entry.cancelled, has_other_values(entry)), default=None)
 
 
 def _check_cash_cap(payment: PaymentCreate, outlet: Outlet) -> None:

@@ -5,9 +5,9 @@ from sqlalchemy import case, func
 from sqlmodel import Session, col, select
 
 from karvan.auth.sessions import Caller
+from karvan.database import begin_snapshot
 from karvan.documents.tables import Document
 from karvan.invoices.tables import Invoice
-from karvan.ledger.snapshot import begin_snapshot
 from karvan.money import ZERO
 from karvan.payments.tables import Payment
 from karvan.reports.periods import Period, get_compared_periods, shift_month

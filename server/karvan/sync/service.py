@@ -12,8 +12,8 @@ from sqlalchemy import Select
 from sqlmodel import Session
 
 from karvan.auth.sessions import Caller
+from karvan.database import begin_snapshot
 from karvan.errors import NotFoundError
-from karvan.ledger.snapshot import begin_snapshot
 from karvan.sync import activity, catalog, customers
 from karvan.sync.encoding import EncodedFields, encode_object, encode_sync_data
 from karvan.sync.schemas import SyncManifest, SyncPartVersion

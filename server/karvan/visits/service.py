@@ -2,10 +2,11 @@
 
 from datetime import UTC, datetime, timedelta
 
-from sqlalchemy import func, or_
+from sqlalchemy import or_
 from sqlmodel import Session, col, select
 
 from karvan.auth.sessions import Caller
+from karvan.database import acquire_advisory_lock
 from karvan.errors import InvalidInputError, NotFoundError
 from karvan.idempotency import insert_once
 from karvan.outlets.scope import get_current_or_former_outlet
@@ -16,7 +17,7 @@ from karvan.visits.tables import StopSkip, Visit, VisitFlag
 
 def record_visit(session: Session, *, rep: Caller, visit: VisitWrite) -> VisitRead:
     # Serializes the representative's visit writes, so that at most one visit is left open.
-    session.exec(select(func.pg_advisory_xact_lock(func.hashtext("visits"), func.hashtext(str(rep.rep_id)))))
+    acquire_advisory_lock(session, namespace="visits", key=str(rep.rep_id))
 
     stored = session.get(Visit, visit.id, with_for_update=True)
     if stored is None:

@@ -5,7 +5,7 @@ from sqlmodel import Session, select
 
 from karvan.catalog.tables import Promotion, Stock
 from karvan.documents.expiry import expire_documents
-from tests.documents.helpers import build_document, build_line
+from tests.fixtures.documents import build_document, build_line
 
 
 @pytest.fixture

@@ -4,7 +4,7 @@ import pytest
 from sqlmodel import select, update
 
 from karvan.outlets.tables import Outlet, OutletRevision
-from tests.documents.helpers import build_version, send_and_approve, send_document
+from tests.fixtures.documents import build_version, send_and_approve, send_document
 from tests.fixtures.field import get_error
 
 

@@ -5,7 +5,7 @@ from uuid import uuid4
 import pytest
 
 from karvan.catalog.tables import ListPrice
-from tests.documents.helpers import build_document, build_line, send_document
+from tests.fixtures.documents import build_document, build_line, send_document
 from tests.fixtures.field import get_error
 
 

@@ -6,7 +6,7 @@ from threading import Barrier
 from sqlmodel import Session
 
 from karvan.documents.expiry import expire_documents
-from tests.documents.helpers import build_document, build_line, build_version, send_document
+from tests.fixtures.documents import build_document, build_line, build_version, send_document
 from tests.fixtures.field import get_error
 
 ROUND_COUNT = 10

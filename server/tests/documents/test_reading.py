@@ -6,8 +6,8 @@ from sqlmodel import update
 from karvan.auth.sessions import authenticate_token
 from karvan.documents.reading import list_recent_documents
 from karvan.outlets.tables import Outlet
-from tests.documents.helpers import build_document, build_line, send_and_approve, send_document
 from tests.fixtures.database import JWT_SECRET
+from tests.fixtures.documents import build_document, build_line, send_and_approve, send_document
 from tests.fixtures.field import get_error
 
 

@@ -2,7 +2,7 @@ from sqlmodel import update
 
 from karvan.catalog.tables import Product
 from karvan.outlets.tables import Outlet
-from tests.documents.helpers import (
+from tests.fixtures.documents import (
     build_document,
     build_line,
     build_version,

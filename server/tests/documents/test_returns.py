@@ -8,7 +8,7 @@ from karvan.catalog.tables import Product
 from karvan.documents.returns import get_returnables
 from karvan.invoices.tables import InvoiceLine
 from karvan.outlets.tables import OutletRevision
-from tests.documents.helpers import (
+from tests.fixtures.documents import (
     build_document,
     build_line,
     build_version,

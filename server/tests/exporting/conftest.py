@@ -2,7 +2,7 @@ import csv
 
 import pytest
 
-from tests.documents.helpers import build_document, build_line, send_and_approve
+from tests.fixtures.documents import build_document, build_line, send_and_approve
 from tests.fixtures.field import build_payment_body
 
 

@@ -11,7 +11,7 @@ from sqlmodel import select
 from karvan.backoffice.exporting import files
 from karvan.backoffice.exporting.service import ExportOptions, export_new_records
 from karvan.payments.tables import Payment
-from tests.documents.helpers import build_document, build_line, send_document
+from tests.fixtures.documents import build_document, build_line, send_document
 from tests.fixtures.field import build_visit_body
 
 KILLED_EXPORT_SCRIPT = """

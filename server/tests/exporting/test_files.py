@@ -5,7 +5,7 @@ from openpyxl import load_workbook
 
 from karvan.backoffice.exporting import spreadsheets
 from karvan.visits.stops import Stop, format_stop_id
-from tests.documents.helpers import build_document, build_line, send_and_approve
+from tests.fixtures.documents import build_document, build_line, send_and_approve
 from tests.fixtures.field import (
     build_check_fields,
     build_skip_body,

@@ -5,7 +5,7 @@ from sqlmodel import update
 
 from karvan.backoffice.importing.results import Counts
 from karvan.documents.tables import Document
-from tests.documents.helpers import build_document, build_line, send_and_approve, send_document
+from tests.fixtures.documents import build_document, build_line, send_and_approve, send_document
 from tests.importing.files import OTHER_FILES, build_csv, build_invoices, build_products
 
 pytestmark = pytest.mark.usefixtures("company")
@@ -141,3 +141,13 @@ def test_promotion_that_makes_a_line_free_explains_five_plus_one(get_error, free
 )
 def test_invalid_promotion_is_an_error(get_error, values, column):
     assert get_error(promotions=build_promotions(**values)).column == column
+
+
+def test_unchanged_count_keeps_a_reservation_and_reports_no_change(
+    run_import, rep_client, outlet, product, get_stock
+):
+    send_document(rep_client, build_document(outlet, build_line(product, 10)))
+
+    counts = run_import(products=build_products({"stock": 100})).counts["stock"]
+
+    assert (counts.changed, get_stock()) == (0, 90)

@@ -4,7 +4,6 @@ import json
 import os
 import subprocess
 import sys
-import time
 from concurrent.futures import ThreadPoolExecutor
 from uuid import uuid4
 
@@ -12,10 +11,18 @@ import psycopg
 import pytest
 from sqlmodel import Session
 
+from karvan.documents.stock import lock_stock
 from karvan.events.publishing import CHANNEL
 from karvan.payments.receipts import lock_payment_matching
-from tests.documents.helpers import build_document, build_line, send_and_approve, send_document
+from tests.fixtures.documents import (
+    build_document,
+    build_line,
+    build_version,
+    send_and_approve,
+    send_document,
+)
 from tests.fixtures.field import build_payment_body
+from tests.fixtures.polling import wait_until
 from tests.importing.files import (
     BASE_FILES,
     COMPANY_ID,
@@ -35,11 +42,8 @@ COUNT_BLOCKED_SESSIONS = """
 
 @pytest.fixture
 def wait_until_blocked(query_values):
-    def wait():
-        deadline = time.monotonic() + TIMEOUT_SECONDS
-        while query_values(COUNT_BLOCKED_SESSIONS) == [0]:
-            assert time.monotonic() < deadline, "no session is waiting for a lock"
-            time.sleep(0.01)
+    def wait(session_count=1):
+        wait_until(lambda: query_values(COUNT_BLOCKED_SESSIONS)[0] >= session_count)
 
     return wait
 
@@ -68,7 +72,7 @@ def test_killed_import_stores_nothing(
     files = {
         "products": build_products({"price": 9}),
         "invoices": build_invoices(),
-        "payments": build_payments(),
+        "payments": build_payments({"reference": uuid4()}),
     }
     command = [sys.executable, "-c", "from karvan.cli import cli; cli()", "import", "--company", COMPANY_ID]
     with Session(engine) as field_session:
@@ -171,3 +175,62 @@ def test_reassignment_notifies_both_representatives(collect_events, query_values
 
 def test_unchanged_import_notifies_nobody(collect_events):
     assert collect_events(**BASE_FILES) == []
+
+
+def test_first_payment_during_an_owner_change_fails_the_import(get_error, rep_client, outlet):
+    def pay_after_outlets(message):
+        if message == "products.csv: reading":
+            rep_client.post("/payments", json=build_payment_body(outlet)).raise_for_status()
+
+    error = get_error(
+        outlets=build_outlets({"owner_tax_id": "0300000003"}),
+        products=build_products(),
+        report_progress=pay_after_outlets,
+    )
+
+    assert (error.row_number, error.column, error.value) == (2, "owner_tax_id", "0300000003")
+
+
+def test_login_change_does_not_deadlock_with_a_resend(
+    engine, run_import, rep_client, outlet, product, wait_until_blocked, get_stock
+):
+    order = build_document(outlet, build_line(product, 10))
+    send_document(rep_client, order)
+    files = {
+        "representatives": "id,login,name,phone\nR1,renamed,Əli,1",
+        "products": build_products({"stock": 80}),
+    }
+
+    with ThreadPoolExecutor() as executor, Session(engine) as other_order:
+        # Queues the resend and then the import for the product's stock.
+        lock_stock(other_order, product_ids=[product.id])
+        resend = executor.submit(send_document, rep_client, build_version(order, build_line(product, 20)))
+        wait_until_blocked()
+        login_change = executor.submit(run_import, **files)
+        wait_until_blocked(session_count=2)
+
+    assert (resend.result()["status"], login_change.result().counts["representatives"].updated) == (
+        "confirmed",
+        1,
+    )
+    assert get_stock() == 80 - 20
+
+
+@pytest.mark.parametrize("is_receipt", [False, True], ids=["bank reference", "synced receipt"])
+def test_cash_does_not_wait_for_a_merge_that_cannot_hold_it(
+    engine, run_import, rep_client, outlet, product, wait_until_blocked, is_receipt
+):
+    synced_payment = rep_client.post("/payments", json=build_payment_body(outlet)).json()
+    files = {
+        "products": build_products({"stock": 80}),
+        "payments": build_payments({"reference": synced_payment["receiptNumber"] if is_receipt else "B-1"}),
+    }
+
+    with ThreadPoolExecutor() as executor, Session(engine) as order_session:
+        # Stops the import after it has merged the payments.
+        lock_stock(order_session, product_ids=[product.id])
+        merge = executor.submit(run_import, **files)
+        wait_until_blocked()
+        response = rep_client.post("/payments", json=build_payment_body(outlet))
+
+    assert (response.status_code, merge.result().counts["payments"].changed) == (200, 1)

@@ -5,7 +5,7 @@ from uuid import UUID
 import pytest
 
 from karvan.backoffice.importing.results import Counts
-from tests.documents.helpers import build_document, build_line, send_and_approve, send_document
+from tests.fixtures.documents import build_document, build_line, send_and_approve, send_document
 from tests.importing.files import BASE_FILES, build_invoices, build_outlets, build_products
 
 pytestmark = pytest.mark.usefixtures("company")
@@ -226,3 +226,20 @@ def test_document_of_another_company_is_unknown(get_error, rep_client, order):
     error = get_error(company_id="other", **BASE_FILES, invoices=build_invoices({"document_id": order["id"]}))
 
     assert error.cause == "is not among the company's documents"
+
+
+def search_invoice_numbers(client, query):
+    return [item["number"] for item in client.get("/invoices", params={"query": query}).json()["items"]]
+
+
+def test_search_finds_a_line_by_its_own_name(run_import, rep_client):
+    run_import(invoices=build_invoices({"name": "Hədiyyə dəsti"}, {"number": "2", "name": "Tea"}))
+
+    assert search_invoice_numbers(rep_client, "hediyye") == ["1"]
+
+
+def test_search_finds_a_renamed_product_by_its_name_as_invoiced(run_import, rep_client):
+    run_import(products=build_products({"name": "Ceylon"}), invoices=build_invoices())
+    run_import(products=build_products({"name": "Lankaran"}), invoices=build_invoices({"number": "2"}))
+
+    assert search_invoice_numbers(rep_client, "ceylon") == ["1"]

@@ -136,3 +136,9 @@ def test_equipment_can_move_to_another_outlet(run_import, query_rows):
 
     statement = "SELECT outlet.code, serial_number FROM equipment JOIN outlet ON outlet.id = outlet_id"
     assert query_rows(statement) == [("O2", "00042")]
+
+
+def test_owner_change_can_bring_the_first_invoice(run_import):
+    result = run_import(outlets=build_outlets({"owner_tax_id": "0300000003"}), invoices=build_invoices())
+
+    assert result.counts["invoices"].created == 1

@@ -7,7 +7,7 @@ from openpyxl import load_workbook
 from sqlmodel import select
 
 from karvan.catalog.tables import Product
-from tests.documents.helpers import build_document, build_line, send_and_approve
+from tests.fixtures.documents import build_document, build_line, send_and_approve
 from tests.fixtures.field import build_payment_body
 from tests.importing.files import COMPANY_ID, build_products
 

@@ -205,10 +205,18 @@ def test_entry_that_names_another_whole_id_is_not_adopted(
     assert get_balance(outlet) == Decimal("100.00")
 
 
-def test_entry_of_another_outlet_is_not_adopted(
+def test_entry_for_another_outlet_is_a_conflict(rep_client, outlet, create_outlet, create_office_entry):
+    create_office_entry(outlet=create_outlet())
+
+    response = rep_client.post("/payments", json=build_payment_body(outlet, id=PAYMENT_ID))
+
+    assert get_error(response) == (409, "payment_conflict")
+
+
+def test_cancelled_entry_for_another_outlet_is_ignored(
     rep_client, outlet, create_outlet, create_office_entry, get_balance
 ):
-    create_office_entry(outlet=create_outlet())
+    create_office_entry(outlet=create_outlet(), cancelled=True)
 
     rep_client.post("/payments", json=build_payment_body(outlet, id=PAYMENT_ID))
 

@@ -13,6 +13,7 @@ from openpyxl import Workbook
 from openpyxl.cell import WriteOnlyCell
 from openpyxl.utils import get_column_letter
 
+from karvan.backoffice.formulas import escape_formula
 from karvan.errors import TooLargeError
 
 FileFormat = Literal["xlsx", "csv"]
@@ -21,7 +22,6 @@ Rows = Iterable[Sequence[object]]
 MAX_XLSX_ROW_COUNT = 1_048_576
 COLUMN_WIDTH = 20  # Excel shows "###" for a timestamp in a narrower column.
 
-_FORMULA_PREFIXES = ("=", "+", "-", "@", "\t", "\r")
 _ILLEGAL_IN_XML = re.compile("[\x00-\x08\x0b\x0c\x0e-\x1f\ufffe\uffff]")
 
 
@@ -55,8 +55,8 @@ def _format_csv_value(value: object) -> object:
         case Decimal():
             # Never 3 decimals: 1.250 could also be read as 1250.
             return f"{value:.2f}" if value == round(value, 2) else f"{value:f}"
-        case str() if value.startswith(_FORMULA_PREFIXES):
-            return f"'{value}"
+        case str():
+            return escape_formula(value)
     return value
 
 

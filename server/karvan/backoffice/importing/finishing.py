@@ -2,19 +2,12 @@
 
 import json
 
+from karvan.backoffice.importing.kinds.outlets import check_owner_changes
 from karvan.backoffice.importing.results import Counts
 from karvan.backoffice.importing.run import ImportRun
+from karvan.documents.stock import lock_stock
 from karvan.events.publishing import CHANNEL, notify_representatives, record_outlet_change
 
-_UPDATE_LOGINS = """
-    UPDATE representative SET login = changed.login
-    FROM unnest(CAST(:rep_ids AS bigint[]), CAST(:logins AS text[])) AS changed (id, login)
-    WHERE representative.id = changed.id
-"""
-_LOCK_STOCK = """
-    SELECT product_id FROM stock WHERE product_id = ANY(CAST(:product_ids AS bigint[]))
-    ORDER BY product_id FOR UPDATE
-"""
 _SAVE_STOCK = """
     INSERT INTO stock (product_id, qty)
     SELECT product_id, counted.qty - coalesce(unexported.qty, 0)
@@ -37,18 +30,18 @@ _NOTIFY = "SELECT pg_notify(:channel, payload) FROM unnest(CAST(:payloads AS tex
 
 def finish_import(run: ImportRun) -> None:
     run.execute_sql("SET LOCAL enable_nestloop = on")
-    run.execute_sql(
-        _UPDATE_LOGINS, rep_ids=list(run.changed_logins), logins=list(run.changed_logins.values())
-    )
     if run.stock_counts:
         run.result.counts["stock"] = _save_stock(run)
     _announce_changes(run)
+    # The outlets' revisions are locked by now, so no further payment can commit before this import does.
+    check_owner_changes(run, field_payments_only=True)
+    run.errors.raise_if_any()
 
 
 def _save_stock(run: ImportRun) -> Counts:
     product_ids = list(run.stock_counts)
     # Locked in a statement of its own, so that the next one sees every order that it had to wait for.
-    stored_count = run.execute_sql(_LOCK_STOCK, product_ids=product_ids).rowcount
+    stored_count = len(lock_stock(run.session, product_ids=product_ids))
     quantities = list(run.stock_counts.values())
     saved_count = run.execute_sql(_SAVE_STOCK, product_ids=product_ids, quantities=quantities).rowcount
     if saved_count:

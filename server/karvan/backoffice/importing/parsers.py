@@ -9,6 +9,7 @@ from decimal import Decimal
 from typing import Any
 from uuid import UUID
 
+from karvan.backoffice.formulas import unescape_formula
 from karvan.backoffice.importing.cells import SCIENTIFIC_NOTATION, DateCell, NumberCell, normalize_token
 from karvan.backoffice.importing.conventions import FileConventions
 from karvan.backoffice.importing.header import fold_name
@@ -28,7 +29,6 @@ TAX_ID_LENGTHS = {"AZ": (10,), "TR": (10, 11), "GE": (9, 11), "IQ": (9, 10, 11, 
 _TRUE_WORDS = ("true", "yes", "y", "1", "bəli", "evet", "doğru", "да", "истина", "კი", "დიახ", "نعم", "بەڵێ")
 _FALSE_WORDS = ("false", "no", "n", "0", "xeyr", "hayır", "yanlış", "нет", "ложь", "არა", "لا", "نەخێر")
 _BOOLEANS = {fold_search_text(word): word in _TRUE_WORDS for word in _TRUE_WORDS + _FALSE_WORDS}
-_FORMULA_ESCAPE = re.compile(r"^'(?=[=+\-@])")
 _CONTROL_CHARACTER = re.compile(r"[\x00-\x08\x0b\x0c\x0e-\x1f\ud800-\udfff\ufffe\uffff]")
 _GROUPED_INTEGER = re.compile(r"[1-9][0-9]{0,2}([ .,])[0-9]{3}(\1[0-9]{3})*")
 _INTEGER_AS_FLOAT = re.compile(r"([1-9][0-9]*|0)\.0")
@@ -44,7 +44,7 @@ def parse_text(cell: str, _: FileConventions) -> str:
     if len(text) > MAX_NOTE_LENGTH:
         raise ValueError(f"has {len(text)} characters, above the limit of {MAX_NOTE_LENGTH}")
     # A CSV export puts an apostrophe before text that a spreadsheet would run as a formula.
-    return _FORMULA_ESCAPE.sub("", text) if type(cell) is str else text
+    return unescape_formula(text) if type(cell) is str else text
 
 
 def parse_id(cell: str, conventions: FileConventions) -> str:

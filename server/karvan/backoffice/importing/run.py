@@ -9,7 +9,7 @@ from sqlalchemy import CursorResult, text
 from sqlmodel import Session
 
 from karvan.backoffice.importing.options import ImportOptions
-from karvan.backoffice.importing.results import ErrorLog, ImportResult
+from karvan.backoffice.importing.results import ErrorLog, ImportResult, RowError
 from karvan.companies.tables import Company
 from karvan.errors import InvalidInputError
 from karvan.events.publishing import Topic
@@ -29,9 +29,10 @@ class ImportRun:
     rejected_keys: dict[str, set[str]] = field(default_factory=lambda: defaultdict(set))
     unreadable_kinds: set[str] = field(default_factory=set)
 
+    # By outlet id: the error to report if the field pays at the outlet before its new owner is committed.
+    owner_change_errors: dict[int, RowError] = field(default_factory=dict)
     # Writes that block the field's requests wait here until the end of the transaction.
     stock_counts: dict[int, int] = field(default_factory=dict)
-    changed_logins: dict[int, str] = field(default_factory=dict)
     changed_outlet_ids: dict[Topic, set[int]] = field(default_factory=lambda: defaultdict(set))
     former_audiences: set[tuple[str, int]] = field(default_factory=set)  # (owner_tax_id, rep_id)
     company_topics: set[Topic] = field(default_factory=set)

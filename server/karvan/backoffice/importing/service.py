@@ -36,7 +36,7 @@ KINDS: dict[str, tuple[Callable[[ImportRun, Path], Counts], str]] = {
     "promotions": (import_promotions, "promotion"),
     "routes": (import_routes, "route_entry"),
     "equipment": (import_equipment, "equipment"),
-    "invoices": (import_invoices, "invoice, invoice_line, ledger_entry"),
+    "invoices": (import_invoices, "invoice, invoice_line, product_alias, ledger_entry"),
     "payments": (import_payments, "payment, ledger_entry"),
 }
 

@@ -78,9 +78,12 @@ class Source:
                     continue
             yield row
 
-    def add_error(self, row: Row, column: str, cause: str) -> None:
+    def build_error(self, row: Row, column: str, cause: str) -> RowError:
         value = row.cells[self._sheet.header.names.index(column)] if self.has_column(column) else ""
-        self._run.errors.add(RowError(self.path, cause, row.number, column, str(value)))
+        return RowError(self.path, cause, row.number, column, str(value))
+
+    def add_error(self, row: Row, column: str, cause: str) -> None:
+        self._run.errors.add(self.build_error(row, column, cause))
 
     def add_warning(self, message: str) -> None:
         self._run.result.warnings.append(f"{self.path}: {message}")

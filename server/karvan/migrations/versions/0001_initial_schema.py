@@ -114,17 +114,18 @@ def upgrade() -> None:
         sa.Column("name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("phone", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("active", sa.Boolean(), nullable=False),
+        postgresql.ExcludeConstraint(
+            (sa.column("login"), "="),
+            (sa.column("company_id"), "="),
+            deferrable=True,
+            initially="DEFERRED",
+            using="btree",
+            name="ex_representative_login_company_id",
+        ),
         sa.CheckConstraint("login = lower(login)", name=op.f("ck_representative_login_is_lower_case")),
         sa.ForeignKeyConstraint(["company_id"], ["company.id"], name=op.f("fk_representative_company_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_representative")),
         sa.UniqueConstraint("company_id", "code", name=op.f("uq_representative_company_id_code")),
-        sa.UniqueConstraint(
-            "login",
-            "company_id",
-            deferrable=True,
-            initially="DEFERRED",
-            name=op.f("uq_representative_login_company_id"),
-        ),
     )
     op.create_table(
         "account",
@@ -185,6 +186,14 @@ def upgrade() -> None:
         op.f("ix_outlet_owner_tax_id_company_id"), "outlet", ["owner_tax_id", "company_id"], unique=False
     )
     op.create_index(op.f("ix_outlet_rep_id"), "outlet", ["rep_id"], unique=False)
+    op.create_table(
+        "product_alias",
+        sa.Column("product_id", sa.BigInteger(), nullable=False),
+        sa.Column("name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("search_text", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.ForeignKeyConstraint(["product_id"], ["product.id"], name=op.f("fk_product_alias_product_id")),
+        sa.PrimaryKeyConstraint("product_id", "name", name=op.f("pk_product_alias")),
+    )
     op.create_table(
         "stock",
         sa.Column("product_id", sa.BigInteger(), nullable=False),

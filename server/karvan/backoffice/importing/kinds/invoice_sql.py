@@ -233,6 +233,12 @@ SAVE_INVOICES = (
     """,
 )
 
+SELECT_NEW_ALIASES = """
+    SELECT product_id, line.name FROM priced_line AS line JOIN product ON product.id = product_id
+    WHERE is_changed AND line.name <> product.name ->> 'default'
+    EXCEPT SELECT product_id, name FROM product_alias
+"""
+
 SELECT_LEDGER_ENTRIES = """
     SELECT first_row AS row_number, invoice_id AS source_id, outlet_id, date, cancelled,
         CASE type WHEN 'invoice' THEN 'purchase' ELSE 'return' END AS type,

@@ -5,6 +5,7 @@ from itertools import chain, groupby
 from pathlib import Path
 from typing import get_args
 
+from karvan.backoffice.importing.aliases import save_product_aliases
 from karvan.backoffice.importing.kinds import invoice_sql
 from karvan.backoffice.importing.parsers import (
     ChoiceParser,
@@ -53,6 +54,7 @@ def import_invoices(run: ImportRun, path: Path) -> Counts:
     run.changed_outlet_ids["documents"].update(run.execute_sql(invoice_sql.SELECT_LINKED_OUTLETS).scalars())
     for statement in invoice_sql.SAVE_INVOICES:
         run.execute_sql(statement)
+    save_product_aliases(run, run.execute_sql(invoice_sql.SELECT_NEW_ALIASES).tuples())
     save_ledger_entries(run, "invoice_id", invoice_sql.SELECT_LEDGER_ENTRIES)
     return counts
 

@@ -13,7 +13,7 @@ from karvan.backoffice.importing.records import ChangeSet, build_coded_values, g
 from karvan.backoffice.importing.references import ReferenceParser
 from karvan.backoffice.importing.results import Counts
 from karvan.backoffice.importing.run import ImportRun
-from karvan.backoffice.importing.source import Column, Row, Source, Values
+from karvan.backoffice.importing.source import Column, Source, Values
 from karvan.outlets.tables import Outlet
 
 DEFAULT_PAYMENT_TERM_DAYS = 14
@@ -22,7 +22,10 @@ MAX_PAYMENT_TERM_DAYS = 3650
 _SELECT_OUTLETS_WITH_ENTRIES = """
     SELECT id FROM outlet
     WHERE id = ANY(CAST(:outlet_ids AS bigint[]))
-        AND EXISTS (SELECT FROM ledger_entry WHERE outlet_id = outlet.id)
+        AND EXISTS (
+            SELECT FROM ledger_entry LEFT JOIN payment ON payment.id = payment_id
+            WHERE ledger_entry.outlet_id = outlet.id AND (field_id IS NOT NULL OR NOT :field_payments_only)
+        )
 """
 _INSERT_FORMER_ASSIGNMENTS = """
     INSERT INTO former_assignment (outlet_id, rep_id)
@@ -39,7 +42,6 @@ def import_outlets(run: ImportRun, path: Path) -> Counts:
     stored_outlets = load_company_records(run, Outlet)
     defaults = build_coded_values(run, source.defaults)
     changes = ChangeSet(get_table(Outlet))
-    owner_changes: dict[int, Row] = {}
     for row in source.read_rows("id"):
         stored = stored_outlets.get(row.values["id"])
         outlet = (stored or defaults) | row.values
@@ -47,22 +49,29 @@ def import_outlets(run: ImportRun, path: Path) -> Counts:
             source.add_error(
                 row, "lat" if outlet["lat"] is None else "lng", "lat and lng are required together"
             )
-        if stored and stored["owner_tax_id"] != outlet["owner_tax_id"]:
-            owner_changes[stored["id"]] = row
+        if stored and stored["owner_tax_id"] != outlet["owner_tax_id"] and not run.options.allow_owner_change:
+            cause = "would show the outlet's ledger to another owner; confirm with --allow-owner-change"
+            run.owner_change_errors[stored["id"]] = source.build_error(row, "owner_tax_id", cause)
         changes.add_record(stored, build_coded_values(run, row.values), defaults)
 
-    if not run.options.allow_owner_change:
-        for outlet_id in run.execute_sql(
-            _SELECT_OUTLETS_WITH_ENTRIES, outlet_ids=list(owner_changes)
-        ).scalars():
-            cause = "would show the outlet's ledger to another owner; confirm with --allow-owner-change"
-            source.add_error(owner_changes[outlet_id], "owner_tax_id", cause)
+    check_owner_changes(run, field_payments_only=False)
 
     counts = changes.save(run)
     _record_reassignments(run, changes.updated)
     codes = [record["code"] for record in changes.created] + [record["code"] for record, _ in changes.updated]
     run.changed_outlet_ids["outlets"].update(run.execute_sql(_SELECT_OUTLET_IDS, codes=codes).scalars())
     return counts
+
+
+def check_owner_changes(run: ImportRun, *, field_payments_only: bool) -> None:
+    """Report each unconfirmed owner change of an outlet that has ledger entries."""
+    outlet_ids = run.execute_sql(
+        _SELECT_OUTLETS_WITH_ENTRIES,
+        outlet_ids=list(run.owner_change_errors),
+        field_payments_only=field_payments_only,
+    )
+    for outlet_id in outlet_ids.scalars():
+        run.errors.add(run.owner_change_errors[outlet_id])
 
 
 def _declare_columns(run: ImportRun) -> list[Column]:

@@ -13,12 +13,31 @@ FILE_PAYMENT_COLUMNS = {
     "cancelled": "boolean",
 }
 
+# Only a row that names a receipt which the field has not sent can be the same payment as a concurrent one.
+HAS_UNSYNCED_RECEIPT = """
+    SELECT EXISTS (
+        SELECT FROM file_payment AS file
+        WHERE receipt_number IS NOT NULL AND NOT EXISTS (
+            SELECT FROM payment
+            WHERE company_id = :company_id AND receipt_number = file.receipt_number AND field_id IS NOT NULL
+                AND coalesce(file.full_id = upper(replace(CAST(field_id AS text), '-', '')), true)
+        )
+    )
+"""
+
 # Receipt numbers are not unique, so two different full ids never match, and the same outlet is preferred.
-# A cancelled mistake does not block the correct entry. A field payment keeps its own date and note.
+# A cancelled mistake does not block the correct entry, and is restored only if nothing has replaced it.
+# A field payment keeps its own date and note.
 MATCH_PAYMENTS = r"""
     WITH candidate AS (
-        SELECT row_number, payment.id, 0 AS rank
-        FROM file_payment JOIN payment USING (reference) WHERE payment.company_id = :company_id
+        SELECT row_number, payment.id, CASE
+            WHEN payment.cancelled AND payment.field_id IS NULL AND (
+                (payment.outlet_id, payment.amount) <> (file.outlet_id, file.amount)
+                OR (:has_cancelled AND NOT file.cancelled)
+            ) THEN 5
+            ELSE 0
+        END AS rank
+        FROM file_payment AS file JOIN payment USING (reference) WHERE payment.company_id = :company_id
         UNION ALL
         SELECT row_number, stored.id, CASE
             WHEN stored.full_id = file.full_id THEN 1
@@ -28,7 +47,8 @@ MATCH_PAYMENTS = r"""
         END
         FROM file_payment AS file
         JOIN (
-            SELECT id, outlet_id, amount, receipt_number, cancelled AND field_id IS NULL AS is_void,
+            SELECT id, outlet_id, amount, reference, receipt_number,
+                cancelled AND field_id IS NULL AS is_void,
                 substring(
                     upper(regexp_replace(coalesce(CAST(field_id AS text), reference), '[\s-]', '', 'g'))
                     FROM '^.{32}$'
@@ -36,11 +56,14 @@ MATCH_PAYMENTS = r"""
             FROM payment WHERE company_id = :company_id AND receipt_number IS NOT NULL
         ) AS stored USING (receipt_number)
         WHERE coalesce(stored.full_id = file.full_id, true)
+            AND stored.reference IS DISTINCT FROM file.reference
             AND (NOT stored.is_void OR (stored.outlet_id, stored.amount) = (file.outlet_id, file.amount))
     ),
     best AS (SELECT DISTINCT ON (row_number) row_number, id FROM candidate ORDER BY row_number, rank, id)
     SELECT row_number, file.reference, file.receipt_number, file.full_id, file.outlet_id, file.amount,
         stored.id AS payment_id,
+        coalesce(stored.reference, CASE WHEN same_reference.id IS NULL THEN file.reference END)
+            AS new_reference,
         stored.field_id IS NOT NULL OR stored.reference <> file.reference AS is_receipt,
         CASE WHEN :has_type THEN file.type ELSE coalesce(stored.type, file.type) END AS type,
         CASE WHEN stored.field_id IS NULL THEN file.date ELSE stored.date END AS date,
@@ -50,6 +73,8 @@ MATCH_PAYMENTS = r"""
     FROM file_payment AS file
     LEFT JOIN best USING (row_number)
     LEFT JOIN payment AS stored USING (id)
+    LEFT JOIN payment AS same_reference
+        ON same_reference.company_id = :company_id AND same_reference.reference = file.reference
 """
 
 # Two rows of one file can name the same payment, such as one by id and one by receipt number.
@@ -102,13 +127,13 @@ CHECKS = (
 
 FIND_CHANGED_PAYMENTS = """
     SELECT row_number, payment_id, matched.outlet_id, matched.type, matched.date, matched.amount,
-        matched.note, matched.cancelled, coalesce(stored.reference, matched.reference) AS reference,
+        matched.note, matched.cancelled, new_reference AS reference,
         CASE matched.type WHEN 'payment' THEN matched.receipt_number END AS receipt_number
     FROM matched_payment AS matched
     LEFT JOIN payment AS stored ON stored.id = matched.payment_id
     WHERE NOT EXISTS (SELECT FROM repeated_payment WHERE repeated_payment.row_number = matched.row_number)
         AND (
-            stored.reference IS NULL
+            stored.reference IS DISTINCT FROM new_reference
             OR (matched.type, matched.date, matched.amount, matched.note, matched.cancelled)
                 <> (stored.type, stored.date, stored.amount, stored.note, stored.cancelled)
         )

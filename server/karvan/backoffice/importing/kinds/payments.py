@@ -1,4 +1,3 @@
-import re
 from collections.abc import Iterator
 from dataclasses import replace
 from pathlib import Path
@@ -18,7 +17,7 @@ from karvan.backoffice.importing.results import Counts
 from karvan.backoffice.importing.run import ImportRun
 from karvan.backoffice.importing.source import Column, Source, Values
 from karvan.backoffice.importing.staging import copy_rows, create_table_as, run_checks, save_ledger_entries
-from karvan.payments.receipts import lock_payment_matching, parse_receipt_number
+from karvan.payments.receipts import lock_payment_matching, normalize_reference, parse_receipt_number
 from karvan.payments.tables import PaymentType
 
 UUID_DIGIT_COUNT = 32
@@ -40,7 +39,8 @@ def import_payments(run: ImportRun, path: Path) -> Counts:
     copy_rows(run, "file_payment", payment_sql.FILE_PAYMENT_COLUMNS, _read_payments(source))
 
     run.report_progress(f"{path.name}: saving payments")
-    lock_payment_matching(run.session, company_id=run.company_id, exclusive=True)
+    if run.execute_sql(payment_sql.HAS_UNSYNCED_RECEIPT).scalar():
+        lock_payment_matching(run.session, company_id=run.company_id, exclusive=True)
     parameters = {f"has_{name}": source.has_column(name) for name in source.defaults}
     create_table_as(run, "matched_payment", payment_sql.MATCH_PAYMENTS, **parameters)
     create_table_as(run, "repeated_payment", payment_sql.FIND_REPEATED_PAYMENTS)
@@ -59,7 +59,7 @@ def import_payments(run: ImportRun, path: Path) -> Counts:
 def _read_payments(source: Source) -> Iterator[Values]:
     for row in source.read_rows("reference"):
         reference = row.values["reference"]
-        digits = re.sub(r"[\s-]", "", reference).upper()
+        digits = normalize_reference(reference)
         yield (
             source.defaults
             | row.values

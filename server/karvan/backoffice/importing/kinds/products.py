@@ -1,6 +1,7 @@
 from pathlib import Path
 from typing import get_args
 
+from karvan.backoffice.importing.aliases import save_product_aliases
 from karvan.backoffice.importing.parsers import (
     NumberParser,
     parse_boolean,
@@ -54,6 +55,12 @@ def import_products(run: ImportRun, path: Path) -> Counts:
     for _, record in changes.updated:
         record["revision"] += 1
     counts = changes.save(run)
+    former_names = (
+        (stored["id"], stored["name"]["default"])
+        for stored, record in changes.updated
+        if stored["name"]["default"] != record["name"]["default"]
+    )
+    save_product_aliases(run, former_names)
     product_ids = load_ids(run, "products")
     run.stock_counts = {product_ids[sku]: count for sku, count in stock_counts.items()}
     if counts.changed:

@@ -1,6 +1,7 @@
 from collections import Counter
 from pathlib import Path
 
+from karvan.auth.holders import normalize_login
 from karvan.backoffice.importing.conventions import FileConventions
 from karvan.backoffice.importing.parsers import parse_boolean, parse_id, parse_text
 from karvan.backoffice.importing.records import ChangeSet, build_coded_values, get_table, load_company_records
@@ -11,7 +12,7 @@ from karvan.companies.tables import Representative
 
 
 def parse_login(cell: str, conventions: FileConventions) -> str:
-    return parse_id(cell, conventions).lower()
+    return normalize_login(parse_id(cell, conventions))
 
 
 COLUMNS = (
@@ -40,11 +41,6 @@ def import_representatives(run: ImportRun, path: Path) -> Counts:
         values = build_coded_values(run, row.values)
         changes.add_record(stored_reps.get(code), values, build_coded_values(run, source.defaults))
 
-    for stored, record in changes.updated:
-        if record["login"] != stored["login"]:
-            # Updating a unique column would block every write that refers to the representative.
-            run.changed_logins[stored["id"]] = record["login"]
-            record["login"] = stored["login"]
     outlet_ids = run.execute_sql(
         "SELECT id FROM outlet WHERE rep_id = ANY(CAST(:rep_ids AS bigint[]))",
         rep_ids=[stored["id"] for stored, _ in changes.updated],
