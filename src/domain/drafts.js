@@ -14,8 +14,8 @@
  */
 import { MAX_QTY } from '../config/limits';
 import { getCustomerPrice, getPromotionsByProduct } from './catalog';
-import { addAmounts } from './money';
 import { countUnitsToNextFree, priceOrderLine, priceReturnLine, sumLines } from './pricing';
+import { computeReturnables, getReturnable } from './returnables';
 
 /** Keeps one line a product. A `qty` of 0 removes the line. */
 export const setLineQuantity = (lines, productId, qty) => {
@@ -27,49 +27,53 @@ export const setLineQuantity = (lines, productId, qty) => {
 
 export const copyLines = (document) => document.lines.map(({ productId, qty }) => ({ productId, qty }));
 
-export const getHeldUnits = (document) =>
-  document.type === 'return'
-    ? Object.fromEntries(document.lines.map((line) => [line.productId, [line.qty, line.lineTotal]]))
-    : {};
-
-/** The customer's figures leave out the units that this same return already holds on the server. */
-export const getReturnable = (productId, customer, heldUnits) => {
-  const [freeQty, freeValue] = customer?.returnables[productId] ?? [0, 0];
-  const [heldQty, heldValue] = heldUnits[productId] ?? [0, 0];
-  return { returnableQty: freeQty + heldQty, paidAmount: addAmounts(freeValue, heldValue) };
+const describeLine = ({ productId, qty }, snapshot) => {
+  const { sku, name, unit } = snapshot.productsById.get(productId);
+  return { productId, qty, sku, name, unit };
 };
 
-const priceLine = ({ productId, qty }, draft, { snapshot, currency, today }) => {
-  const product = snapshot.productsById.get(productId);
-  const customer = snapshot.customersById.get(draft.outletId);
-  const line = { productId, qty, sku: product.sku, name: product.name, unit: product.unit };
-
-  if (draft.type === 'return') {
-    const returnable = getReturnable(productId, customer, draft.heldUnits);
+const priceReturnLines = (draft, context) => {
+  const returnables = computeReturnables(draft, context);
+  return draft.lines.map((line) => {
+    const returnable = getReturnable(returnables, line.productId);
     return {
-      ...line,
-      ...priceReturnLine({ qty, currency, ...returnable }),
+      ...describeLine(line, context.snapshot),
+      ...priceReturnLine({ qty: line.qty, currency: context.currency, ...returnable }),
       maxQty: returnable.returnableQty,
     };
-  }
+  });
+};
 
+const priceLine = (line, draft, { snapshot, currency, today }) => {
+  const product = snapshot.productsById.get(line.productId);
+  const customer = snapshot.customersById.get(draft.outletId);
   const unitPrice = getCustomerPrice(product, customer, snapshot.pricesByList);
-  const promotions = getPromotionsByProduct(snapshot.promotions, today).get(productId) ?? [];
-  const terms = { unitPrice, qty, promotions, currency };
-  return { ...line, ...priceOrderLine(terms), unitsToNextFree: countUnitsToNextFree(terms), maxQty: MAX_QTY };
+  const promotions = getPromotionsByProduct(snapshot.promotions, today).get(line.productId) ?? [];
+  const terms = { unitPrice, qty: line.qty, promotions, currency };
+  return {
+    ...describeLine(line, snapshot),
+    ...priceOrderLine(terms),
+    unitsToNextFree: countUnitsToNextFree(terms),
+    maxQty: MAX_QTY,
+  };
 };
 
 // An edit replaces one line object. The other lines of a long order keep their prices, and their rows.
 const pricedLines = new WeakMap();
 
-/** Returns the draft in the shape of a document, with priced lines and totals. */
-export const priceDraft = (draft, context) => {
-  const lines = draft.lines.map((line) => {
+const priceOrderLines = (draft, context) =>
+  draft.lines.map((line) => {
     const cached = pricedLines.get(line);
     if (cached?.snapshot === context.snapshot && cached.today === context.today) return cached.pricedLine;
     const pricedLine = priceLine(line, draft, context);
     pricedLines.set(line, { snapshot: context.snapshot, today: context.today, pricedLine });
     return pricedLine;
   });
+
+/** Returns the draft in the shape of a document, with priced lines and totals. */
+export const priceDraft = (draft, context) => {
+  const lines = draft.type === 'return' ? priceReturnLines(draft, context) : priceOrderLines(draft, context);
   return { ...draft, status: 'draft', lines, lineCount: lines.length, ...sumLines(lines) };
 };
+
+export const isOverReturnLimit = (document) => document.lines.some((line) => line.qty > line.maxQty);

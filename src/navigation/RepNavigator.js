@@ -9,6 +9,7 @@ import DocumentsScreen from '../screens/rep/documents/DocumentsScreen';
 import OutboxScreen from '../screens/rep/outbox/OutboxScreen';
 import PaymentScreen from '../screens/rep/payments/PaymentScreen';
 import ReceiptScreen from '../screens/rep/payments/ReceiptScreen';
+import RouteScreen from '../screens/rep/route/RouteScreen';
 import { commonScreens } from './commonScreens';
 import { Stack, stackOptions, Tabs, tabsProps } from './navigators';
 
@@ -17,6 +18,11 @@ const RepTabs = () => {
 
   return (
     <Tabs.Navigator {...tabsProps}>
+      <Tabs.Screen
+        name="Route"
+        component={RouteScreen}
+        options={{ title: t('tabs.route'), iconName: 'map' }}
+      />
       <Tabs.Screen
         name="Customers"
         component={CustomersScreen}

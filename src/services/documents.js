@@ -1,10 +1,13 @@
-import { ApiError } from '../api/client';
+import { ApiError, isConnectionError } from '../api/client';
 import { MAX_LINE_COUNT } from '../config/limits';
 import { getToday } from '../domain/calendar';
-import { copyLines, getHeldUnits, priceDraft, setLineQuantity } from '../domain/drafts';
+import { copyLines, priceDraft, setLineQuantity } from '../domain/drafts';
+import { getHeldUnits, isSameVersion } from '../domain/returnables';
+import { sortBy } from '../utils/collections';
 import { createStore } from '../utils/store';
 
 const SUMMARIES_KEY = 'documentSummaries';
+const HOLDS_KEY = 'returnHolds';
 const MAX_LOCAL_SUMMARY_COUNT = 100;
 
 export const getDocumentQueryKey = (id) => ['document', id];
@@ -14,7 +17,7 @@ export const createDocuments = (dependencies) => {
   const { api, company, connection, snapshot, queryCache, draftStorage, cacheStorage } = dependencies;
   const { createId, getVisitId } = dependencies;
   /** `summaries` are the server's answers to this phone, which a refresh may not include yet. */
-  const store = createStore({ drafts: {}, summaries: [], sendingIds: [], unsavedIds: [] });
+  const store = createStore({ drafts: {}, summaries: [], holds: [], sendingIds: [], unsavedIds: [] });
 
   const getDraft = (id) => store.getState().drafts[id];
   const getQuery = (id) => queryCache.getQuery(getDocumentQueryKey(id));
@@ -72,6 +75,15 @@ export const createDocuments = (dependencies) => {
     return { ...draft, lines: copyLines(document), heldUnits: getHeldUnits(document) };
   };
 
+  /** See domain/returnables.js. A lost write only leaves the limit to the server. */
+  const recordHold = (document) => {
+    if (document.type !== 'return') return;
+    const hold = { id: document.id, updatedAt: document.updatedAt, units: getHeldUnits(document) };
+    const otherHolds = store.getState().holds.filter((otherHold) => !isSameVersion(otherHold, hold));
+    store.setState({ holds: [hold, ...otherHolds].slice(0, MAX_LOCAL_SUMMARY_COUNT) });
+    cacheStorage.write(HOLDS_KEY, store.getState().holds).catch(() => {});
+  };
+
   const editLines = (id, getLines) => {
     if (store.getState().sendingIds.includes(id)) return;
     const draft = getDraft(id) ?? reopenDocument(getSentDocument(id));
@@ -93,6 +105,7 @@ export const createDocuments = (dependencies) => {
     const { lines, adjustments, serverNote, ...summary } = document;
     const otherSummaries = store.getState().summaries.filter(({ id }) => id !== document.id);
     const summaries = [summary, ...otherSummaries].slice(0, MAX_LOCAL_SUMMARY_COUNT);
+    recordHold(document);
     getQuery(document.id).setData(document);
     store.setState({ summaries });
     // The next refresh brings the same summaries.
@@ -109,6 +122,7 @@ export const createDocuments = (dependencies) => {
 
   const price = (draft) =>
     priceDraft(draft, {
+      ...store.getState(),
       snapshot: snapshot.store.getState(),
       currency: company.currency,
       today: getToday(company),
@@ -116,7 +130,10 @@ export const createDocuments = (dependencies) => {
 
   const postDraft = async (draft) => {
     await saveDraft({ ...draft, wasSent: true });
-    const { id, type, outletId, visitId, updatedAt, subtotal, discountTotal, total, lines } = price(draft);
+    const pricedDraft = price(draft);
+    // The server may hold these units even if its answer is lost.
+    recordHold(pricedDraft);
+    const { id, type, outletId, visitId, updatedAt, subtotal, discountTotal, total, lines } = pricedDraft;
     const bodyLines = lines.map(({ productId, qty, unitPrice, discount, lineTotal }) => ({
       productId,
       qty,
@@ -144,18 +161,62 @@ export const createDocuments = (dependencies) => {
     await removeDraft(draft.id);
   };
 
+  /** Resolves to the server's document. On a failure the draft stays. */
+  const send = async (id) => {
+    requireConnection();
+    const draft = getDraft(id);
+    setMembership('sendingIds', id, true);
+    try {
+      const document = acceptDocument(await postDraft(draft));
+      await removeDraft(id);
+      return document;
+    } catch (error) {
+      if (error.code === 'document_locked') await detachFromApproved(draft);
+      throw error;
+    } finally {
+      setMembership('sendingIds', id, false);
+    }
+  };
+
+  /**
+   * Sends every draft, oldest first. Resolves to `{ document, error? }` for each, where a failed one's
+   * `document` is its draft. After a connection error the rest fail at once, without a timeout each.
+   */
+  const sendAll = async () => {
+    const results = [];
+    for (const { id } of sortBy(Object.values(store.getState().drafts), (draft) =>
+      Date.parse(draft.updatedAt),
+    )) {
+      // The user may have sent, emptied or discarded it meanwhile.
+      const draft = getDraft(id);
+      if (!draft?.lines.length || store.getState().sendingIds.includes(id)) continue;
+      const previousError = results.at(-1)?.error;
+      try {
+        if (previousError && isConnectionError(previousError)) throw previousError;
+        results.push({ document: await send(id) });
+      } catch (error) {
+        results.push({ document: draft, error });
+      }
+    }
+    return results;
+  };
+
   return {
     store,
     price,
+    send,
+    sendAll,
 
     load: async () => {
-      const [drafts, summaries] = await Promise.all([
+      const [drafts, summaries, holds] = await Promise.all([
         draftStorage.readAll(),
         cacheStorage.read(SUMMARIES_KEY),
+        cacheStorage.read(HOLDS_KEY),
       ]);
       store.setState({
         drafts: Object.fromEntries(drafts.map((draft) => [draft.id, draft])),
         summaries: summaries ?? [],
+        holds: holds ?? [],
       });
     },
 
@@ -186,23 +247,6 @@ export const createDocuments = (dependencies) => {
       ]),
 
     save: (id) => saveDraft(getDraft(id)),
-
-    /** Resolves to the server's document. On a failure the draft stays. */
-    send: async (id) => {
-      requireConnection();
-      const draft = getDraft(id);
-      setMembership('sendingIds', id, true);
-      try {
-        const document = acceptDocument(await postDraft(draft));
-        await removeDraft(id);
-        return document;
-      } catch (error) {
-        if (error.code === 'document_locked') await detachFromApproved(draft);
-        throw error;
-      } finally {
-        setMembership('sendingIds', id, false);
-      }
-    },
 
     approve: async (id) => {
       requireConnection();

@@ -1,14 +1,14 @@
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import EmptyState from '../../../components/EmptyState';
 import QueryView from '../../../components/QueryView';
 import Screen from '../../../components/Screen';
 import { useWorkspace } from '../../../context/WorkspaceContext';
 import { getCustomerPrice } from '../../../domain/catalog';
-import { getHeldUnits, getReturnable } from '../../../domain/drafts';
 import { priceReturnLine } from '../../../domain/pricing';
+import { getReturnable } from '../../../domain/returnables';
 import { useCustomer } from '../../../hooks/useCustomers';
 import { useDocument, useQuantitySetter } from '../../../hooks/useDocument';
+import { useReturnables } from '../../../hooks/useReturnables';
 import { useSnapshot } from '../../../hooks/useSnapshot';
 import CatalogToolbar from './CatalogToolbar';
 import OrderBar from './OrderBar';
@@ -29,16 +29,12 @@ const ProductPickerScreen = ({ navigation, route }) => {
   const document = documentQuery.data;
   const customer = useCustomer(document?.outletId);
   const isReturn = document?.type === 'return';
-  const heldUnits = isReturn ? (document.heldUnits ?? getHeldUnits(document)) : null;
-  const returnableIds = useMemo(
-    () => heldUnits && new Set(Object.keys({ ...customer?.returnables, ...heldUnits })),
-    [customer, heldUnits],
-  );
-  const catalogFilter = useCatalogFilter({ usualOrder: customer?.usualOrder, returnableIds });
+  const returnables = useReturnables(document);
+  const catalogFilter = useCatalogFilter({ usualOrder: customer?.usualOrder, returnables });
 
   const getTerms = (product) => {
     if (isReturn) {
-      const returnable = getReturnable(product.id, customer, heldUnits);
+      const returnable = getReturnable(returnables, product.id);
       const { lineTotal } = priceReturnLine({ qty: 1, currency: company.currency, ...returnable });
       return { price: lineTotal, returnableQty: returnable.returnableQty };
     }

@@ -8,9 +8,9 @@ const ALL_PRODUCTS = { kind: 'all' };
 
 /**
  * The search and the chosen chip, and the catalog entries that pass both.
- * With `returnableIds`, only those products are offered, inactive ones included.
+ * With `returnables`, only those products are offered, inactive ones included.
  */
-export const useCatalogFilter = ({ usualOrder, returnableIds }) => {
+export const useCatalogFilter = ({ usualOrder, returnables }) => {
   const { format, today } = useWorkspace();
   const { entries, categories } = getCatalogIndex(
     useSnapshot((state) => state.products),
@@ -24,8 +24,8 @@ export const useCatalogFilter = ({ usualOrder, returnableIds }) => {
   const [filter, setFilter] = useState(ALL_PRODUCTS);
 
   const offeredEntries = useMemo(
-    () => entries.filter(({ product }) => (returnableIds ? returnableIds.has(product.id) : product.active)),
-    [entries, returnableIds],
+    () => entries.filter(({ product }) => (returnables ? returnables.has(product.id) : product.active)),
+    [entries, returnables],
   );
 
   const matchingEntries = useMemo(() => {

@@ -8,6 +8,7 @@ import { useDialog } from '../../../context/DialogContext';
 import { useDevice } from '../../../context/ServicesContext';
 import { useWorkspace } from '../../../context/WorkspaceContext';
 import { isAwaitingApproval } from '../../../domain/documents';
+import { isOverReturnLimit } from '../../../domain/drafts';
 import { useGuardedAction } from '../../../hooks/useGuardedAction';
 import { spacing } from '../../../styles/theme';
 import { sleep } from '../../../utils/async';
@@ -100,8 +101,6 @@ const DocumentActions = ({ document }) => {
     );
   }
 
-  const isOverReturnLimit = document.lines.some((line) => line.qty > line.maxQty);
-
   return (
     <View style={styles.row}>
       <Button
@@ -114,7 +113,7 @@ const DocumentActions = ({ document }) => {
       <Button
         icon="send-outline"
         label={t('document.send')}
-        isDisabled={document.lineCount === 0 || isOverReturnLimit}
+        isDisabled={document.lineCount === 0 || isOverReturnLimit(document)}
         isBusy={isSending || document.status === 'sending'}
         onPress={handleSend}
         style={styles.button}

@@ -3,6 +3,7 @@ import Banner from '../../../components/Banner';
 import { useWorkspace } from '../../../context/WorkspaceContext';
 import { getAvailableCredit } from '../../../domain/credit';
 import { isEditable } from '../../../domain/documents';
+import { isOverReturnLimit } from '../../../domain/drafts';
 import { subtractAmounts } from '../../../domain/money';
 import { useStore } from '../../../hooks/useStore';
 
@@ -33,6 +34,7 @@ const DocumentBanners = ({ document, customer }) => {
         numbers: format.join(...document.invoiceNumbers.map(format.code)),
       });
     }
+    if (document.status === 'draft' && document.type === 'return') return t('returns.estimate');
     return t(`document.hint.${document.status}`);
   };
 
@@ -51,6 +53,9 @@ const DocumentBanners = ({ document, customer }) => {
           title={t(`document.status.${document.status}`)}
           message={describeStatus()}
         />
+      )}
+      {isOverReturnLimit(document) && (
+        <Banner tone="danger" icon="warning-outline" message={t('returns.overLimit')} />
       )}
       {isEditable(document) && excess > 0 && (
         <Banner

@@ -12,10 +12,11 @@ import SummaryRow from '../../../components/SummaryRow';
 import { useDialog } from '../../../context/DialogContext';
 import { useWorkspace } from '../../../context/WorkspaceContext';
 import { isEditable } from '../../../domain/documents';
-import { getHeldUnits, getReturnable } from '../../../domain/drafts';
 import { getReceiptNumber } from '../../../domain/receiptNumber';
+import { getReturnable } from '../../../domain/returnables';
 import { useCustomer } from '../../../hooks/useCustomers';
 import { useDocument, useQuantitySetter } from '../../../hooks/useDocument';
+import { useReturnables } from '../../../hooks/useReturnables';
 import { useSnapshot } from '../../../hooks/useSnapshot';
 import { spacing } from '../../../styles/theme';
 import DocumentActions from './DocumentActions';
@@ -46,6 +47,7 @@ const DocumentScreen = ({ navigation, route }) => {
   const productsById = useSnapshot((state) => state.productsById);
   const document = documentQuery.data;
   const customer = useCustomer(document?.outletId);
+  const returnables = useReturnables(document);
   const canEdit = Boolean(document) && (isEditable(document) || document.status === 'sending');
 
   const handleAddProducts = () => navigation.navigate('ProductPicker', { documentId });
@@ -70,7 +72,6 @@ const DocumentScreen = ({ navigation, route }) => {
       document.adjustments?.map((adjustment) => [adjustment.productId, adjustment]),
     );
     const droppedLines = [...adjustments.values()].filter((adjustment) => !adjustment.new).map(toDroppedLine);
-    const heldUnits = document.heldUnits ?? getHeldUnits(document);
 
     const renderLine = (line) => {
       const product = productsById.get(line.productId);
@@ -79,11 +80,7 @@ const DocumentScreen = ({ navigation, route }) => {
           line={line.isDropped ? { ...line, unit: product?.unit ?? '' } : line}
           adjustment={adjustments.get(line.productId)}
           unitsPerCase={product?.unitsPerCase}
-          maxQty={
-            document.type === 'return'
-              ? getReturnable(line.productId, customer, heldUnits).returnableQty
-              : undefined
-          }
+          maxQty={returnables ? getReturnable(returnables, line.productId).returnableQty : undefined}
           onChangeQty={canEdit && !line.isDropped ? handleChangeQty : undefined}
         />
       );
