@@ -75,6 +75,8 @@ export const createFormatter = ({ language, company, t }) => {
     percent: (value) => fillPattern(locale.patterns.percent, { number: formatMagnitude(value, language) }),
     /** "11 Jan", with the year unless it is the current one. */
     date: formatDate,
+    /** For a date under a heading that names its year. */
+    dateWithoutYear: (date) => formatDatePattern('date', date),
     dateWithYear: (date) => formatDatePattern('dateWithYear', date),
     longDate: (date) => formatDatePattern('longDate', date),
     weekdayDate: (date) => formatDatePattern('weekdayDate', date),
