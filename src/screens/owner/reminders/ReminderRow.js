@@ -49,11 +49,12 @@ const ReminderRow = ({ reminder: { productId, name, nextDate, avgIntervalDays },
           style={StyleSheet.absoluteFill}
         />
         <Switch
-          aria-label={t('reminders.switch', { name: productName })}
+          accessibilityLabel={t('reminders.switch', { name: productName })}
           value={value}
           onValueChange={handleChange}
           trackColor={{ false: colors.fieldBorder, true: colors.primary }}
           thumbColor={colors.surface}
+          activeThumbColor={colors.surface}
           ios_backgroundColor={colors.fieldBorder}
         />
       </View>

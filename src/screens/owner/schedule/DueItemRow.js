@@ -17,9 +17,10 @@ const DueItemRow = ({ item, outletName, onPress }) => {
   const { foreground, background } = PERIOD_TONES[period];
   const isOverdue = period === 'overdue';
   const reference = item.invoiceNumber ? format.code(item.invoiceNumber) : t('schedule.adjustment');
-  const overdueLabel =
-    isOverdue && t('schedule.daysOverdue', { count: countDaysBetween(item.dueDate, today) });
-  const [title, ...details] = [overdueLabel, outletName, reference].filter(Boolean);
+  const overdueLabel = t('schedule.daysOverdue', { count: countDaysBetween(item.dueDate, today) });
+  const [title, ...details] = (
+    isOverdue ? [overdueLabel, reference, outletName] : [outletName, reference]
+  ).filter(Boolean);
   const color = isOverdue ? 'danger' : undefined;
   const captionColor = isOverdue ? 'onGrey' : undefined;
 
