@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import Banner from '../../../components/Banner';
 import Button from '../../../components/Button';
-import EmptyState from '../../../components/EmptyState';
 import Field from '../../../components/Field';
 import Screen from '../../../components/Screen';
 import ScrollContent from '../../../components/ScrollContent';
@@ -53,22 +52,7 @@ const PaymentScreen = ({ navigation, route }) => {
     if (paymentId) navigation.replace('Receipt', { paymentId });
   }, [navigation, paymentId]);
 
-  if (!customer) {
-    return (
-      <Screen title={t('cashPayment.title')}>
-        <ScrollContent>
-          <EmptyState
-            icon="storefront-outline"
-            tone="neutral"
-            title={t('cashPayment.shopUnavailable')}
-            message={t('errors.not_found')}
-          />
-        </ScrollContent>
-      </Screen>
-    );
-  }
-
-  if (openVisit?.outletId !== customer.id) return <VisitPrompt customer={customer} otherVisit={openVisit} />;
+  if (!customer || openVisit?.outletId !== customer.id) return <VisitPrompt customer={customer} />;
 
   const { value: amount, error } = parsePaymentAmount(amountText, customer.creditLimit);
   const isErrorShown = error && (isSubmitted || !DEFERRED_ERRORS.includes(error));
