@@ -4,12 +4,14 @@ import { useWorkspace } from '../context/WorkspaceContext';
 import Chip from './Chip';
 import PeriodSheet from './PeriodSheet';
 
-/** Opens a PeriodSheet. Without `presets` it offers custom dates only, beside the screen's own presets. */
+/** Opens a PeriodSheet. With `presets` it names the period; without, it offers custom dates only. */
 const PeriodChip = ({ period, presets, isSelected, onChange }) => {
   const { t } = useTranslation();
   const { format } = useWorkspace();
   const [isOpen, setIsOpen] = useState(false);
-  const presetLabel = presets ? t(`period.preset.${period.preset}`) : t('period.title');
+
+  const describePeriod = () =>
+    period.preset ? t(`period.preset.${period.preset}`) : format.dateRange(period.from, period.to);
 
   const handleClose = (newPeriod) => {
     setIsOpen(false);
@@ -20,7 +22,7 @@ const PeriodChip = ({ period, presets, isSelected, onChange }) => {
     <>
       <Chip
         icon="calendar-outline"
-        label={period.preset ? presetLabel : format.dateRange(period.from, period.to)}
+        label={presets ? describePeriod() : t('period.title')}
         isSelected={isSelected}
         onPress={() => setIsOpen(true)}
       />

@@ -7,6 +7,7 @@ import { getPeriodRange } from '../domain/periods';
 import { spacing } from '../styles/theme';
 import Button from './Button';
 import Card from './Card';
+import ChipRow from './ChipRow';
 import FittedText from './FittedText';
 import PeriodPresetChips from './PeriodPresetChips';
 import Sheet from './Sheet';
@@ -34,9 +35,9 @@ const PeriodSheet = ({ period, presets, onClose }) => {
     <Sheet title={t('period.title')} onClose={onClose}>
       <ScrollView contentContainerStyle={styles.content}>
         {presets && (
-          <View style={styles.presets}>
+          <ChipRow>
             <PeriodPresetChips presets={presets} period={period} onChange={onClose} />
-          </View>
+          </ChipRow>
         )}
         <View style={styles.ends}>
           {['from', 'to'].map((end) => (
@@ -76,8 +77,7 @@ const PeriodSheet = ({ period, presets, onClose }) => {
 };
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.gap, paddingHorizontal: spacing.gutter },
-  presets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  content: { gap: spacing.card, paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
   ends: { flexDirection: 'row', gap: spacing.gap },
   end: { flex: 1, padding: spacing.gap },
   // The iOS calendar needs the full width of a small phone.

@@ -1,5 +1,4 @@
 /** A period is `{ preset }`, which moves with today, or `{ from, to }`. Both ends of a range count. */
-import { groupBy } from '../utils/collections';
 import { addDays, addMonths, getMonth } from './calendar';
 
 export const ALL_DATES = { preset: 'all' };
@@ -22,10 +21,3 @@ const RANGE_BUILDERS = {
 /** Returns `{ from, to }`, or `{}` for all dates. */
 export const getPeriodRange = (period, today) =>
   period.preset ? RANGE_BUILDERS[period.preset](today) : period;
-
-/** Groups items that have a `date` into `{ month, items }`, keeping their order. */
-export const groupByMonth = (items) =>
-  [...groupBy(items, (item) => getMonth(item.date))].map(([month, monthItems]) => ({
-    month,
-    items: monthItems,
-  }));

@@ -24,7 +24,7 @@ const InvoiceScreen = ({ route }) => {
   const renderLine = (line) => (
     <ListRow
       title={getLineName(line, format.language)}
-      subtitle={t('invoice.quantityAtPrice', {
+      subtitle={t('document.qtyAtPrice', {
         qty: line.qty,
         unit: format.unit(line.unit),
         price: format.amount(line.price),

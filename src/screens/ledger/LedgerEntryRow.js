@@ -20,7 +20,7 @@ const LedgerEntryRow = ({ entry, onPress }) => {
     <ListRow
       {...ICONS_BY_TYPE[entry.type]}
       title={t(`statement.type.${entry.type}`)}
-      subtitle={format.join(format.date(entry.date), ...listEntryDetails(entry, { t, format }))}
+      subtitle={format.join(format.dateWithoutYear(entry.date), ...listEntryDetails(entry, { t, format }))}
       value={format.signedAmount(change)}
       valueColor={change < 0 ? 'success' : 'text'}
       valueCaption={describeBalance(entry.runningBalance, { t, format })}

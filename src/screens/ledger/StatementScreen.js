@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { buildMonthSections } from '../../components/buildMonthSections';
 import CardList from '../../components/CardList';
 import ChipRow from '../../components/ChipRow';
 import EmptyState from '../../components/EmptyState';
@@ -77,7 +78,7 @@ const StatementScreen = ({ navigation, route }) => {
                 />
               </View>
             }
-            sections={[{ key: 'entries', items: page.items }]}
+            sections={buildMonthSections(page.items, format)}
             renderItem={renderEntry}
             empty={
               <EmptyState

@@ -14,7 +14,7 @@ export const buildInvoicePdf = (invoice, { t, format }) => {
     {
       label: t('invoice.quantity'),
       isNumeric: true,
-      getCell: (line) => t('invoice.quantityWithUnit', { qty: line.qty, unit: format.unit(line.unit) }),
+      getCell: (line) => `${format.number(line.qty)} ${format.unit(line.unit)}`,
     },
     { label: t('invoice.price'), isNumeric: true, getCell: (line) => format.amount(line.price) },
     ...(invoice.discountTotal > 0 ? [discountColumn] : []),

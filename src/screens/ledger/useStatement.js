@@ -19,5 +19,8 @@ export const useStatement = (outletId, period) => {
       ? { range: currentRange, page: await api.getAllPages('/ledger', parameters), updatedAt: Date.now() }
       : { range, page: query.data, updatedAt: query.updatedAt };
 
-  return { query, range, loadAllEntries };
+  // A page of today's range would not continue an earlier day's balances.
+  const loadMore = range.from === currentRange.from ? query.loadMore : query.reload;
+
+  return { query: { ...query, loadMore }, range, loadAllEntries };
 };

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { buildMonthSections } from '../../components/buildMonthSections';
 import CardList from '../../components/CardList';
 import EmptyState from '../../components/EmptyState';
 import ListRow from '../../components/ListRow';
@@ -6,7 +7,6 @@ import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import { sumAmounts } from '../../domain/money';
-import { groupByMonth } from '../../domain/periods';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { listEntryDetails } from '../ledger/describeLedger';
 
@@ -16,11 +16,11 @@ const PaymentsScreen = ({ navigation }) => {
   const query = usePagedQuery(['paymentRecord'], '/ledger', { type: 'payment' });
 
   const buildSections = (page) =>
-    groupByMonth(page.items).map(({ month, items }, index, groups) => {
+    buildMonthSections(page.items, format).map((section, index, sections) => {
       // The oldest loaded month may continue on the next page, so its total is not known yet.
-      const isComplete = !page.nextCursor || index < groups.length - 1;
-      const total = format.amount(sumAmounts(items, (payment) => payment.amount));
-      return { key: month, title: format.month(month), detail: isComplete ? total : '', items };
+      const isComplete = !page.nextCursor || index < sections.length - 1;
+      const total = format.amount(sumAmounts(section.items, (payment) => payment.amount));
+      return { ...section, detail: isComplete ? total : '' };
     });
 
   const renderPayment = (payment) => (
@@ -28,7 +28,10 @@ const PaymentsScreen = ({ navigation }) => {
       icon={payment.isCash ? 'cash-outline' : 'arrow-down'}
       iconTone="success"
       title={payment.outletName}
-      subtitle={format.join(format.date(payment.date), ...listEntryDetails(payment, { t, format }))}
+      subtitle={format.join(
+        format.dateWithoutYear(payment.date),
+        ...listEntryDetails(payment, { t, format }),
+      )}
       value={format.amount(payment.amount)}
       valueColor="success"
       onPress={() =>

@@ -36,10 +36,10 @@ export const buildStylesheet = ({ regularFonts, boldFonts }) => `
   table { width: 100%; border-collapse: collapse; }
   thead { display: table-header-group; }
   tr { break-inside: avoid; }
-  th, td { padding: 5pt 6pt; text-align: start; vertical-align: top; }
+  th, td { padding: 3.5pt 6pt; text-align: start; vertical-align: top; }
   th { font-size: 8pt; color: ${colors.primaryDark}; background: ${colors.primaryTint}; }
   td { border-bottom: 0.5pt solid ${colors.border}; }
-  .numeric { text-align: end; }
+  .numeric { text-align: end; font-variant-numeric: tabular-nums; }
   .numeric, .compact { white-space: nowrap; }
 
   footer { padding-top: 12pt; break-inside: avoid; }

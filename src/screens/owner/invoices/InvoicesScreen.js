@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Banner from '../../../components/Banner';
+import { buildMonthSections } from '../../../components/buildMonthSections';
 import CardList from '../../../components/CardList';
 import EmptyState from '../../../components/EmptyState';
 import InvoiceRow from '../../../components/InvoiceRow';
@@ -10,7 +11,7 @@ import Screen from '../../../components/Screen';
 import SearchField from '../../../components/SearchField';
 import { useWorkspace } from '../../../context/WorkspaceContext';
 import { isCreditNote } from '../../../domain/invoices';
-import { ALL_DATES, groupByMonth } from '../../../domain/periods';
+import { ALL_DATES } from '../../../domain/periods';
 import InvoiceFilters from './InvoiceFilters';
 import { useInvoiceList } from './useInvoiceList';
 
@@ -62,11 +63,7 @@ const InvoicesScreen = ({ navigation }) => {
             isSeparated
             minColumnWidth={340}
             header={query.isLocalSearch && <Banner icon="search" message={t('invoices.offlineSearch')} />}
-            sections={groupByMonth(page.items).map(({ month, items }) => ({
-              key: month,
-              title: format.month(month),
-              items,
-            }))}
+            sections={buildMonthSections(page.items, format)}
             renderItem={(invoice) => (
               <InvoiceRow
                 invoice={invoice}
