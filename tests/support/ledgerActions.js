@@ -1,0 +1,15 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { advanceTime, press } from './app';
+
+/** `end` is the label of a field of the dates sheet: `From` or `To`. */
+export const pickDate = async (end, date) => {
+  await press(new RegExp(`^${end}\\b`));
+  act(() => screen.getByTestId('date-picker').props.onPick(date));
+  await advanceTime();
+};
+
+/** Scrolls the list that holds the element with `text` to its end. */
+export const scrollToEnd = async (text) => {
+  fireEvent(screen.getAllByText(text)[0], 'endReached');
+  await advanceTime();
+};
