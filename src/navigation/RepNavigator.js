@@ -6,15 +6,20 @@ import CustomerScreen from '../screens/rep/customers/CustomerScreen';
 import CustomersScreen from '../screens/rep/customers/CustomersScreen';
 import DocumentScreen from '../screens/rep/documents/DocumentScreen';
 import DocumentsScreen from '../screens/rep/documents/DocumentsScreen';
+import EquipmentScreen from '../screens/rep/equipment/EquipmentScreen';
+import { usePhotoRecovery } from '../screens/rep/equipment/usePhotoRecovery';
 import OutboxScreen from '../screens/rep/outbox/OutboxScreen';
 import PaymentScreen from '../screens/rep/payments/PaymentScreen';
 import ReceiptScreen from '../screens/rep/payments/ReceiptScreen';
+import ReportsScreen from '../screens/rep/reports/ReportsScreen';
+import StatementPickerScreen from '../screens/rep/reports/StatementPickerScreen';
 import RouteScreen from '../screens/rep/route/RouteScreen';
 import { commonScreens } from './commonScreens';
 import { Stack, stackOptions, Tabs, tabsProps } from './navigators';
 
 const RepTabs = () => {
   const { t } = useTranslation();
+  usePhotoRecovery();
 
   return (
     <Tabs.Navigator {...tabsProps}>
@@ -38,6 +43,11 @@ const RepTabs = () => {
         component={DocumentsScreen}
         options={{ title: t('tabs.documents'), iconName: 'document-text' }}
       />
+      <Tabs.Screen
+        name="Reports"
+        component={ReportsScreen}
+        options={{ title: t('tabs.reports'), iconName: 'stats-chart' }}
+      />
     </Tabs.Navigator>
   );
 };
@@ -52,6 +62,8 @@ const RepNavigator = () => (
     <Stack.Screen name="Payment" component={PaymentScreen} />
     <Stack.Screen name="Receipt" component={ReceiptScreen} />
     <Stack.Screen name="Outbox" component={OutboxScreen} />
+    <Stack.Screen name="Equipment" component={EquipmentScreen} />
+    <Stack.Screen name="StatementPicker" component={StatementPickerScreen} />
     {commonScreens}
   </Stack.Navigator>
 );

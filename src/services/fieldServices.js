@@ -1,4 +1,5 @@
 import { createDocuments } from './documents';
+import { createEquipmentChecks } from './equipmentChecks';
 import { createOutbox } from './outbox';
 import { createSnapshot } from './snapshot';
 import { createVisits } from './visits';
@@ -16,24 +17,33 @@ export const createFieldServices = (dependencies) => {
     getVisitId: visits.getVisitId,
     draftStorage: workStorage.getScope('drafts'),
   });
+  const equipmentChecks = createEquipmentChecks({
+    ...dependencies,
+    snapshot,
+    outbox,
+    storage: workStorage.getScope('equipment'),
+  });
   let snapshotLoading = null;
 
   return {
-    services: { snapshot, documents, outbox, visits },
+    services: { snapshot, documents, outbox, visits, equipmentChecks },
 
     /** Resolves once the unsent work is loaded. The snapshot goes on loading behind the first screen. */
     start: async () => {
       await Promise.all([documents.load(), outbox.start()]);
+      await equipmentChecks.load();
       snapshotLoading = snapshot.load();
     },
 
     refresh: async () => {
       await snapshotLoading;
       await outbox.flushAndRefresh(snapshot.refresh);
+      await equipmentChecks.removeObsoletePhotos();
     },
 
     countUnsentItems: () =>
       outbox.listUnsentItems().length +
+      equipmentChecks.store.getState().draftPhotos.length +
       Object.values(documents.store.getState().drafts).filter((draft) => draft.lines.length > 0).length,
     retryFailedItems: outbox.retryFailedItems,
     getSyncError: () =>

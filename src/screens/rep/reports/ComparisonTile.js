@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Badge from '../../../components/Badge';
+import MetricTile from '../../../components/MetricTile';
+import Text from '../../../components/Text';
+import { useWorkspace } from '../../../context/WorkspaceContext';
+import { getPercentChange } from '../../../domain/reports';
+import { spacing } from '../../../styles/theme';
+
+const TREND_STYLES = {
+  up: { tone: 'success', icon: 'trending-up' },
+  down: { tone: 'danger', icon: 'trending-down' },
+  flat: { tone: 'neutral' },
+};
+
+const getTrend = (change) => (change === 0 ? 'flat' : change > 0 ? 'up' : 'down');
+
+/** A figure with its change against the previous period. */
+const ComparisonTile = ({ label, current, previous, formatValue }) => {
+  const { t } = useTranslation();
+  const { format } = useWorkspace();
+  const change = getPercentChange(current, previous);
+  const trend = getTrend(change);
+
+  return (
+    <MetricTile label={label} value={formatValue(current)}>
+      <View style={styles.comparison}>
+        {change === null ? (
+          <Badge label={t('reports.noComparison')} />
+        ) : (
+          <Badge
+            label={t(`reports.change.${trend}`, { percent: format.percent(Math.abs(change)) })}
+            {...TREND_STYLES[trend]}
+          />
+        )}
+        <Text variant="caption" color="secondary">
+          {t('reports.previousValue', { value: formatValue(previous) })}
+        </Text>
+      </View>
+    </MetricTile>
+  );
+};
+
+const styles = StyleSheet.create({
+  comparison: { maxWidth: '100%', alignItems: 'flex-start', gap: spacing.xs },
+});
+
+export default ComparisonTile;
