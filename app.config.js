@@ -7,20 +7,46 @@ module.exports = {
   slug: 'karvan',
   version: require('./package.json').version,
   platforms: ['ios', 'android'],
-  userInterfaceStyle: 'light',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: 'app.karvan', supportsTablet: true },
+  ios: { bundleIdentifier: 'app.karvan', supportsTablet: true, userInterfaceStyle: 'light' },
   android: {
     package: 'app.karvan',
     allowBackup: false,
+    // Expo's template and the libraries' own dependencies declare these. The app uses none of them.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
+      'com.google.android.c2dm.permission.RECEIVE',
+      'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+    ],
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_BLUE },
   },
   extra: { hasGoogleMapsKey: Boolean(googleMapsKey) },
   plugins: [
+    // Plugins apply in reverse order, and this one corrects the results of the others.
+    './plugins/withMinimalPermissions',
     './plugins/withStorageSize',
     '@react-native-community/datetimepicker',
     'expo-localization',
-    ['expo-image-picker', { photosPermission: false, microphonePermission: false }],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'Karvan uses the camera to photograph equipment in shops.',
+        photosPermission: false,
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: 'Karvan records where you are when you start a shop visit.',
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
+    ],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_BLUE }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 112, backgroundColor: '#FFFFFF' }],

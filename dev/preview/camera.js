@@ -22,13 +22,16 @@ const drawPhoto = () => {
 export const createCamera = ({ isPermitted, createId }) => {
   const getPhotoUri = (photoName) => localStorage.getItem(PHOTO_KEY_PREFIX + photoName);
 
+  const storePhoto = (dataUrl) => {
+    const photoName = `${createId()}.jpg`;
+    localStorage.setItem(PHOTO_KEY_PREFIX + photoName, dataUrl);
+    return photoName;
+  };
+
   return {
     requestPermission: async () => isPermitted('camera'),
-    takePhoto: async () => {
-      const photoName = `${createId()}.jpg`;
-      localStorage.setItem(PHOTO_KEY_PREFIX + photoName, drawPhoto());
-      return photoName;
-    },
+    takePhoto: async () => storePhoto(drawPhoto()),
+    copyPhoto: async (photoName) => storePhoto(getPhotoUri(photoName)),
     getPendingPhoto: async () => null,
     getPhotoUri,
     getUploadPart: async (photoName) => (await fetch(getPhotoUri(photoName))).blob(),

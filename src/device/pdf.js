@@ -15,9 +15,6 @@ const PRINT_OPTIONS = {
   textZoom: 100,
 };
 
-// A name can hold a supplier's invoice number, such as "A/17". These characters break a path or a file URI.
-const toSafeFileName = (fileName) => fileName.replace(/[/\\:*?"<>|#%^`[\]{}]/g, '-');
-
 export const pdf = {
   /** expo-print has no base URL on Android, so a template embeds its fonts. */
   readFontBase64: async (fontAsset) => {
@@ -28,7 +25,7 @@ export const pdf = {
   /** Prints `html` to a PDF named `fileName`, and opens the share sheet. */
   share: async ({ html, fileName }) => {
     const { uri } = await Print.printToFileAsync({ html, ...PRINT_OPTIONS });
-    const namedFile = new File(Paths.cache, toSafeFileName(fileName));
+    const namedFile = new File(Paths.cache, fileName);
     await new File(uri).move(namedFile, { overwrite: true });
     try {
       await Sharing.shareAsync(namedFile.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });

@@ -44,6 +44,7 @@ export const createFakeDevice = (server) => {
       requestPermission: resolveTo(true),
       takePhoto: resolveTo('photo.jpg'),
       getPendingPhoto: resolveTo(null),
+      copyPhoto: async (photoName) => `copy-of-${photoName}`,
       getPhotoUri: (photoName) => `file:///photos/${photoName}`,
       getUploadPart: async (photoName) => `contents of ${photoName}`,
       deletePhoto: resolveTo(),
