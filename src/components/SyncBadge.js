@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useWorkspace } from '../context/WorkspaceContext';
 import { isUnsent } from '../domain/outboxItems';
 import { useOutboxItems } from '../hooks/useFieldWork';
@@ -10,11 +10,15 @@ import Badge from './Badge';
 import { SYNC_STATE_STYLES } from './SyncStateBadge';
 import Touchable from './Touchable';
 
+// The rest of the header is for its title and Settings.
+const MAX_WIDTH_FRACTION = 0.42;
+
 /** The last sync time and the count of unsent items. It opens the outbox. */
 const SyncBadge = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { format } = useWorkspace();
+  const { width } = useWindowDimensions();
   const syncedAt = useSnapshot((state) => state.syncedAt);
   const unsentItems = useOutboxItems().filter(isUnsent);
 
@@ -30,7 +34,7 @@ const SyncBadge = () => {
     <Touchable
       aria-label={t('syncBadge.label', { status: label })}
       onPress={() => navigation.navigate('Outbox')}
-      style={styles.target}
+      style={[styles.target, { maxWidth: width * MAX_WIDTH_FRACTION }]}
     >
       <Badge label={label} numberOfLines={2} {...SYNC_STATE_STYLES[syncState]} />
     </Touchable>
@@ -38,7 +42,7 @@ const SyncBadge = () => {
 };
 
 const styles = StyleSheet.create({
-  target: { minHeight: sizes.touchTarget, maxWidth: 160, flexShrink: 1, justifyContent: 'center' },
+  target: { minHeight: sizes.touchTarget, flexShrink: 1, justifyContent: 'center' },
 });
 
 export default SyncBadge;

@@ -3,7 +3,7 @@
  *
  * A synced item stays until the snapshot is known to include it, since the screens show both merged.
  */
-import { isConnectionError } from '../api/client';
+import { ApiError, isConnectionError } from '../api/client';
 import { getToday } from '../domain/calendar';
 import {
   findExpiredItems,
@@ -108,11 +108,14 @@ export const createOutbox = ({ api, company, connection, device, getToken, stora
     },
 
     /**
-     * Resolves to the item once it is stored, or rejects with a StorageError.
+     * Resolves to the item once it is stored, and otherwise rejects, as a rule with a StorageError.
      * @param {{ kind: 'payment' | 'visit' | 'skip' | 'equipmentCheck', body: object, outletId: string,
      *   outletName: string, photoName?: string }} record The photo's file is deleted with the item.
      */
     enqueue: async ({ kind, body, outletId, outletName, photoName = null }) => {
+      // A dialog can outlast the session. Cash stored with no receipt shown would be entered a second time.
+      if (isStopped)
+        throw new ApiError({ status: 401, code: 'unauthenticated', detail: 'the outbox is stopped' });
       const queuedAt = new Date().toISOString();
       const item = await add({ kind, body, outletId, outletName, photoName, queuedAt, ...PENDING_STATE });
       flush();

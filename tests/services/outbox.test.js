@@ -158,6 +158,15 @@ describe('sessions', () => {
     expect(app.getSentAmounts()).toEqual([10]);
   });
 
+  test('a stopped outbox accepts no item', async () => {
+    const app = await startFieldWork();
+    const { outbox } = app.getWorkspace();
+
+    await app.signOut();
+
+    await expect(outbox.enqueue({ kind: 'skip' })).rejects.toMatchObject({ code: 'unauthenticated' });
+  });
+
   test('another user neither sees nor sends the items', async () => {
     const app = await sendPayments([10], [FAULTS.serverError]);
     await app.signOut();

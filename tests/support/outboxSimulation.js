@@ -135,7 +135,9 @@ export const createOutboxSimulation = () => {
     if (!storedPayments.has(id)) violations.push(`payment id=${id} got a receipt before it was stored`);
   };
 
-  const reportUnlessStorageError = (error) => error.code !== 'storage' && violations.push(error.message);
+  const reportUnexpectedError = (error) => {
+    if (!['storage', 'unauthenticated'].includes(error.code)) violations.push(error.message);
+  };
 
   return {
     server,
@@ -146,7 +148,7 @@ export const createOutboxSimulation = () => {
 
     crash: () => Object.assign(app, { isAlive: false }),
 
-    pay: (amount) => getWorkspace() && recordPayment(amount).catch(reportUnlessStorageError),
+    pay: (amount) => getWorkspace() && recordPayment(amount).catch(reportUnexpectedError),
 
     switchUser: () => {
       if (!getWorkspace()) return;

@@ -62,8 +62,9 @@ const ReceiptScreen = ({ navigation, route }) => {
       title={t('receipt.title')}
       footer={
         <>
-          <Button icon="share-outline" label={t('receipt.share')} onPress={handleShare} />
+          {/* Done is not last, or a double tap on it would reach Close visit on the customer card. */}
           <Button variant="plain" label={t('common.done')} onPress={() => navigation.goBack()} />
+          <Button icon="share-outline" label={t('receipt.share')} onPress={handleShare} />
         </>
       }
     >
