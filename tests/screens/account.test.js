@@ -63,6 +63,18 @@ test('the last payment is the latest of all outlets', async () => {
   );
 });
 
+test('the last payment opens the payments of all outlets', async () => {
+  const server = createAccountServer({
+    outlets: [buildOutlet({ lastPayment: { date: getDate(), amount: 5 } })],
+  });
+  server.on('GET /ledger', buildPage([]));
+  await launchAs(OWNER, server);
+
+  await press(/Last payment/);
+
+  expect(screen.getByRole('heading', { name: 'Payments' })).toBeOnTheScreen();
+});
+
 test('the count of products to reorder leaves out next week', async () => {
   const reminders = [-3, 4, 5].map((dayCount) =>
     buildReminder({ productId: String(dayCount), nextDate: getDate(dayCount) }),
