@@ -55,7 +55,7 @@ const BarChart = ({ label, bars }) => {
 
   const renderScaleLabel = (value) =>
     value !== 0 && (
-      <Text variant="caption" color="secondary" aria-hidden>
+      <Text variant="caption" color="secondary" aria-hidden style={styles.scaleLabel}>
         {format.compactNumber(value)}
       </Text>
     );
@@ -116,6 +116,7 @@ const styles = StyleSheet.create({
     marginBottom: spacing.xs,
   },
   fill: { flex: 1 },
+  scaleLabel: { alignSelf: 'flex-end' },
   columns: { flexDirection: 'row' },
   column: { flex: 1, paddingHorizontal: 2 },
   bar: { borderTopStartRadius: 4, borderTopEndRadius: 4 },

@@ -46,13 +46,13 @@ const PinMap = ({ pins, isMovable = false }) => {
         userInterfaceStyle="light"
         style={styles.map}
       >
-        {pins.map((pin) => (
+        {pins.map((pin, index) => (
           <Marker
             // Android draws a marker's view once, so a changed pin needs a new marker.
             key={`${pin.id}/${pin.color}/${pin.label}`}
             coordinate={{ latitude: pin.lat, longitude: pin.lng }}
             anchor={CENTER_ANCHOR}
-            zIndex={pin.isRaised ? 1 : 0}
+            zIndex={pin.isRaised ? pins.length + 1 : pins.length - index}
             onPress={pin.onPress}
           >
             <View style={[styles.pin, { backgroundColor: colors[pin.color] }]}>

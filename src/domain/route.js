@@ -1,16 +1,3 @@
-import { getCompanyDate } from './calendar';
-import { sumAmounts } from './money';
-
-/** The value of the orders that were approved on `date`. */
-export const sumApprovedOrders = (documents, date, company) =>
-  sumAmounts(
-    documents.filter(
-      ({ type, status, approvedAt }) =>
-        type === 'order' && status === 'approved' && getCompanyDate(approvedAt, company) === date,
-    ),
-    (document) => document.total,
-  );
-
 const toUnlistedStop = (visit) => ({
   id: visit.id,
   outletId: visit.outletId,

@@ -99,7 +99,12 @@ const styles = StyleSheet.create({
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   name: { flexGrow: 1, minHeight: 40 },
   priceRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
-  priceRowWithButton: { minHeight: sizes.touchTarget, marginTop: -spacing.gap, marginBottom: -spacing.xs },
+  priceRowWithButton: {
+    alignContent: 'center',
+    minHeight: sizes.touchTarget,
+    marginTop: -spacing.gap,
+    marginBottom: -spacing.xs,
+  },
   addButton: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',

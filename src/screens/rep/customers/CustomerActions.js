@@ -1,21 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Card from '../../../components/Card';
 import IconDisc from '../../../components/IconDisc';
 import Text from '../../../components/Text';
 import { useWorkspace } from '../../../context/WorkspaceContext';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { spacing } from '../../../styles/theme';
-
-// Below this width, at the default text size, the four labels do not fit in one row.
-const MIN_SINGLE_ROW_WIDTH = 350;
 
 const CustomerActions = ({ customer }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { documents } = useWorkspace();
-  const { width, fontScale } = useWindowDimensions();
-  const isSingleRow = width / fontScale >= MIN_SINGLE_ROW_WIDTH;
+  const isNarrow = useIsNarrow();
 
   const openPicker = (type) =>
     navigation.navigate('ProductPicker', { documentId: documents.openDraft(type, customer) });
@@ -26,7 +23,7 @@ const CustomerActions = ({ customer }) => {
       aria-label={label}
       disabled={isDisabled}
       onPress={onPress}
-      style={[styles.action, !isSingleRow && styles.halfWidth, isDisabled && styles.disabled]}
+      style={[styles.action, isNarrow && styles.halfWidth, isDisabled && styles.disabled]}
     >
       <IconDisc name={icon} tone={isDisabled ? 'neutral' : tone} />
       <Text variant="captionStrong" isCentered>
@@ -72,7 +69,7 @@ const styles = StyleSheet.create({
   // A tile widens for a long label, where equal widths would break the word.
   action: {
     flexGrow: 1,
-    minWidth: 68,
+    minWidth: 73,
     alignItems: 'center',
     gap: 6,
     paddingHorizontal: spacing.xs,

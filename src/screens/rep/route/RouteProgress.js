@@ -4,14 +4,13 @@ import Card from '../../../components/Card';
 import ProgressBar from '../../../components/ProgressBar';
 import Text from '../../../components/Text';
 import { useWorkspace } from '../../../context/WorkspaceContext';
-import { sumApprovedOrders } from '../../../domain/route';
-import { useSentDocuments } from '../../../hooks/useDocumentLists';
 import { spacing } from '../../../styles/theme';
+import { useTodaySummary } from '../reports/useTodaySummary';
 
 const RouteProgress = ({ stops }) => {
   const { t } = useTranslation();
-  const { company, format, today } = useWorkspace();
-  const orderedAmount = sumApprovedOrders(useSentDocuments(), today, company);
+  const { format } = useWorkspace();
+  const orderedAmount = useTodaySummary().orders.total;
   const countStops = (status) => stops.filter((stop) => stop.status === status).length;
   const [doneCount, skippedCount] = [countStops('done'), countStops('skipped')];
   const label = t('route.progress', { doneCount, count: stops.length });

@@ -8,6 +8,7 @@ import Text from '../../../components/Text';
 import { useWorkspace } from '../../../context/WorkspaceContext';
 import { sumOverdue } from '../../../domain/credit';
 import { useCustomer } from '../../../hooks/useCustomers';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { useVisitDuration } from '../../../hooks/useVisitDuration';
 import { colors, radius, spacing, tones } from '../../../styles/theme';
 import { describeVisit } from './describeVisit';
@@ -39,10 +40,13 @@ const StopRow = ({ stop, onOpen, onSkip }) => {
   const customer = useCustomer(stop.outletId);
   const isInVisit = stop.status === 'in_visit';
   const isPlanned = stop.status === 'planned';
+  // A narrow row has no room for both a badge and the skip button.
+  const hasBadge = !(useIsNarrow() && isPlanned);
   const duration = useVisitDuration(isInVisit ? stop.visit : null);
   const name = customer?.name ?? (stop.visit?.outletName || t('route.formerCustomer'));
   const overdueAmount = customer ? sumOverdue(customer.dueItems, today) : 0;
   const showsOverdue = overdueAmount > 0 && (isPlanned || isInVisit);
+  const statusLabel = format.join(t(`route.status.${stop.status}`), duration);
 
   const describeStop = () => {
     if (stop.status === 'skipped') return stop.skipReason;
@@ -56,14 +60,13 @@ const StopRow = ({ stop, onOpen, onSkip }) => {
         <ListRow
           leading={<StopDisc stop={stop} />}
           title={name}
-          subtitle={format.join(isInVisit && !stop.number && t('route.unplanned'), describeStop())}
+          subtitle={format.join(
+            !hasBadge && statusLabel,
+            isInVisit && !stop.number && t('route.unplanned'),
+            describeStop(),
+          )}
           subtitleColor={showsOverdue ? 'danger' : 'secondary'}
-          trailing={
-            <Badge
-              tone={STATUS_TONES[stop.status]}
-              label={format.join(t(`route.status.${stop.status}`), duration)}
-            />
-          }
+          trailing={hasBadge && <Badge tone={STATUS_TONES[stop.status]} label={statusLabel} />}
           onPress={() => onOpen(stop)}
         />
       </View>
