@@ -1,5 +1,6 @@
 import { findOpenVisit, mergeStops, mergeVisits } from '../../src/domain/visits';
-import { buildRouteStop, buildVisit } from '../support/outboxServer';
+import { buildVisit } from '../support/outboxServer';
+import { buildStop } from '../support/routeFixtures';
 
 const DATE = '2027-03-10';
 const OPEN_VISIT = buildVisit({ stopId: 'stop-1', startedAt: '2027-03-10T08:00:00Z' });
@@ -21,16 +22,16 @@ test.each([
   ['a visit overrides a skip', [CLOSED_VISIT], [SKIP_ITEM], { status: 'done', skipReason: null }],
   ['an unplanned visit changes no stop', [{ ...OPEN_VISIT, stopId: null }], [], { status: 'planned' }],
 ])('%s', (_, visits, outboxItems, expected) => {
-  const route = [buildRouteStop({ date: DATE })];
+  const route = [buildStop({ date: DATE })];
 
   expect(mergeStops({ route, visits, outboxItems, date: DATE })).toMatchObject([expected]);
 });
 
 test("only the day's stops are listed, in route order", () => {
   const route = [
-    buildRouteStop({ id: 'second', date: DATE, order: 10 }),
-    buildRouteStop({ id: 'tomorrow', date: '2027-03-11' }),
-    buildRouteStop({ id: 'first', date: DATE, order: 2 }),
+    buildStop({ id: 'second', date: DATE, order: 10 }),
+    buildStop({ id: 'tomorrow', date: '2027-03-11' }),
+    buildStop({ id: 'first', date: DATE, order: 2 }),
   ];
 
   const stops = mergeStops({ route, visits: [], outboxItems: [], date: DATE });

@@ -1,6 +1,7 @@
 import { DAY_MS, startFieldWork } from '../support/fieldWork';
 import { buildCustomer } from '../support/fixtures';
-import { buildRouteStop, buildVisit, FAULTS } from '../support/outboxServer';
+import { buildVisit, FAULTS } from '../support/outboxServer';
+import { buildStop } from '../support/routeFixtures';
 import { flushPromises } from '../support/services';
 
 jest.useFakeTimers({ now: new Date('2027-03-10T08:00:00Z') });
@@ -24,7 +25,7 @@ const closeVisit = async (app) => {
 
 describe('starting', () => {
   test("a visit records the time, the position and today's stop", async () => {
-    const app = await startFieldWork({ route: [buildRouteStop()] });
+    const app = await startFieldWork({ route: [buildStop()] });
 
     await startVisit(app);
 
@@ -161,7 +162,7 @@ describe('closing', () => {
 test('a skip is sent with its reason', async () => {
   const app = await startFieldWork();
 
-  await getVisits(app).skip(buildRouteStop(), 'Closed');
+  await getVisits(app).skip(buildStop(), 'Closed');
   await flushPromises();
 
   expect(app.server.getWrites()).toMatchObject([

@@ -1,7 +1,7 @@
 import { subtractAmounts } from '../../src/domain/money';
 import { getReceiptNumber } from '../../src/domain/receiptNumber';
 import { createFakeServer, Problem } from './fakeServer';
-import { buildCustomer, getDate, REP } from './fixtures';
+import { buildCustomer } from './fixtures';
 
 const WRITE_ROUTE = /^POST \/(payments|visits|stop-skips|equipment-checks)$/;
 
@@ -21,17 +21,6 @@ export const FAULTS = {
   },
   slowResponse: (applyWrite) => new Promise((resolve) => setTimeout(resolve, 3_000, applyWrite())),
 };
-
-export const buildRouteStop = (fields) => ({
-  id: 'stop-1',
-  repId: REP.repId,
-  date: getDate(),
-  outletId: '1',
-  order: 1,
-  status: 'planned',
-  skipReason: null,
-  ...fields,
-});
 
 export const buildVisit = (fields) => ({
   id: '7d1c2b9e-5a40-4c57-9d0e-3f6a8b1c2d4e',
