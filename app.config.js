@@ -7,6 +7,8 @@ module.exports = {
   slug: 'karvan',
   version: require('./package.json').version,
   platforms: ['ios', 'android'],
+  // The screens keep clear of the top and bottom insets only. An iPad still rotates.
+  orientation: 'portrait',
   icon: './assets/icon.png',
   ios: { bundleIdentifier: 'app.karvan', supportsTablet: true, userInterfaceStyle: 'light' },
   android: {

@@ -173,7 +173,7 @@ test('an open visit and a 12-line draft survive the app being killed while the c
     buildProduct({ id: `${index + 1}`, name: `Tea ${index + 1}` }),
   );
   const server = createEquipmentServer({ catalog });
-  server.syncData.customers[0].usualOrder = catalog.map(({ id }) => ({ productId: id, qty: 2 }));
+  server.syncData.customers[0].usualOrder = catalog.map(({ id }) => [id, 2]);
   const device = await launchAs(REP, server);
   await setOnline(device, false);
   await openCustomer();

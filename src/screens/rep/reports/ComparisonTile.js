@@ -4,6 +4,7 @@ import Badge from '../../../components/Badge';
 import MetricTile from '../../../components/MetricTile';
 import Text from '../../../components/Text';
 import { useWorkspace } from '../../../context/WorkspaceContext';
+import { subtractAmounts } from '../../../domain/money';
 import { getPercentChange } from '../../../domain/reports';
 import { spacing } from '../../../styles/theme';
 
@@ -20,19 +21,16 @@ const ComparisonTile = ({ label, current, previous, formatValue }) => {
   const { t } = useTranslation();
   const { format } = useWorkspace();
   const change = getPercentChange(current, previous);
-  const trend = getTrend(change);
+  const trend = getTrend(change ?? subtractAmounts(current, previous));
+  const changeLabel =
+    change === null
+      ? t(`reports.trend.${trend}`)
+      : t(`reports.change.${trend}`, { percent: format.percent(Math.abs(change)) });
 
   return (
     <MetricTile label={label} value={formatValue(current)}>
       <View style={styles.comparison}>
-        {change === null ? (
-          <Badge label={t('reports.noComparison')} />
-        ) : (
-          <Badge
-            label={t(`reports.change.${trend}`, { percent: format.percent(Math.abs(change)) })}
-            {...TREND_STYLES[trend]}
-          />
-        )}
+        <Badge label={changeLabel} {...TREND_STYLES[trend]} />
         <Text variant="caption" color="secondary">
           {t('reports.previousValue', { value: formatValue(previous) })}
         </Text>

@@ -45,7 +45,7 @@ const TodayReport = () => {
         <ListRow
           icon="location-outline"
           iconTone="neutral"
-          title={t('reports.visits')}
+          title={t('reports.closedVisits')}
           value={format.number(visitCount)}
         />
         {renderDocumentRow(t('reports.orders'), 'cart-outline', 'primary', orders)}

@@ -27,7 +27,7 @@ export const buildTodayPdf = ({ summary, user, format, t }) => {
     ],
     table: rows.length > 0 ? { columns, rows } : undefined,
     totals: [
-      { label: t('reports.visits'), value: format.number(visitCount) },
+      { label: t('reports.closedVisits'), value: format.number(visitCount) },
       { label: countLabel(t('reports.orders'), orders), value: format.amount(orders.total) },
       { label: countLabel(t('reports.returns'), returns), value: format.amount(returns.total) },
       { label: t('reports.cashToHandIn'), value: format.amount(cash.total), isMain: true },
