@@ -1,6 +1,7 @@
 """Assembles the HTTP application."""
 
 import asyncio
+import os
 from collections.abc import AsyncIterator
 from contextlib import AsyncExitStack, asynccontextmanager
 from importlib.metadata import version
@@ -65,7 +66,7 @@ async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
         )
         if state.run_jobs:
             stack.enter_context(run_scheduler(state.engine, settings))
-        logger.info("worker_started")
+        logger.info("worker_started", pid=os.getpid())
         yield
     logger.info("worker_stopped")
 

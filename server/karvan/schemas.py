@@ -47,6 +47,18 @@ def check_storable_text(value: str) -> str:
     return value
 
 
+def limit_decimals(decimal_count: int) -> AfterValidator:
+    """Pydantic's `decimal_places` rounds to 28 digits first, which admits values that PostgreSQL refuses."""
+
+    def check_decimals(value: Decimal) -> Decimal:
+        rounded = round(value, decimal_count)
+        if rounded != value:
+            raise ValueError(f"must have at most {decimal_count} decimals")
+        return rounded
+
+    return AfterValidator(check_decimals)
+
+
 RecordId = Annotated[
     int,
     Field(ge=0, lt=2**63),
@@ -57,8 +69,8 @@ RecordId = Annotated[
 
 # An exact decimal that travels as a JSON number. Below 10^12, a double holds 2 decimals without loss.
 Number = Annotated[Decimal, PlainSerializer(float, when_used="json"), WithJsonSchema({"type": "number"})]
-InputAmount = Annotated[Number, Field(ge=0, lt=AMOUNT_LIMIT, decimal_places=2)]
-InputPrice = Annotated[Number, Field(ge=0, lt=AMOUNT_LIMIT, decimal_places=4)]
+InputAmount = Annotated[Number, Field(ge=0, lt=AMOUNT_LIMIT), limit_decimals(2)]
+InputPrice = Annotated[Number, Field(ge=0, lt=AMOUNT_LIMIT), limit_decimals(4)]
 
 InputText = Annotated[str, Field(max_length=200), AfterValidator(check_storable_text)]
 InputNote = Annotated[str, Field(max_length=MAX_NOTE_LENGTH), AfterValidator(check_storable_text)]

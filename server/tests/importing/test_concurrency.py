@@ -3,7 +3,6 @@
 import json
 import os
 import subprocess
-import sys
 from concurrent.futures import ThreadPoolExecutor
 from uuid import uuid4
 
@@ -23,6 +22,7 @@ from tests.fixtures.documents import (
 )
 from tests.fixtures.field import build_payment_body
 from tests.fixtures.polling import wait_until
+from tests.fixtures.processes import build_command
 from tests.importing.files import (
     BASE_FILES,
     COMPANY_ID,
@@ -74,7 +74,7 @@ def test_killed_import_stores_nothing(
         "invoices": build_invoices(),
         "payments": build_payments({"reference": uuid4()}),
     }
-    command = [sys.executable, "-c", "from karvan.cli import cli; cli()", "import", "--company", COMPANY_ID]
+    command = build_command("import", "--company", COMPANY_ID)
     with Session(engine) as field_session:
         # Stops the import after it has written the products and invoices.
         lock_payment_matching(field_session, company_id=COMPANY_ID, exclusive=False)

@@ -142,3 +142,10 @@ def test_owner_change_can_bring_the_first_invoice(run_import):
     result = run_import(outlets=build_outlets({"owner_tax_id": "0300000003"}), invoices=build_invoices())
 
     assert result.counts["invoices"].created == 1
+
+
+def test_reactivation_does_not_restore_the_tokens_of_a_deactivated_representative(run_import, rep_client):
+    for active in ("false", "true"):
+        run_import(representatives=f"id,login,name,phone,active\nR1,ali,Əli,1,{active}")
+
+    assert rep_client.get("/auth/me").status_code == 401

@@ -1,11 +1,6 @@
 """Runs `karvan serve` as a process."""
 
 import json
-import os
-import socket
-import subprocess
-import sys
-from pathlib import Path
 from types import SimpleNamespace
 
 import httpx2
@@ -16,43 +11,29 @@ from websockets.sync.client import connect
 
 from karvan.cli import cli
 from tests.fixtures.database import JWT_SECRET, create_temporary_database
-from tests.fixtures.polling import wait_until
+from tests.fixtures.processes import find_free_port, run_server
 
 SECRET_TEXT = "text-that-must-not-be-logged"
 TIMEOUT_SECONDS = 60
 
 
-def find_free_port():
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        return listener.getsockname()[1]
-
-
 @pytest.fixture(scope="module")
-def finished_run(server_settings, engine, tmp_path_factory):
+def finished_run(server_environment, engine, tmp_path_factory):
     """Start two workers, make requests, and terminate the server while a socket is open."""
     log_path, port = tmp_path_factory.mktemp("serve") / "server.log", find_free_port()
-    command = [Path(sys.executable).with_name("karvan"), "serve", "--port", str(port), "--workers", "2"]
-    database_url = server_settings.database_url.get_secret_value()
-    environment = os.environ | {"DATABASE_URL": database_url, "JWT_SECRET": JWT_SECRET, "SMTP_URL": ""}
-    with (
-        log_path.open("w") as log,
-        subprocess.Popen(command, env=environment, stdout=log, stderr=log) as process,
-    ):
-        try:
-            wait_until(lambda: log_path.read_text().count("worker_started") == 2)
-            response = httpx2.post(
-                f"http://127.0.0.1:{port}/payments?query={SECRET_TEXT}",
-                json={"password": SECRET_TEXT},
-                headers={"Authorization": f"Bearer {SECRET_TEXT}", "X-Forwarded-For": "203.0.113.7"},
-                trust_env=False,
-                timeout=TIMEOUT_SECONDS,
-            )
-            with connect(f"ws://127.0.0.1:{port}/events?query={SECRET_TEXT}", proxy=None) as websocket:
-                process.terminate()
-                with pytest.raises(ConnectionClosed) as closed:
-                    websocket.recv(TIMEOUT_SECONDS)
-        finally:
+    with run_server(server_environment, port=port, log_path=log_path, worker_count=2) as process:
+        response = httpx2.post(
+            f"http://127.0.0.1:{port}/payments?query={SECRET_TEXT}",
+            json={"password": SECRET_TEXT},
+            headers={"Authorization": f"Bearer {SECRET_TEXT}", "X-Forwarded-For": "203.0.113.7"},
+            trust_env=False,
+            timeout=TIMEOUT_SECONDS,
+        )
+        with connect(f"ws://127.0.0.1:{port}/events?query={SECRET_TEXT}", proxy=None) as websocket:
             process.terminate()
+            with pytest.raises(ConnectionClosed) as closed:
+                websocket.recv(TIMEOUT_SECONDS)
+        process.wait(TIMEOUT_SECONDS)
     return SimpleNamespace(
         exit_code=process.returncode,
         close_code=closed.value.rcvd.code,

@@ -10,6 +10,12 @@ from karvan.backoffice.importing.run import ImportRun
 from karvan.backoffice.importing.source import Column, Source
 from karvan.companies.tables import Representative
 
+# Otherwise the previous holder's phone would be signed in again when the id is reactivated for a successor.
+_END_SESSIONS = """
+    DELETE FROM auth_session USING account
+    WHERE account.id = account_id AND rep_id = ANY(CAST(:rep_ids AS bigint[]))
+"""
+
 
 def parse_login(cell: str, conventions: FileConventions) -> str:
     return normalize_login(parse_id(cell, conventions))
@@ -41,6 +47,7 @@ def import_representatives(run: ImportRun, path: Path) -> Counts:
         values = build_coded_values(run, row.values)
         changes.add_record(stored_reps.get(code), values, build_coded_values(run, source.defaults))
 
+    run.execute_sql(_END_SESSIONS, rep_ids=[rep["id"] for _, rep in changes.updated if not rep["active"]])
     outlet_ids = run.execute_sql(
         "SELECT id FROM outlet WHERE rep_id = ANY(CAST(:rep_ids AS bigint[]))",
         rep_ids=[stored["id"] for stored, _ in changes.updated],
