@@ -210,7 +210,7 @@ test("today's cash opens its receipt", async () => {
   const payment = { id, outletId: '1', amount: 50, note: '', createdAt: new Date().toISOString() };
   await openCard({}, { payments: [{ ...payment, receiptNumber: 'ABCD-EF12-3456' }] });
 
-  await press('ABCD-EF12-3456');
+  await press(/ABCD-EF12-3456/);
 
   expect(getButton(/Share/)).toBeOnTheScreen();
 });

@@ -1,15 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import DocumentRow from '../../../components/DocumentRow';
-import ListRow from '../../../components/ListRow';
+import ReceiptRow from '../../../components/ReceiptRow';
 import RowGroup from '../../../components/RowGroup';
 import SectionHeader from '../../../components/SectionHeader';
-import SyncStateBadge from '../../../components/SyncStateBadge';
-import Text from '../../../components/Text';
 import { useWorkspace } from '../../../context/WorkspaceContext';
 import { isEditable } from '../../../domain/documents';
 import { sumAmounts } from '../../../domain/money';
-import { getReceiptNumber } from '../../../domain/receiptNumber';
 import { useAllDocuments } from '../../../hooks/useDocumentLists';
 import { useTodayPayments } from '../../../hooks/useFieldWork';
 
@@ -37,20 +34,7 @@ const CustomerActivity = ({ outletId }) => {
   );
 
   const renderPayment = (payment) => (
-    <ListRow
-      key={payment.id}
-      icon="cash-outline"
-      iconTone="success"
-      title={format.time(payment.createdAt)}
-      subtitle={format.code(getReceiptNumber(payment.id))}
-      trailing={
-        <>
-          <Text variant="amount">{format.amount(payment.amount)}</Text>
-          <SyncStateBadge syncState={payment.syncState} />
-        </>
-      }
-      onPress={() => navigation.navigate('Receipt', { paymentId: payment.id })}
-    />
+    <ReceiptRow key={payment.id} title={t('receipt.heading')} payment={payment} />
   );
 
   return (
