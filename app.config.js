@@ -1,5 +1,16 @@
 const BRAND_BLUE = '#2563EB';
 
+const LANGUAGES = ['az', 'en', 'tr', 'ru', 'ka', 'ar', 'ckb'];
+
+// Android words its own permission prompts.
+const getPrompts = (language) => {
+  const { permissions } = require(`./src/i18n/locales/${language}.json`);
+  return {
+    NSCameraUsageDescription: permissions?.camera,
+    NSLocationWhenInUseUsageDescription: permissions?.location,
+  };
+};
+
 const googleMapsKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
 
 module.exports = {
@@ -25,6 +36,7 @@ module.exports = {
     ],
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_BLUE },
   },
+  locales: Object.fromEntries(LANGUAGES.map((language) => [language, { ios: getPrompts(language) }])),
   extra: { hasGoogleMapsKey: Boolean(googleMapsKey) },
   plugins: [
     // Plugins apply in reverse order, and this one corrects the results of the others.
@@ -35,7 +47,7 @@ module.exports = {
     [
       'expo-image-picker',
       {
-        cameraPermission: 'Karvan uses the camera to photograph equipment in shops.',
+        cameraPermission: getPrompts('en').NSCameraUsageDescription,
         photosPermission: false,
         microphonePermission: false,
       },
@@ -43,7 +55,7 @@ module.exports = {
     [
       'expo-location',
       {
-        locationWhenInUsePermission: 'Karvan records where you are when you start a shop visit.',
+        locationWhenInUsePermission: getPrompts('en').NSLocationWhenInUseUsageDescription,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
         motionUsagePermission: false,

@@ -10,21 +10,26 @@ import '@formatjs/intl-pluralrules/locale-data/tr.js';
 import { createInstance } from 'i18next';
 import { DEFAULT_LANGUAGE, isRtlLanguage } from '../config/languages';
 import { isolateText } from './bidi';
-import common from './locales/en/common.json';
-import equipment from './locales/en/equipment.json';
-import field from './locales/en/field.json';
-import invoices from './locales/en/invoices.json';
-import orders from './locales/en/orders.json';
-import owner from './locales/en/owner.json';
-import route from './locales/en/route.json';
+import ar from './locales/ar.json';
+import az from './locales/az.json';
+import ckb from './locales/ckb.json';
+import en from './locales/en.json';
+import ka from './locales/ka.json';
+import ru from './locales/ru.json';
+import tr from './locales/tr.json';
 import { formatMagnitude } from './numbers';
 
-const en = { ...common, ...orders, ...owner, ...invoices, ...field, ...route, ...equipment };
+const resources = Object.fromEntries(
+  Object.entries({ ar, az, ckb, en, ka, ru, tr }).map(([language, translation]) => [
+    language,
+    { translation },
+  ]),
+);
 
 export const createI18n = () => {
   const i18n = createInstance();
   i18n.init({
-    resources: { en: { translation: en } },
+    resources,
     lng: DEFAULT_LANGUAGE,
     fallbackLng: DEFAULT_LANGUAGE,
     initAsync: false,
