@@ -5,7 +5,6 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import ErrorBoundary from './src/components/ErrorBoundary';
 import StartupGate from './src/components/StartupGate';
-import { DialogProvider } from './src/context/DialogContext';
 import { DirectionProvider } from './src/context/DirectionContext';
 import { ServicesProvider } from './src/context/ServicesContext';
 import RootNavigator from './src/navigation/RootNavigator';
@@ -23,9 +22,7 @@ const App = ({ device }) => {
             <DirectionProvider>
               <StartupGate>
                 <ErrorBoundary>
-                  <DialogProvider>
-                    <RootNavigator />
-                  </DialogProvider>
+                  <RootNavigator />
                 </ErrorBoundary>
               </StartupGate>
             </DirectionProvider>

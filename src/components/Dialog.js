@@ -1,4 +1,4 @@
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, radius, shadows, sizes, spacing } from '../styles/theme';
 import Button from './Button';
 import IconDisc from './IconDisc';
@@ -6,32 +6,24 @@ import Text from './Text';
 
 /** Screens open it with `useDialog`. `onClose` gets the pressed action's `value`. */
 const Dialog = ({ icon, tone, title, message, actions, onClose }) => (
-  <Modal
-    transparent
-    statusBarTranslucent
-    animationType="fade"
-    aria-label={title}
-    onRequestClose={() => onClose()}
-  >
-    <ScrollView style={styles.backdrop} contentContainerStyle={styles.centered}>
-      <View style={styles.dialog}>
-        <IconDisc name={icon} tone={tone} size={60} />
-        <Text variant="heading" role="heading" isCentered>
-          {title}
+  <ScrollView style={styles.backdrop} contentContainerStyle={styles.centered}>
+    <View style={styles.dialog}>
+      <IconDisc name={icon} tone={tone} size={60} />
+      <Text variant="heading" role="heading" isCentered>
+        {title}
+      </Text>
+      {message && (
+        <Text variant="large" color="secondary" isCentered>
+          {message}
         </Text>
-        {message && (
-          <Text variant="large" color="secondary" isCentered>
-            {message}
-          </Text>
-        )}
-        <View style={styles.actions}>
-          {actions.map(({ label, variant, value }) => (
-            <Button key={label} label={label} variant={variant} onPress={() => onClose(value)} />
-          ))}
-        </View>
+      )}
+      <View style={styles.actions}>
+        {actions.map(({ label, variant, value }) => (
+          <Button key={label} label={label} variant={variant} onPress={() => onClose(value)} />
+        ))}
       </View>
-    </ScrollView>
-  </Modal>
+    </View>
+  </ScrollView>
 );
 
 const styles = StyleSheet.create({

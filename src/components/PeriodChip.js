@@ -1,5 +1,5 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDialog } from '../context/DialogContext';
 import { useWorkspace } from '../context/WorkspaceContext';
 import Chip from './Chip';
 import PeriodSheet from './PeriodSheet';
@@ -8,26 +8,23 @@ import PeriodSheet from './PeriodSheet';
 const PeriodChip = ({ period, presets, isSelected, onChange }) => {
   const { t } = useTranslation();
   const { format } = useWorkspace();
-  const [isOpen, setIsOpen] = useState(false);
+  const dialog = useDialog();
 
   const describePeriod = () =>
     period.preset ? t(`period.preset.${period.preset}`) : format.dateRange(period.from, period.to);
 
-  const handleClose = (newPeriod) => {
-    setIsOpen(false);
+  const handlePress = async () => {
+    const newPeriod = await dialog.open(PeriodSheet, { title: t('period.title'), period, presets });
     if (newPeriod) onChange(newPeriod);
   };
 
   return (
-    <>
-      <Chip
-        icon="calendar-outline"
-        label={presets ? describePeriod() : t('period.title')}
-        isSelected={isSelected}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && <PeriodSheet period={period} presets={presets} onClose={handleClose} />}
-    </>
+    <Chip
+      icon="calendar-outline"
+      label={presets ? describePeriod() : t('period.title')}
+      isSelected={isSelected}
+      onPress={handlePress}
+    />
   );
 };
 

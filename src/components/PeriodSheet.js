@@ -16,7 +16,7 @@ import Text from './Text';
 const SUGGESTED_PERIOD = { preset: 'days30' };
 
 /** Chooses one of `presets` or two dates. `onClose` gets the new period, or nothing when dismissed. */
-const PeriodSheet = ({ period, presets, onClose }) => {
+const PeriodSheet = ({ title, period, presets, onClose }) => {
   const { t } = useTranslation();
   const { format, today } = useWorkspace();
   const { DatePicker } = useDevice();
@@ -32,7 +32,7 @@ const PeriodSheet = ({ period, presets, onClose }) => {
   };
 
   return (
-    <Sheet title={t('period.title')} onClose={onClose}>
+    <Sheet title={title} onClose={onClose}>
       <ScrollView contentContainerStyle={styles.content}>
         {presets && (
           <ChipRow>

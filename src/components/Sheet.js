@@ -1,37 +1,29 @@
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, sizes, spacing } from '../styles/theme';
 import IconButton from './IconButton';
 import Text from './Text';
 
-/** A panel at the bottom of the screen, shown while it is mounted. */
+/** A panel at the bottom of the screen, for a component opened with `useDialog().open`. */
 const Sheet = ({ title, onClose, children }) => {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const handleDismiss = () => onClose();
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={handleDismiss}
-    >
-      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
-        <Pressable aria-hidden tabIndex={-1} onPress={handleDismiss} style={styles.dismissArea} />
-        <View style={[styles.sheet, { paddingBottom: insets.bottom + spacing.gap }]}>
-          <View style={styles.header}>
-            <Text variant="heading" role="heading" style={styles.title}>
-              {title}
-            </Text>
-            <IconButton icon="close" label={t('common.close')} onPress={handleDismiss} />
-          </View>
-          {children}
+    <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+      <Pressable aria-hidden tabIndex={-1} onPress={handleDismiss} style={styles.dismissArea} />
+      <View style={[styles.sheet, { paddingBottom: insets.bottom + spacing.gap }]}>
+        <View style={styles.header}>
+          <Text variant="heading" role="heading" style={styles.title}>
+            {title}
+          </Text>
+          <IconButton icon="close" label={t('common.close')} onPress={handleDismiss} />
         </View>
-      </KeyboardAvoidingView>
-    </Modal>
+        {children}
+      </View>
+    </KeyboardAvoidingView>
   );
 };
 

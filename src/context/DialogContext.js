@@ -1,5 +1,6 @@
 import { createContext, useContext, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Modal } from 'react-native';
 import Dialog from '../components/Dialog';
 import OptionSheet from '../components/OptionSheet';
 import { describeError } from '../i18n/describeError';
@@ -7,6 +8,9 @@ import { useDevice } from './ServicesContext';
 
 const DialogContext = createContext(null);
 
+let lastRequestId = 0;
+
+/** Dialogs and sheets take turns in one Modal, since iOS silently refuses to present a second one. */
 export const DialogProvider = ({ children }) => {
   const { t } = useTranslation();
   const { haptics, links } = useDevice();
@@ -14,9 +18,10 @@ export const DialogProvider = ({ children }) => {
 
   const dialog = useMemo(() => {
     const open = (Component, props) =>
-      new Promise((resolve) =>
-        setRequests((openRequests) => [...openRequests, { Component, props, resolve }]),
-      );
+      new Promise((resolve) => {
+        const request = { id: ++lastRequestId, Component, props, resolve };
+        setRequests((openRequests) => [...openRequests, request]);
+      });
 
     /** Resolves to whether the user confirmed. */
     const confirm = async ({ confirmLabel, tone = 'primary', ...content }) => {
@@ -30,6 +35,8 @@ export const DialogProvider = ({ children }) => {
     const inform = (content) => open(Dialog, { ...content, actions: [{ label: t('common.ok') }] });
 
     return {
+      /** Resolves to the value that `Component` passes to its `onClose`. `props.title` names it. */
+      open,
       confirm,
       inform,
       /** Resolves to the chosen option's `value`, or to undefined. */
@@ -61,7 +68,16 @@ export const DialogProvider = ({ children }) => {
   return (
     <DialogContext.Provider value={dialog}>
       {children}
-      {request && <request.Component {...request.props} onClose={handleClose} />}
+      {request && (
+        <Modal
+          transparent
+          statusBarTranslucent
+          aria-label={request.props.title}
+          onRequestClose={() => handleClose()}
+        >
+          <request.Component key={request.id} {...request.props} onClose={handleClose} />
+        </Modal>
+      )}
     </DialogContext.Provider>
   );
 };

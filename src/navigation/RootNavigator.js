@@ -1,4 +1,5 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DialogProvider } from '../context/DialogContext';
 import { useIsRtl } from '../context/DirectionContext';
 import { useServices } from '../context/ServicesContext';
 import { WorkspaceProvider } from '../context/WorkspaceContext';
@@ -14,12 +15,18 @@ const RootNavigator = () => {
   const { user, company, workspace } = useStore(useServices().session.store);
   const isRtl = useIsRtl();
 
-  if (!user) return <SignInScreen />;
+  if (!user) {
+    return (
+      <DialogProvider>
+        <SignInScreen />
+      </DialogProvider>
+    );
+  }
 
   return (
     <WorkspaceProvider user={user} company={company} workspace={workspace}>
       <NavigationContainer theme={theme} direction={isRtl ? 'rtl' : 'ltr'}>
-        {user.role === 'owner' ? <OwnerNavigator /> : <RepNavigator />}
+        <DialogProvider>{user.role === 'owner' ? <OwnerNavigator /> : <RepNavigator />}</DialogProvider>
       </NavigationContainer>
     </WorkspaceProvider>
   );

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import CardList from '../../../components/CardList';
 import EmptyState from '../../../components/EmptyState';
@@ -11,7 +10,6 @@ import { useOpenVisit, useTodayStops, useTodayVisits } from '../../../hooks/useF
 import { useSnapshotQuery } from '../../../hooks/useSnapshot';
 import RouteMap from './RouteMap';
 import RouteProgress from './RouteProgress';
-import SkipSheet from './SkipSheet';
 import StopRow from './StopRow';
 import UnfinishedDocuments from './UnfinishedDocuments';
 
@@ -21,7 +19,6 @@ const RouteScreen = ({ navigation }) => {
   const snapshotQuery = useSnapshotQuery();
   const stops = useTodayStops();
   const groups = groupRoute({ stops, todayVisits: useTodayVisits(), openVisit: useOpenVisit() });
-  const [stopToSkip, setStopToSkip] = useState(null);
 
   const handleOpen = (stop) => navigation.navigate('Customer', { outletId: stop.outletId });
 
@@ -40,7 +37,7 @@ const RouteScreen = ({ navigation }) => {
         { key: 'after', items: groups.after },
         { key: 'unplanned', items: groups.unplanned, title: t('route.unplannedVisits') },
       ]}
-      renderItem={(stop) => <StopRow stop={stop} onOpen={handleOpen} onSkip={setStopToSkip} />}
+      renderItem={(stop) => <StopRow stop={stop} onOpen={handleOpen} />}
       onRefresh={snapshotQuery.reload}
       empty={
         <EmptyState
@@ -57,7 +54,6 @@ const RouteScreen = ({ navigation }) => {
   return (
     <Screen isTab title={t('tabs.route')} subtitle={format.longDate(today)} action={<SyncBadge />}>
       <QueryView query={snapshotQuery}>{renderList}</QueryView>
-      {stopToSkip && <SkipSheet stop={stopToSkip} onClose={() => setStopToSkip(null)} />}
     </Screen>
   );
 };

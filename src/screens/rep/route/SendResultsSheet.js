@@ -11,7 +11,7 @@ import { describeError } from '../../../i18n/describeError';
 import { spacing } from '../../../styles/theme';
 
 /** What became of each draft. `results` come from `documents.sendAll`. */
-const SendResultsSheet = ({ results, onShowAwaiting, onClose }) => {
+const SendResultsSheet = ({ title, results, onShowAwaiting, onClose }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const awaitingCount = results.filter(({ document }) => isAwaitingApproval(document)).length;
@@ -42,7 +42,7 @@ const SendResultsSheet = ({ results, onShowAwaiting, onClose }) => {
     );
 
   return (
-    <Sheet title={t('unsentDrafts.results')} onClose={onClose}>
+    <Sheet title={title} onClose={onClose}>
       <FlatList
         data={results}
         keyExtractor={({ document }) => document.id}

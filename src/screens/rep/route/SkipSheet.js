@@ -8,17 +8,15 @@ import Sheet from '../../../components/Sheet';
 import { MAX_NOTE_LENGTH } from '../../../config/limits';
 import { useDevice } from '../../../context/ServicesContext';
 import { useWorkspace } from '../../../context/WorkspaceContext';
-import { useCustomer } from '../../../hooks/useCustomers';
 import { describeError } from '../../../i18n/describeError';
 import { spacing } from '../../../styles/theme';
 
 const COMMON_REASONS = ['closed', 'ownerAway', 'noOrder', 'noTime'];
 
-const SkipSheet = ({ stop, onClose }) => {
+const SkipSheet = ({ title, stop, onClose }) => {
   const { t } = useTranslation();
   const { visits } = useWorkspace();
   const { haptics } = useDevice();
-  const name = useCustomer(stop.outletId)?.name ?? t('route.formerCustomer');
   const [reason, setReason] = useState('');
   const [errorMessage, setErrorMessage] = useState(null);
 
@@ -43,7 +41,7 @@ const SkipSheet = ({ stop, onClose }) => {
   };
 
   return (
-    <Sheet title={t('skip.title', { name })} onClose={onClose}>
+    <Sheet title={title} onClose={onClose}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.form}>
         <View style={styles.reasons}>
           {COMMON_REASONS.map((key) => t(`skip.reasons.${key}`)).map((label) => (

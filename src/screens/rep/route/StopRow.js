@@ -5,6 +5,7 @@ import Icon from '../../../components/Icon';
 import IconButton from '../../../components/IconButton';
 import ListRow from '../../../components/ListRow';
 import Text from '../../../components/Text';
+import { useDialog } from '../../../context/DialogContext';
 import { useWorkspace } from '../../../context/WorkspaceContext';
 import { sumOverdue } from '../../../domain/credit';
 import { useCustomer } from '../../../hooks/useCustomers';
@@ -12,6 +13,7 @@ import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { useVisitDuration } from '../../../hooks/useVisitDuration';
 import { colors, radius, spacing, tones } from '../../../styles/theme';
 import { describeVisit } from './describeVisit';
+import SkipSheet from './SkipSheet';
 
 const STATUS_TONES = { planned: 'neutral', in_visit: 'primary', done: 'success', skipped: 'warning' };
 const CURRENT_DISC = { foreground: 'surface', background: 'primary' };
@@ -34,9 +36,10 @@ const StopDisc = ({ stop: { status, number } }) => {
 };
 
 /** A stop of the route, or an unplanned visit in the shape of one. See groupRoute. */
-const StopRow = ({ stop, onOpen, onSkip }) => {
+const StopRow = ({ stop, onOpen }) => {
   const { t } = useTranslation();
   const { format, today } = useWorkspace();
+  const dialog = useDialog();
   const customer = useCustomer(stop.outletId);
   const isInVisit = stop.status === 'in_visit';
   const isPlanned = stop.status === 'planned';
@@ -76,7 +79,9 @@ const StopRow = ({ stop, onOpen, onSkip }) => {
           size={18}
           color="secondary"
           label={t('skip.action', { name })}
-          onPress={() => onSkip(stop)}
+          onPress={() => {
+            dialog.open(SkipSheet, { title: t('skip.title', { name }), stop });
+          }}
         />
       )}
     </View>

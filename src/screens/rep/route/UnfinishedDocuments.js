@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Banner from '../../../components/Banner';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import ListRow from '../../../components/ListRow';
+import { useDialog } from '../../../context/DialogContext';
 import { useDevice } from '../../../context/ServicesContext';
 import { useWorkspace } from '../../../context/WorkspaceContext';
 import { isAwaitingApproval } from '../../../domain/documents';
@@ -22,7 +22,7 @@ const UnfinishedDocuments = () => {
   const { haptics } = useDevice();
   const isOnline = useIsOnline();
   const allDocuments = useAllDocuments();
-  const [results, setResults] = useState(null);
+  const dialog = useDialog();
   const draftCount = allDocuments.filter(
     ({ status, lineCount }) => status === 'draft' && lineCount > 0,
   ).length;
@@ -31,10 +31,14 @@ const UnfinishedDocuments = () => {
   const showGroup = (group) => navigation.navigate('Documents', { group });
 
   const handleSendAll = async () => {
-    const sendResults = await documents.sendAll();
-    if (sendResults.every(({ document }) => isAwaitingApproval(document))) haptics.playSuccess();
+    const results = await documents.sendAll();
+    if (results.every(({ document }) => isAwaitingApproval(document))) haptics.playSuccess();
     else haptics.playError();
-    setResults(sendResults);
+    dialog.open(SendResultsSheet, {
+      title: t('unsentDrafts.results'),
+      results,
+      onShowAwaiting: () => showGroup('toApprove'),
+    });
   };
 
   return (
@@ -63,13 +67,6 @@ const UnfinishedDocuments = () => {
           title={t('unsentDrafts.toApprove', { count: awaitingCount })}
           message={t('unsentDrafts.toApproveHint')}
           onPress={() => showGroup('toApprove')}
-        />
-      )}
-      {results?.length > 0 && (
-        <SendResultsSheet
-          results={results}
-          onShowAwaiting={() => showGroup('toApprove')}
-          onClose={() => setResults(null)}
         />
       )}
     </>
