@@ -65,7 +65,10 @@ export const camera = {
     return copy.name;
   },
   getPhotoUri: (photoName) => getPhotoFile(photoName).uri,
-  /** A part for FormData. expo/fetch refuses React Native's `{ uri, name, type }` form. */
-  getUploadPart: async (photoName) => getPhotoFile(photoName),
+  /** A FormData part, or null if the file is gone. expo/fetch refuses React Native's `{ uri, name, type }` form. */
+  getUploadPart: async (photoName) => {
+    const file = getPhotoFile(photoName);
+    return file.exists ? file : null;
+  },
   deletePhoto: async (photoName) => deleteFile(getPhotoFile(photoName)),
 };

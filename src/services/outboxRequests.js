@@ -1,9 +1,17 @@
+import { ApiError } from '../api/client';
+
 const JSON_PATHS = { payment: '/payments', visit: '/visits', skip: '/stop-skips' };
 
 const buildFormData = async ({ body, photoName }, camera) => {
   const formData = new FormData();
   for (const [name, value] of Object.entries(body)) formData.append(name, value);
-  if (photoName) formData.append('photo', await camera.getUploadPart(photoName));
+  if (!photoName) return formData;
+
+  const photo = await camera.getUploadPart(photoName);
+  // A refusal, since no retry brings the file back and the user must be able to remove the item.
+  if (!photo)
+    throw new ApiError({ status: 422, code: 'photo_missing', detail: `file ${photoName} does not exist` });
+  formData.append('photo', photo);
   return formData;
 };
 

@@ -92,7 +92,14 @@ test.each([[null], [{ code: 'ERR_PICKER', message: 'failed' }]])(
 );
 
 test('the upload part is a File, which expo/fetch can read', async () => {
-  expect(await camera.getUploadPart('scaled.jpg')).toBeInstanceOf(File);
+  stubCapture();
+  const photoName = await camera.takePhoto();
+
+  expect(await camera.getUploadPart(photoName)).toBeInstanceOf(File);
+});
+
+test('a photo that is gone has no upload part', async () => {
+  expect(await camera.getUploadPart('gone.jpg')).toBeNull();
 });
 
 test('a copy outlives its original', async () => {

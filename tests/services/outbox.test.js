@@ -221,6 +221,17 @@ describe('photos', () => {
     expect([body.get('condition'), body.get('photo')]).toEqual(['ok', 'contents of cooler.jpg']);
   });
 
+  test('a check whose photo file is gone is refused, so that it can be removed', async () => {
+    const app = await startFieldWork();
+    app.device.camera.getUploadPart = async () => null;
+
+    await enqueueCheck(app, 'cooler.jpg');
+
+    expect(app.getWorkspace().outbox.listUnsentItems()).toMatchObject([
+      { syncState: 'failed', error: { status: 422, code: 'photo_missing' } },
+    ]);
+  });
+
   test('removing a refused check deletes its photo', async () => {
     const app = await startFieldWork();
     app.server.faults.push(FAULTS.refusal);
