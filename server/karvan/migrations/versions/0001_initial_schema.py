@@ -77,6 +77,20 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_product")),
         sa.UniqueConstraint("company_id", "sku", name=op.f("uq_product_company_id_sku")),
     )
+    op.create_index(
+        op.f("ix_product_company_id_id"),
+        "product",
+        ["company_id", "id"],
+        unique=False,
+        postgresql_where=sa.text("NOT active"),
+    )
+    op.create_index(
+        "ix_product_sync_part",
+        "product",
+        ["company_id", sa.literal_column("hashint8(id)")],
+        unique=False,
+        postgresql_include=["id", "revision"],
+    )
     op.create_table(
         "promotion",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
@@ -117,7 +131,7 @@ def upgrade() -> None:
         postgresql.ExcludeConstraint(
             (sa.column("login"), "="),
             (sa.column("company_id"), "="),
-            deferrable=True,
+            deferrable="True",
             initially="DEFERRED",
             using="btree",
             name="ex_representative_login_company_id",
