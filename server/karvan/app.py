@@ -1,6 +1,7 @@
 """Assembles the HTTP application."""
 
 import asyncio
+import gc
 import os
 from collections.abc import AsyncIterator
 from contextlib import AsyncExitStack, asynccontextmanager
@@ -84,7 +85,8 @@ def create_app(settings: ServerSettings | None = None, *, run_jobs: bool = False
     app.state.settings = settings or ServerSettings()
     app.state.run_jobs = run_jobs
     app.add_middleware(BodyLimitMiddleware, {equipment.UPLOAD_PATH: equipment.MAX_UPLOAD_BYTES})
-    app.add_middleware(GZipMiddleware, compresslevel=4)
+    # On /sync, level 4 takes nearly twice as long as level 2 and saves 4% of the bytes.
+    app.add_middleware(GZipMiddleware, compresslevel=2)
     app.add_middleware(RequestLogMiddleware)
     register_error_handlers(app)
     for module in ROUTE_MODULES:
@@ -95,4 +97,7 @@ def create_app(settings: ServerSettings | None = None, *, run_jobs: bool = False
 def create_production_app() -> FastAPI:
     """Build the application of one `karvan serve` worker."""
     configure_logging()
-    return create_app(run_jobs=True)
+    app = create_app(run_jobs=True)
+    # Otherwise each full collection walks every imported module, which pauses a large response.
+    gc.freeze()
+    return app

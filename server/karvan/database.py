@@ -1,9 +1,10 @@
 """The connection pool, the per-request transaction, and query helpers that belong to no domain."""
 
-from collections.abc import AsyncIterator, Collection, Iterator
+from collections.abc import AsyncIterator, Collection
 from typing import Annotated
 
 from fastapi import Depends, Request
+from fastapi.concurrency import run_in_threadpool
 from sqlalchemy import BigInteger, ColumnElement, Engine, any_, create_engine, func, literal, make_url
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlmodel import Session, col, select
@@ -27,19 +28,18 @@ def create_database_engine(settings: StorageSettings, *, lock_timeout_seconds: f
     )
 
 
-async def limit_concurrent_sessions(request: Request) -> AsyncIterator[None]:
+async def open_session(request: Request) -> AsyncIterator[Session]:
     # Requests wait here, on the event loop. Waiting for a connection inside worker threads would
     # exhaust the thread pool and deadlock the requests that already hold one.
     async with request.app.state.session_semaphore:
-        yield
-
-
-def open_session(
-    request: Request, _: Annotated[None, Depends(limit_concurrent_sessions, scope="function")]
-) -> Iterator[Session]:
-    with Session(request.app.state.engine, expire_on_commit=False) as session:
-        yield session
-        session.commit()
+        # A session connects at its first query, so only the end of its transaction needs a thread.
+        with Session(request.app.state.engine, expire_on_commit=False) as session:
+            try:
+                yield session
+                await run_in_threadpool(session.commit)
+            except Exception:
+                await run_in_threadpool(session.close)
+                raise
 
 
 # scope="function" commits before the response is sent, so a failed commit is never reported as success.

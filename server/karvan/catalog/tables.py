@@ -2,7 +2,7 @@ from datetime import date
 from decimal import Decimal
 from typing import Literal
 
-from sqlalchemy import BigInteger, CheckConstraint, Index, Text, UniqueConstraint
+from sqlalchemy import BigInteger, CheckConstraint, Index, Text, UniqueConstraint, text
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlmodel import Field, SQLModel
 
@@ -22,6 +22,11 @@ PromotionType = Literal["percent", "buyXgetY"]
 class Product(SQLModel, table=True):
     __table_args__ = (
         UniqueConstraint("company_id", "sku"),
+        # Finds the products of one sync part, and gives its version without reading the wide rows.
+        Index(
+            "ix_product_sync_part", "company_id", text("hashint8(id)"), postgresql_include=["id", "revision"]
+        ),
+        Index(None, "company_id", "id", postgresql_where=text("NOT active")),
         CheckConstraint("price >= 0", name="price"),
         CheckConstraint("units_per_case >= 1", name="units_per_case"),
         CheckConstraint("vat_rate BETWEEN 0 AND 100", name="vat_rate"),

@@ -124,4 +124,4 @@ def _build_term(term_text: str, id_array_text: str, aliases: Sequence[tuple[int,
 
 
 def _contains(column: str, term_text: str) -> ColumnElement[bool]:
-    return col(column).contains(term_text, autoescape=True)
+    return func.strpos(column, term_text) > 0

@@ -2,7 +2,6 @@
 
 from typing import Any
 
-from pydantic_core import to_json
 from sqlalchemy import ARRAY, ColumnElement, Select, Text, and_, cast, func
 from sqlmodel import Session, col, select
 
@@ -43,12 +42,13 @@ def encode_catalog(session: Session, rep: Caller, shard: Shard) -> EncodedFields
 
 
 def select_stock_hashes(rep: Caller) -> Select[Any]:
-    return _select_stock(rep, func.hashint8extended(_AVAILABLE_QTY, Stock.product_id))
+    return _select_stock(rep, col(Product.id), func.hashint8extended(_AVAILABLE_QTY, Product.id))
 
 
 def encode_stock(session: Session, rep: Caller, shard: Shard) -> EncodedFields:
-    statement = _select_stock(rep, _AVAILABLE_QTY).where(shard.filter_ids(Stock.product_id))
-    return {"stock": to_json(dict(session.connection().execute(statement).tuples().all()))}
+    quantities = cast(func.json_object_agg(Product.id, _AVAILABLE_QTY), Text)
+    statement = _select_stock(rep, quantities).where(shard.filter_ids(Product.id))
+    return {"stock": (session.connection().scalar(statement) or "{}").encode()}
 
 
 def select_price_hashes(rep: Caller) -> Select[Any]:
@@ -86,8 +86,8 @@ def encode_promotions(session: Session, rep: Caller) -> EncodedFields:
     return {"promotions": encode_rows(session, rows=promotions)}
 
 
-def _select_stock(rep: Caller, value: ColumnElement[Any]) -> Select[Any]:
-    return select(Stock.product_id, value).join(Product).where(Product.company_id == rep.company.id)
+def _select_stock(rep: Caller, *columns: Any) -> Select[Any]:
+    return Select(*columns).join_from(Product, Stock).where(col(Product.company_id) == rep.company.id)
 
 
 def _filter_used_prices(rep: Caller) -> ColumnElement[bool]:

@@ -52,7 +52,7 @@ _SELECT_USUAL_ORDERS = text("""
         GROUP BY product_id
         HAVING count(*) >= 2 AND count(*) * 2 >= (SELECT count(*) FROM purchase_day)
     ) AS usual
-    JOIN product ON product.id = usual.product_id AND product.active
+    WHERE usual.product_id NOT IN (SELECT id FROM product WHERE NOT active)
     ORDER BY outlet.id, usual.day_count DESC, usual.product_id
 """)
 

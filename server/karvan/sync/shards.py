@@ -3,19 +3,27 @@
 from dataclasses import dataclass
 from typing import Any
 
-from sqlalchemy import ColumnElement, Integer, Select, func
+from sqlalchemy import BigInteger, ColumnElement, Select, func, true
 from sqlmodel import Session
 
 MAX_SHARD_COUNT = 256
+HASH_COUNT = 2**32
+MIN_HASH = -(2**31)
 
 
 @dataclass(frozen=True)
 class Shard:
+    """A range of id hashes, which an index on `hashint8(id)` can find."""
+
     index: int = 0
     count: int = 1  # A power of two.
 
     def filter_ids(self, id_column: Any) -> ColumnElement[bool]:
-        return _compute_shard_index(id_column, self.count) == self.index
+        if self.count == 1:
+            return true()
+        width = HASH_COUNT // self.count
+        start = MIN_HASH + self.index * width
+        return _hash_id(id_column).between(start, start + width - 1)
 
 
 def compute_checksum(session: Session, *, row_hashes: Select[Any], shard: Shard) -> int:
@@ -29,7 +37,7 @@ def compute_checksums(session: Session, *, row_hashes: Select[Any], rows_per_sha
     """Choose the shard count, and return what `compute_checksum` would for each shard."""
     row_id, row_hash = row_hashes.subquery().c
     # Summing at the finest split, and merging below, finds the row count in the same scan.
-    bucket_index = _compute_shard_index(row_id, MAX_SHARD_COUNT).label("bucket_index")
+    bucket_index = ((_hash_id(row_id) - MIN_HASH) // (HASH_COUNT // MAX_SHARD_COUNT)).label("bucket_index")
     statement: Select[Any] = Select(bucket_index, func.count(), func.sum(row_hash)).group_by(bucket_index)
     buckets = session.connection().execute(statement).all()
 
@@ -40,10 +48,10 @@ def compute_checksums(session: Session, *, row_hashes: Select[Any], rows_per_sha
 
     checksums = [0] * shard_count
     for index, _, checksum in buckets:
-        checksums[index % shard_count] += int(checksum)
+        checksums[index * shard_count // MAX_SHARD_COUNT] += int(checksum)
     return {Shard(index, shard_count): checksum for index, checksum in enumerate(checksums)}
 
 
-def _compute_shard_index(id_column: Any, shard_count: int) -> ColumnElement[int]:
+def _hash_id(id_column: Any) -> ColumnElement[int]:
     # Hashed, since ids with a regular stride would otherwise all fall into a few shards.
-    return func.hashint8(id_column, type_=Integer).bitwise_and(shard_count - 1)
+    return func.hashint8(id_column, type_=BigInteger)
