@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { addAmounts, subtractAmounts, sumAmounts } from '../../src/domain/money';
 
 test('0.10 and 0.20 add up to exactly 0.30', () => {
