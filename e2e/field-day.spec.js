@@ -58,7 +58,7 @@ const closeVisit = async (page) => {
 
 test('a whole day offline reaches the server exactly once', async ({ page, request, stack }, testInfo) => {
   const readApi = await createApiReader(request, stack.apiUrl);
-  const { route, customers } = await readApi('/sync');
+  const { route, customers, documents: earlierDocuments } = await readApi('/sync');
   const getCustomer = (stop) => customers.find((customer) => customer.id === stop.outletId);
   const firstCustomer = getCustomer(route[0]);
 
@@ -113,7 +113,9 @@ test('a whole day offline reaches the server exactly once', async ({ page, reque
 
   const syncData = await readApi('/sync');
   const getVisitId = (stop) => syncData.visits.find((visit) => visit.stopId === stop.id).id;
-  expect(syncData.documents.sort((first, second) => first.type.localeCompare(second.type))).toMatchObject([
+  const earlierIds = new Set(earlierDocuments.map(({ id }) => id));
+  const newDocuments = syncData.documents.filter(({ id }) => !earlierIds.has(id));
+  expect(newDocuments.sort((first, second) => first.type.localeCompare(second.type))).toMatchObject([
     { type: 'order', status: 'approved', visitId: getVisitId(route[0]) },
     { type: 'return', status: 'approved', visitId: getVisitId(route[2]), lineCount: 1 },
   ]);

@@ -53,7 +53,11 @@ def choose_lines(
 ) -> list[Line]:
     """Choose most of the outlet's basket, and up to two occasional products."""
     items = [item for item in outlet.basket if random.random() < BASKET_LINE_PROBABILITY]
-    items += [(product, product.units_per_case) for product in random.sample(products, random.randint(0, 2))]
+    basket_skus = {product.sku for product, _ in outlet.basket}
+    other_products = random.sample(products, random.randint(0, 2))
+    items += [
+        (product, product.units_per_case) for product in other_products if product.sku not in basket_skus
+    ]
     lines = []
     for product, usual_qty in items:
         qty = usual_qty + random.choice((0, 0, 0, product.units_per_case))

@@ -1,4 +1,4 @@
-"""Loads the sample companies through `karvan import`, and issues their accounts."""
+"""Loads the sample companies through `karvan import`, then adds their field work and accounts."""
 
 import subprocess
 import sys
@@ -10,6 +10,7 @@ from sqlalchemy import Engine, inspect
 from sqlmodel import Session, SQLModel, select
 
 from dev.logins import LOGINS
+from dev.sample_data.field_work import add_field_work
 from dev.sample_data.files import write_import_files
 from dev.sample_data.profiles import read_profile
 from karvan.auth.accounts import issue_account
@@ -40,6 +41,7 @@ def load_company(engine: Engine, country: Country) -> str:
     if result.returncode != 0:
         exit_with_error(f"the sample data of {country} was not imported:\n{result.stdout}{result.stderr}")
     with Session(engine) as session, session.begin():
+        add_field_work(session, company_id=logins.company_id)
         for credentials in (logins.owner, logins.rep, logins.other_rep):
             issue_account(session, company_id=logins.company_id, **credentials.model_dump())
     return logins.company_id

@@ -104,6 +104,24 @@ def test_first_outlet_has_a_usual_order_of_ten_lines_or_more(sync_data):
     assert len(get_first_outlet(sync_data)["usualOrder"]) >= 10
 
 
+def test_previous_month_has_collections_visits_and_orders(client, logins, today):
+    month = date.fromisoformat(today).replace(day=1) - timedelta(1)
+
+    results = read_as(client, logins.rep, f"/reports/monthly?month={month:%Y-%m}")["current"]
+
+    assert min(results["collections"], results["visitCount"], results["orderCount"]) > 0
+
+
+def test_today_has_no_visits_or_cash(sync_data):
+    assert sync_data["visits"] == sync_data["payments"] == []
+
+
+def test_owner_has_recent_orders_that_are_all_invoiced(client, logins):
+    orders = read_as(client, logins.owner, "/documents")["items"]
+
+    assert {len(order["invoiceNumbers"]) for order in orders} == {1}
+
+
 def test_second_run_keeps_the_sample_data(client, capsys):
     prepare_database()
 
