@@ -5,7 +5,17 @@ from typing import Annotated
 
 from fastapi import Depends, Request
 from fastapi.concurrency import run_in_threadpool
-from sqlalchemy import BigInteger, ColumnElement, Engine, any_, create_engine, func, literal, make_url
+from sqlalchemy import (
+    BigInteger,
+    ColumnElement,
+    Engine,
+    any_,
+    bindparam,
+    create_engine,
+    func,
+    literal,
+    make_url,
+)
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlmodel import Session, col, select
 
@@ -56,6 +66,14 @@ def begin_snapshot(session: Session) -> None:
 def match_any_id(column: ColumnElement[int] | int, ids: Collection[int]) -> ColumnElement[bool]:
     """Bind `ids` as one array. `in_` binds a parameter for each id, which is slow for a thousand outlets."""
     return col(column) == any_(literal(list(ids), ARRAY(BigInteger)))
+
+
+def match_bound_ids(column: ColumnElement[int] | int, name: str) -> ColumnElement[bool]:
+    """Match the list in the parameter `name`, for a statement that is built once.
+
+    Building a statement takes longer than running most of them, so frequent ones are module constants.
+    """
+    return col(column) == any_(bindparam(name, type_=ARRAY(BigInteger)))
 
 
 def acquire_advisory_lock(session: Session, *, namespace: str, key: str) -> None:

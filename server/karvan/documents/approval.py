@@ -8,18 +8,19 @@ from sqlmodel import Session, col, select
 
 from karvan.auth.sessions import Caller
 from karvan.documents.expiry import expire_if_overdue, reject_documents
-from karvan.documents.reading import filter_readable_documents, load_document
+from karvan.documents.reading import IS_DOCUMENT_READABLE_BY, load_document
 from karvan.documents.schemas import DocumentRead
 from karvan.documents.tables import PENDING_STATUSES, Document
 from karvan.errors import ConflictError, NotFoundError
 from karvan.events.publishing import record_outlet_change
+from karvan.outlets.scope import get_scope_parameters
 from karvan.outlets.tables import Outlet
 
 # FOR NO KEY UPDATE does not wait for an import whose invoice references the row.
 _LOCK_DOCUMENT = (
     select(Document, Outlet)
     .join(Outlet)
-    .where(col(Document.id) == bindparam("document_id"))
+    .where(col(Document.id) == bindparam("document_id"), IS_DOCUMENT_READABLE_BY["rep"])
     .with_for_update(key_share=True, of=Document)
 )
 
@@ -65,8 +66,8 @@ def withdraw_document(session: Session, *, rep: Caller, document_id: UUID) -> Do
 
 
 def _lock_document(session: Session, rep: Caller, document_id: UUID) -> tuple[Document, Outlet]:
-    statement = _LOCK_DOCUMENT.where(filter_readable_documents(rep))
-    row = session.exec(statement, params={"document_id": document_id}).first()
+    parameters = get_scope_parameters(rep) | {"document_id": document_id}
+    row = session.exec(_LOCK_DOCUMENT, params=parameters).first()
     if row is None:
         raise NotFoundError("document", document_id)
     return row

@@ -5,7 +5,7 @@ from typing import Any
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import JSON, ColumnElement, Select, and_, bindparam, func, literal_column, select, tuple_
+from sqlalchemy import JSON, Select, and_, bindparam, func, literal_column, select, tuple_
 from sqlmodel import Session, col
 
 from karvan.auth.sessions import Caller
@@ -14,7 +14,7 @@ from karvan.documents.schemas import DocumentQuery, DocumentRead, DocumentSummar
 from karvan.documents.tables import Document
 from karvan.errors import NotFoundError
 from karvan.invoices.tables import Invoice
-from karvan.outlets.scope import filter_readable_outlets, get_readable_outlet
+from karvan.outlets.scope import IS_READABLE_BY, get_readable_outlet, get_scope_parameters
 from karvan.outlets.tables import Outlet
 from karvan.pagination import build_page, decode_cursor
 from karvan.schemas import InputTimestamp, Page
@@ -54,22 +54,22 @@ _SELECT_DOCUMENT = _SELECT_SUMMARIES.add_columns(col(Document.adjustments), _LIN
     col(Document.id) == bindparam("document_id")
 )
 
-
-def filter_readable_documents(caller: Caller) -> ColumnElement[bool]:
-    """The condition for a query that joins each document to its outlet."""
-    if caller.account.role == "owner":
-        return and_(filter_readable_outlets(caller), col(Document.status) == "approved")
-    return and_(filter_readable_outlets(caller), col(Document.rep_id) == caller.rep_id)
+# For a query that joins each document to its outlet, and takes the parameters of `get_scope_parameters`.
+IS_DOCUMENT_READABLE_BY = {
+    "owner": and_(IS_READABLE_BY["owner"], col(Document.status) == "approved"),
+    "rep": and_(IS_READABLE_BY["rep"], col(Document.rep_id) == bindparam("holder_key")),
+}
 
 
 def get_document(session: Session, *, caller: Caller, document_id: UUID) -> DocumentRead:
-    return _load_document(session, _SELECT_DOCUMENT.where(filter_readable_documents(caller)), document_id)
+    statement = _SELECT_DOCUMENT.where(IS_DOCUMENT_READABLE_BY[caller.account.role])
+    return _load_document(session, statement, get_scope_parameters(caller) | {"document_id": document_id})
 
 
 def load_document(session: Session, *, document_id: UUID) -> DocumentRead:
     """Load a document that the caller has already authorized, with the session's pending changes."""
     session.flush()
-    return _load_document(session, _SELECT_DOCUMENT, document_id)
+    return _load_document(session, _SELECT_DOCUMENT, {"document_id": document_id})
 
 
 def list_documents(session: Session, *, caller: Caller, query: DocumentQuery) -> Page[DocumentSummary]:
@@ -89,7 +89,7 @@ def list_documents(session: Session, *, caller: Caller, query: DocumentQuery) ->
         last_key = decode_cursor(query.cursor, _CURSOR_KEY)
         statement = statement.where(tuple_(_LISTED_AT, col(Document.id)) < last_key)
     return build_page(
-        _load_summaries(session, statement),
+        _load_summaries(session, caller, statement),
         limit=query.limit,
         get_key=lambda document: (document.approved_at or document.sent_at, document.id),
     )
@@ -97,22 +97,23 @@ def list_documents(session: Session, *, caller: Caller, query: DocumentQuery) ->
 
 def list_recent_documents(session: Session, *, rep: Caller) -> list[DocumentSummary]:
     start = rep.company.get_day_start(rep.company.get_today() - RECENT_PERIOD)
-    return _load_summaries(session, _select_newest_first(rep).where(start <= _LISTED_AT))
+    return _load_summaries(session, rep, _select_newest_first(rep).where(start <= _LISTED_AT))
 
 
-def _load_document(session: Session, statement: Select[Any], document_id: UUID) -> DocumentRead:
-    row = session.connection().execute(statement, {"document_id": document_id}).first()
+def _load_document(session: Session, statement: Select[Any], parameters: dict[str, Any]) -> DocumentRead:
+    row = session.connection().execute(statement, parameters).first()
     if row is None:
-        raise NotFoundError("document", document_id)
+        raise NotFoundError("document", parameters["document_id"])
     document = DocumentRead.model_validate(row._asdict() | {"server_note": None})
     document.server_note = format_server_note(document.rejection_reason, document.adjustments)
     return document
 
 
 def _select_newest_first(caller: Caller) -> Select[Any]:
-    readable = _SELECT_SUMMARIES.where(filter_readable_documents(caller))
+    readable = _SELECT_SUMMARIES.where(IS_DOCUMENT_READABLE_BY[caller.account.role])
     return readable.order_by(_LISTED_AT.desc(), col(Document.id).desc())
 
 
-def _load_summaries(session: Session, statement: Select[Any]) -> list[DocumentSummary]:
-    return [DocumentSummary.model_validate(row._asdict()) for row in session.connection().execute(statement)]
+def _load_summaries(session: Session, caller: Caller, statement: Select[Any]) -> list[DocumentSummary]:
+    rows = session.connection().execute(statement, get_scope_parameters(caller)).mappings().all()
+    return [DocumentSummary(**row) for row in rows]

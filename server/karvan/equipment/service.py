@@ -10,7 +10,7 @@ from fastapi.concurrency import run_in_threadpool
 from sqlmodel import Session, col, select
 
 from karvan.auth.sessions import Caller
-from karvan.database import match_any_id
+from karvan.database import match_bound_ids
 from karvan.equipment.photos import build_photo_path, check_photo, write_photo
 from karvan.equipment.schemas import EquipmentCheckCreate, EquipmentCheckRead, EquipmentRead
 from karvan.equipment.tables import Equipment, EquipmentCheck
@@ -19,6 +19,22 @@ from karvan.events.publishing import record_outlet_change
 from karvan.idempotency import insert_once
 from karvan.outlets.scope import filter_readable_outlets, get_current_or_former_outlet
 from karvan.outlets.tables import Outlet
+
+# Ordered by the server's clock: a check that a phone dated in the future must not stay the latest.
+_LAST_CHECK_ID = (
+    select(EquipmentCheck.id)
+    .where(EquipmentCheck.equipment_id == Equipment.id, EquipmentCheck.outlet_id == Equipment.outlet_id)
+    .order_by(col(EquipmentCheck.received_at).desc(), col(EquipmentCheck.taken_at).desc())
+    .limit(1)
+    .correlate(Equipment)
+    .scalar_subquery()
+)
+_SELECT_ACTIVE_EQUIPMENT = (
+    select(Equipment, EquipmentCheck)
+    .outerjoin(EquipmentCheck, col(EquipmentCheck.id) == _LAST_CHECK_ID)
+    .where(match_bound_ids(Equipment.outlet_id, "outlet_ids"), col(Equipment.active))
+    .order_by(col(Equipment.id))
+)
 
 
 async def record_check(
@@ -53,23 +69,7 @@ def get_photo_path(session: Session, *, caller: Caller, check_id: UUID) -> str:
 
 def get_outlet_equipment(session: Session, *, outlet_ids: Collection[int]) -> dict[int, list[EquipmentRead]]:
     """Return the active equipment, each with its latest check at its present outlet."""
-    is_at_outlet = col(EquipmentCheck.equipment_id) == Equipment.id
-    is_at_outlet &= col(EquipmentCheck.outlet_id) == Equipment.outlet_id
-    # Ordered by the server's clock: a check that a phone dated in the future must not stay the latest.
-    last_check_id = (
-        select(EquipmentCheck.id)
-        .where(is_at_outlet)
-        .order_by(col(EquipmentCheck.received_at).desc(), col(EquipmentCheck.taken_at).desc())
-        .limit(1)
-        .correlate(Equipment)
-        .scalar_subquery()
-    )
-    rows = session.exec(
-        select(Equipment, EquipmentCheck)
-        .outerjoin(EquipmentCheck, col(EquipmentCheck.id) == last_check_id)
-        .where(match_any_id(Equipment.outlet_id, outlet_ids), col(Equipment.active))
-        .order_by(col(Equipment.id))
-    )
+    rows = session.exec(_SELECT_ACTIVE_EQUIPMENT, params={"outlet_ids": list(outlet_ids)})
     equipment_by_outlet = defaultdict(list)
     for equipment, check in rows:
         equipment_by_outlet[equipment.outlet_id].append(

@@ -3,7 +3,6 @@
 from collections.abc import Collection, Sequence
 
 from sqlalchemy import RowMapping, func
-from sqlalchemy.orm import aliased
 from sqlmodel import Session, col, select
 
 from karvan.auth.sessions import Caller
@@ -48,23 +47,21 @@ def _list_page_ids(
     session: Session, outlet_ids: Collection[int], terms: list[SearchTerm], query: InvoiceQuery
 ) -> Sequence[int]:
     sorted_invoices = (
-        select(Invoice)
+        select(Invoice.id, col(Invoice.date), Invoice.search_text)
         .where(match_any_id(Invoice.outlet_id, outlet_ids), *build_range_conditions(Invoice, query))
         .where(Invoice.type == query.type, ~col(Invoice.cancelled), *build_rare_term_conditions(terms))
         .order_by(*_NEWEST_FIRST)
     )
     if not terms:
-        return session.scalars(
-            sorted_invoices.with_only_columns(col(Invoice.id)).limit(query.limit + 1)
-        ).all()
+        return [invoice_id for invoice_id, *_ in session.exec(sorted_invoices.limit(query.limit + 1))]
 
     # OFFSET keeps the search outside the sort, so that lines are read only until the page is full.
-    invoice = aliased(Invoice, sorted_invoices.offset(0).subquery())
+    invoice = sorted_invoices.offset(0).subquery().c
     first_match = select(InvoiceLine.position).where(match_lines(invoice, terms)).limit(1)
     return session.exec(
         select(invoice.id)
         .where(first_match.scalar_subquery().is_not(None))
-        .order_by(col(invoice.date).desc(), col(invoice.id).desc())
+        .order_by(invoice.date.desc(), invoice.id.desc())
         .limit(query.limit + 1)
     ).all()
 

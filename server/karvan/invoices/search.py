@@ -63,8 +63,8 @@ def resolve_search_terms(session: Session, *, company_id: str, search_text: str)
     ]
 
 
-def match_lines(invoice: type[Invoice], terms: list[SearchTerm]) -> ColumnElement[bool]:
-    """Match the lines of `invoice`, which is a table or an alias of the enclosing query."""
+def match_lines(invoice: Any, terms: list[SearchTerm]) -> ColumnElement[bool]:
+    """Match the lines of `invoice`, which is a table or a subquery's columns in the enclosing query."""
     conditions = (_contains(invoice.search_text, term.text) | _match_line(term) for term in terms)
     return and_(col(InvoiceLine.invoice_id) == invoice.id, *conditions)
 

@@ -6,22 +6,26 @@ from decimal import Decimal
 from sqlalchemy import Subquery, func
 from sqlmodel import Session, col, select
 
-from karvan.database import match_any_id
+from karvan.database import match_bound_ids
 from karvan.ledger.tables import LedgerEntry
 from karvan.money import ZERO
 
+_IS_OUTLET_ENTRY = match_bound_ids(LedgerEntry.outlet_id, "outlet_ids")
+
+_SELECT_BALANCES = (
+    select(LedgerEntry.outlet_id, func.sum(LedgerEntry.balance_change))
+    .where(_IS_OUTLET_ENTRY)
+    .group_by(col(LedgerEntry.outlet_id))
+)
+
 
 def get_balances(session: Session, *, outlet_ids: Collection[int]) -> dict[int, Decimal]:
-    totals = session.exec(
-        select(LedgerEntry.outlet_id, func.sum(LedgerEntry.balance_change))
-        .where(match_any_id(LedgerEntry.outlet_id, outlet_ids))
-        .group_by(col(LedgerEntry.outlet_id))
-    )
+    totals = session.exec(_SELECT_BALANCES, params={"outlet_ids": list(outlet_ids)})
     return dict.fromkeys(outlet_ids, ZERO) | dict(totals.all())
 
 
-def select_due_items(outlet_ids: Collection[int]) -> Subquery:
-    """Select the due items of the outlets, settled or not.
+def select_due_items() -> Subquery:
+    """Select the due items of the outlets in the parameter `outlet_ids`, settled or not.
 
     An outlet's payments and credits settle its due items, earliest due date first.
     Columns: id (of the ledger entry), outlet_id, invoice_id, due_date, amount, remaining_amount.
@@ -38,7 +42,7 @@ def select_due_items(outlet_ids: Collection[int]) -> Subquery:
             change.label("amount"),
             func.greatest(0, func.least(change, unpaid_through_item)).label("remaining_amount"),
         )
-        .where(match_any_id(LedgerEntry.outlet_id, outlet_ids))
+        .where(_IS_OUTLET_ENTRY)
         .subquery()
     )
     return entries.select().where(entries.c.due_date.is_not(None)).subquery("due_item")

@@ -4,13 +4,11 @@ from collections.abc import Collection, Sequence
 from datetime import UTC, datetime, timedelta
 from typing import Any
 
-from sqlalchemy import ColumnElement, and_, bindparam, func, or_, text
-from sqlalchemy.dialects.postgresql import aggregate_order_by
+from sqlalchemy import and_, bindparam, or_, text
 from sqlmodel import Session, col, select
 
 from karvan.auth.sessions import Caller
 from karvan.companies.tables import Company
-from karvan.database import match_any_id
 from karvan.errors import ConflictError, InvalidInputError, NotFoundError
 from karvan.events.publishing import record_outlet_change
 from karvan.outlets.scope import get_current_or_former_outlet
@@ -55,6 +53,16 @@ _INSERT_PAYMENT_WITH_ENTRY = text("""
         SELECT outlet_id, date, type, -amount, id FROM inserted
     )
     SELECT * FROM inserted
+""")
+_LOAD_INSERTED_PAYMENT = select(Payment).from_statement(_INSERT_PAYMENT_WITH_ENTRY)
+
+# received_at covers a payment that a wrong phone clock dated long ago.
+_SELECT_RECORDED_RECEIPTS = text("""
+    SELECT outlet_id, array_agg(receipt_number ORDER BY id)
+    FROM payment
+    WHERE outlet_id = ANY(CAST(:outlet_ids AS bigint[])) AND receipt_number IS NOT NULL
+        AND (date >= :from_date OR received_at >= :from_time)
+    GROUP BY outlet_id
 """)
 
 
@@ -113,21 +121,12 @@ def get_recorded_receipts(
 ) -> dict[int, list[str]]:
     """Return the receipt numbers that a phone must no longer subtract from an outlet's balance."""
     from_date = company.get_today() - RECORDED_RECEIPT_PERIOD
-    # received_at covers a payment that a wrong phone clock dated long ago.
-    is_recent = or_(
-        col(Payment.date) >= from_date, col(Payment.received_at) >= company.get_day_start(from_date)
-    )
-    receipt_numbers: ColumnElement[Any] = func.array_agg(
-        aggregate_order_by(col(Payment.receipt_number), col(Payment.id))
-    )
-    rows = session.exec(
-        select(Payment.outlet_id, receipt_numbers)
-        .where(
-            match_any_id(Payment.outlet_id, outlet_ids), col(Payment.receipt_number).is_not(None), is_recent
-        )
-        .group_by(col(Payment.outlet_id))
-    )
-    return dict(rows.all())
+    parameters = {
+        "outlet_ids": list(outlet_ids),
+        "from_date": from_date,
+        "from_time": company.get_day_start(from_date),
+    }
+    return dict(session.connection().execute(_SELECT_RECORDED_RECEIPTS, parameters).tuples().all())
 
 
 def _find_back_office_entry(matches: Sequence[Payment], payment: PaymentCreate) -> Payment | None:
@@ -157,9 +156,7 @@ def _insert_payment(
     """Return the new row, or the row of a concurrent request with the same id."""
     ledger_date = min(company.get_local_date(payment.created_at), company.get_today())
     values = field_values | {"date": ledger_date, "amount": payment.amount, "note": payment.note}
-    inserted: Payment | None = session.scalar(
-        select(Payment).from_statement(_INSERT_PAYMENT_WITH_ENTRY), values
-    )
+    inserted: Payment | None = session.scalar(_LOAD_INSERTED_PAYMENT, values)
     return inserted or session.exec(select(Payment).where(Payment.field_id == payment.id)).one()
 
 

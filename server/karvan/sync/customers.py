@@ -1,9 +1,7 @@
 """The customers parts: everything on a customer card."""
 
-from typing import Any
-
 from pydantic_core import to_json
-from sqlalchemy import Select, Text, cast, func, literal_column
+from sqlalchemy import Date, Text, bindparam, cast, func, literal_column
 from sqlmodel import Session, col, select
 
 from karvan.auth.sessions import Caller
@@ -14,42 +12,39 @@ from karvan.ledger.balances import get_balances
 from karvan.ledger.due_items import list_unpaid_due_items
 from karvan.ledger.last_payments import get_last_payments
 from karvan.ledger.schemas import DueItemRead
-from karvan.outlets.scope import filter_readable_outlets
+from karvan.outlets.scope import IS_READABLE_BY
 from karvan.outlets.tables import Outlet, OutletRevision
 from karvan.payments.service import get_recorded_receipts
+from karvan.sync.catalog import IS_COMPANY_PRODUCT
 from karvan.sync.encoding import EncodedFields
 from karvan.sync.purchases import get_monthly_purchases, get_usual_orders
 from karvan.sync.schemas import CustomerRead
-from karvan.sync.shards import Shard
+from karvan.sync.shards import RowHashes, Shard, filter_shard, get_parameters
 
+# Besides its own data, a card depends on the date (its periods end today) and on which products
+# are inactive (its usual order leaves them out).
+_INACTIVE_PRODUCTS = select(func.sum(func.hashint8(Product.id))).where(
+    IS_COMPANY_PRODUCT, ~col(Product.active)
+)
+_CONTENT = func.concat(
+    cast(literal_column("outlet"), Text),
+    bindparam("today", type_=Date),
+    ":",
+    _INACTIVE_PRODUCTS.scalar_subquery(),
+)
+CUSTOMER_HASHES = RowHashes(
+    select(Outlet.id, func.hashtextextended(_CONTENT, func.coalesce(OutletRevision.revision, 0)))
+    .outerjoin(OutletRevision)
+    .where(IS_READABLE_BY["rep"])
+)
 
-def select_customer_hashes(rep: Caller) -> Select[Any]:
-    # Besides its own data, a card depends on the date (its periods end today) and on which products
-    # are inactive (its usual order leaves them out).
-    inactive_products = (
-        select(func.sum(func.hashint8(Product.id)))
-        .where(Product.company_id == rep.company.id, ~col(Product.active))
-        .scalar_subquery()
-    )
-    whole_row = cast(literal_column("outlet"), Text)
-    content = func.concat(whole_row, rep.company.get_today().isoformat(), ":", inactive_products)
-    return (
-        select(Outlet.id, func.hashtextextended(content, func.coalesce(OutletRevision.revision, 0)))
-        .outerjoin(OutletRevision)
-        .where(filter_readable_outlets(rep))
-    )
+_SELECT_OUTLETS = (
+    select(Outlet).where(IS_READABLE_BY["rep"], filter_shard(Outlet.id)).order_by(col(Outlet.id))
+)
 
 
 def encode_customers(session: Session, rep: Caller, shard: Shard) -> EncodedFields:
-    outlets = (
-        session.connection()
-        .execute(
-            select(Outlet)
-            .where(filter_readable_outlets(rep), shard.filter_ids(Outlet.id))
-            .order_by(col(Outlet.id))
-        )
-        .all()
-    )
+    outlets = session.connection().execute(_SELECT_OUTLETS, get_parameters(rep, shard)).all()
     outlet_ids = [outlet.id for outlet in outlets]
     today = rep.company.get_today()
 

@@ -5,7 +5,6 @@ from typing import Any
 
 from pydantic_core import to_json
 from sqlalchemy import Select, Text, cast, func
-from sqlmodel import Session
 
 from karvan.sync.schemas import SyncData
 
@@ -23,7 +22,6 @@ def encode_sync_data(fields: EncodedFields) -> bytes:
     return encode_object({**_EMPTY_FIELDS, **fields})
 
 
-def encode_rows(session: Session, *, rows: Select[Any]) -> bytes:
+def select_json_array(rows: Select[Any]) -> Select[Any]:
     """Have PostgreSQL encode `rows` as an array of objects, keyed by the column labels."""
-    statement: Select[Any] = Select(cast(func.json_agg(rows.subquery().table_valued()), Text))
-    return (session.connection().scalar(statement) or "[]").encode()
+    return Select(func.coalesce(cast(func.json_agg(rows.subquery().table_valued()), Text), "[]"))

@@ -5,10 +5,8 @@ from collections.abc import Callable
 from dataclasses import dataclass
 from hashlib import blake2b
 from importlib.metadata import version
-from typing import Any
 
 from pydantic_core import to_json
-from sqlalchemy import Select
 from sqlmodel import Session
 
 from karvan.auth.sessions import Caller
@@ -17,7 +15,7 @@ from karvan.errors import NotFoundError
 from karvan.sync import activity, catalog, customers
 from karvan.sync.encoding import EncodedFields, encode_object, encode_sync_data
 from karvan.sync.schemas import SyncManifest, SyncPartVersion
-from karvan.sync.shards import MAX_SHARD_COUNT, Shard, compute_checksum, compute_checksums
+from karvan.sync.shards import ALL_ROWS, MAX_SHARD_COUNT, RowHashes, Shard
 
 
 @dataclass(frozen=True)
@@ -25,15 +23,15 @@ class ShardedKind:
     """Data that is too large to build for the manifest. Its version comes from a hash of each row."""
 
     rows_per_shard: int
-    select_row_hashes: Callable[[Caller], Select[Any]]
+    row_hashes: RowHashes
     encode: Callable[[Session, Caller, Shard], EncodedFields]
 
 
 SHARDED_KINDS = {
-    "catalog": ShardedKind(500, catalog.select_product_hashes, catalog.encode_catalog),
-    "stock": ShardedKind(2_500, catalog.select_stock_hashes, catalog.encode_stock),
-    "prices": ShardedKind(5_000, catalog.select_price_hashes, catalog.encode_prices),
-    "customers": ShardedKind(25, customers.select_customer_hashes, customers.encode_customers),
+    "catalog": ShardedKind(500, catalog.PRODUCT_HASHES, catalog.encode_catalog),
+    "stock": ShardedKind(2_500, catalog.STOCK_HASHES, catalog.encode_stock),
+    "prices": ShardedKind(5_000, catalog.PRICE_HASHES, catalog.encode_prices),
+    "customers": ShardedKind(25, customers.CUSTOMER_HASHES, customers.encode_customers),
 }
 # These are built for every manifest, and their version is a hash of their content.
 SMALL_KINDS = {
@@ -50,7 +48,7 @@ def encode_all_data(session: Session, *, rep: Caller) -> bytes:
     begin_snapshot(session)
     fields: dict[str, bytes] = {}
     for kind in SHARDED_KINDS.values():
-        fields |= kind.encode(session, rep, Shard())
+        fields |= kind.encode(session, rep, ALL_ROWS)
     for encode in SMALL_KINDS.values():
         fields |= encode(session, rep)
     return encode_sync_data(fields)
@@ -60,8 +58,7 @@ def build_manifest(session: Session, *, rep: Caller) -> SyncManifest:
     begin_snapshot(session)
     versions = {}
     for name, kind in SHARDED_KINDS.items():
-        row_hashes = kind.select_row_hashes(rep)
-        checksums = compute_checksums(session, row_hashes=row_hashes, rows_per_shard=kind.rows_per_shard)
+        checksums = kind.row_hashes.compute_checksums(session, rep=rep, rows_per_shard=kind.rows_per_shard)
         for shard, checksum in checksums.items():
             key = name if shard.count == 1 else f"{name}-{shard.index}-{shard.count}"
             versions[key] = _compute_version(b"%d" % checksum)
@@ -77,7 +74,7 @@ def encode_part(session: Session, *, rep: Caller, key: str) -> bytes:
         part_version = _compute_version(data)
     else:
         kind, shard = _parse_sharded_key(key)
-        checksum = compute_checksum(session, row_hashes=kind.select_row_hashes(rep), shard=shard)
+        checksum = kind.row_hashes.compute_checksum(session, rep=rep, shard=shard)
         part_version = _compute_version(b"%d" % checksum)
         data = encode_sync_data(kind.encode(session, rep, shard))
     return encode_object({"key": to_json(key), "version": to_json(part_version), "data": data})

@@ -17,6 +17,6 @@ def test_payment_settles_the_earliest_due_item_first(session, outlet, create_inv
     earlier = create_invoice(outlet, "100.00", date=date(2027, 3, 2), due_date=date(2027, 3, 9))
     create_payment(outlet, "60.00")
 
-    due_items = session.exec(select_due_items([outlet.id]).select())
+    due_items = session.exec(select_due_items().select(), params={"outlet_ids": [outlet.id]})
 
     assert {item.invoice_id: item.remaining_amount for item in due_items} == {earlier.id: 40, later.id: 50}
