@@ -18,27 +18,26 @@ INTERVAL_SAMPLE_SIZE = 5
 _CURSOR_KEY: TypeAdapter[int] = TypeAdapter(NonNegativeInt)
 
 _SELECT_TOP_PRODUCTS = text("""
-    WITH purchase_day AS (
-        SELECT line.product_id, invoice.date, sum(line.qty) AS qty, sum(line.line_total) AS value,
-               invoice.date > CAST(:today AS date) - interval '12 months' AS is_recent
-        FROM invoice JOIN invoice_line AS line ON line.invoice_id = invoice.id
-        WHERE invoice.outlet_id = ANY(CAST(:outlet_ids AS bigint[]))
-          AND invoice.type = 'invoice' AND NOT invoice.cancelled
-        GROUP BY line.product_id, invoice.date
+    WITH line AS (
+        SELECT product_id, date, qty, line_total,
+               date > CAST(:today AS date) - interval '12 months' AS is_recent
+        FROM invoice JOIN invoice_line ON invoice_id = invoice.id
+        WHERE outlet_id = ANY(CAST(:outlet_ids AS bigint[])) AND type = 'invoice' AND NOT cancelled
     ), history AS (
         SELECT product_id,
-               count(*) FILTER (WHERE is_recent) AS recent_day_count,
-               sum(value) FILTER (WHERE is_recent) AS recent_value,
-               array_agg(date ORDER BY date DESC) AS purchase_dates,
-               (array_agg(qty ORDER BY date DESC))[1] AS last_qty
-        FROM purchase_day
+               count(DISTINCT date) FILTER (WHERE is_recent) AS recent_day_count,
+               sum(line_total) FILTER (WHERE is_recent) AS recent_value,
+               max(date) AS last_date,
+               array_agg(date) AS line_dates,
+               array_agg(qty) AS line_quantities
+        FROM line
         GROUP BY product_id
-        HAVING count(*) >= :min_day_count
+        HAVING count(DISTINCT date) >= :min_day_count
     )
-    SELECT product_id, sku, name, unit, purchase_dates, last_qty
+    SELECT product_id, sku, name, unit, last_date, line_dates, line_quantities
     FROM history JOIN product ON product.id = history.product_id
     WHERE product.active
-    ORDER BY recent_day_count DESC, recent_value DESC, purchase_dates[1] DESC, product_id
+    ORDER BY recent_day_count DESC, recent_value DESC, last_date DESC, product_id
     LIMIT :max_count
 """)
 
@@ -57,12 +56,13 @@ def list_reminders(session: Session, *, owner: Caller, query: PageQuery) -> Page
 
 
 def _build_reminder(row: RowMapping, owner: Caller) -> ReminderRead:
-    dates = row["purchase_dates"][:INTERVAL_SAMPLE_SIZE]
+    dates = sorted(set(row["line_dates"]), reverse=True)[:INTERVAL_SAMPLE_SIZE]
+    lines = zip(row["line_dates"], row["line_quantities"], strict=True)
     interval_days = Decimal((dates[0] - dates[-1]).days) / (len(dates) - 1)
     return ReminderRead(
         **row,
         owner_tax_id=owner.account.owner_tax_id,
         avg_interval_days=float(interval_days),
-        last_date=dates[0],
+        last_qty=sum(qty for date, qty in lines if date == dates[0]),
         next_date=dates[0] + timedelta(int(interval_days.to_integral_value(ROUND_HALF_UP))),
     )
