@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDevice } from '../context/ServicesContext';
 import { useWorkspace } from '../context/WorkspaceContext';
@@ -9,8 +8,7 @@ import Touchable from './Touchable';
 
 /** Adds a whole case to `qty`. Draws nothing for a product without cases, or when a case would pass `max`. */
 const AddCaseButton = ({ name, unitsPerCase, qty, max, onChange }) => {
-  const { t } = useTranslation();
-  const { format } = useWorkspace();
+  const { t, format } = useWorkspace();
   const { haptics } = useDevice();
 
   if (unitsPerCase <= 1 || qty + unitsPerCase > max) return null;

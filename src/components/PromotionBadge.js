@@ -1,10 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '../context/WorkspaceContext';
 import Badge from './Badge';
 
 const PromotionBadge = ({ promotion }) => {
-  const { t } = useTranslation();
-  const { format } = useWorkspace();
+  const { t, format } = useWorkspace();
 
   return promotion.type === 'percent' ? (
     <Badge

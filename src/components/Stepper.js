@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MAX_QTY } from '../config/limits';
 import { useDevice } from '../context/ServicesContext';
+import { useWorkspace } from '../context/WorkspaceContext';
 import { parseQuantityInput } from '../domain/numberInput';
 import { localizeDigits } from '../i18n/numbers';
 import { colors, radius } from '../styles/theme';
@@ -11,7 +11,7 @@ import Input from './Input';
 
 /** A quantity of the product `name`, stepped or typed. Stepping below 1 reports 0, which removes the line. */
 const Stepper = ({ name, value, max = MAX_QTY, onChange, style }) => {
-  const { t, i18n } = useTranslation();
+  const { t, format } = useWorkspace();
   const { haptics } = useDevice();
   // An emptied field is shown as typed, but does not change the quantity.
   const [isEmptied, setIsEmptied] = useState(false);
@@ -44,7 +44,7 @@ const Stepper = ({ name, value, max = MAX_QTY, onChange, style }) => {
         aria-label={t('stepper.quantity', { name })}
         inputMode="numeric"
         selectTextOnFocus
-        value={isEmptied ? '' : localizeDigits(value, i18n.language)}
+        value={isEmptied ? '' : localizeDigits(value, format.language)}
         onChangeText={handleChangeText}
         onBlur={() => setIsEmptied(false)}
       />

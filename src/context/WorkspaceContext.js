@@ -14,11 +14,14 @@ export const WorkspaceProvider = ({ user, company, workspace, children }) => {
     [i18n.language, company, t],
   );
   const value = useMemo(
-    () => ({ ...workspace, user, company, today, format }),
-    [workspace, user, company, today, format],
+    () => ({ ...workspace, user, company, today, t, format }),
+    [workspace, user, company, today, t, format],
   );
   return <WorkspaceContext.Provider value={value}>{children}</WorkspaceContext.Provider>;
 };
 
-/** The signed-in `user`, their `company`, its `today`, `format`, and the services of services/workspace.js. */
+/**
+ * The signed-in `user`, their `company`, its `today`, `format`, and the services of services/workspace.js.
+ * List rows also take `t` from here, since `useTranslation` copies the i18next instance on each mount.
+ */
 export const useWorkspace = () => useContext(WorkspaceContext);

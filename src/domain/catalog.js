@@ -1,22 +1,21 @@
 import { sortBy } from '../utils/collections';
 import { memoizeLast } from '../utils/memoize';
 import { isPromotionActive } from './pricing';
-import { foldSearchText } from './search';
+import { buildSearchIndex, foldSearchText } from './search';
 
 export const getProductName = (name, language) => name[language] ?? name.default;
 
-/** Returns the products as `{ id, product, searchText }` in name order, and the active ones' categories. */
+const getSearchText = (product, language) => {
+  const name = getProductName(product.name, language);
+  return `${name}\n${product.sku}\n${name === product.name.default ? '' : product.name.default}`;
+};
+
+/** Returns the search entries in name order, those of the active products, and the latter's categories. */
 export const getCatalogIndex = memoizeLast((products, language) => {
-  const entries = products.map((product) => {
-    const name = getProductName(product.name, language);
-    const otherName = name === product.name.default ? '' : product.name.default;
-    return { id: product.id, product, searchText: foldSearchText(`${name}\n${product.sku}\n${otherName}`) };
-  });
+  const entries = buildSearchIndex(products, (product) => getSearchText(product, language));
+  const activeEntries = entries.filter(({ item }) => item.active);
   const categories = new Set(products.filter((product) => product.active).map((product) => product.category));
-  return {
-    entries: sortBy(entries, (entry) => entry.searchText),
-    categories: sortBy([...categories].filter(Boolean), foldSearchText),
-  };
+  return { entries, activeEntries, categories: sortBy([...categories].filter(Boolean), foldSearchText) };
 });
 
 /** Maps each product id to the promotions that apply to it today. */

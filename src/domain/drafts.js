@@ -13,6 +13,7 @@
  * @property {Record<string, [number, number]>} heldUnits `[qty, value]` that the earlier version of a return holds.
  */
 import { MAX_QTY } from '../config/limits';
+import { memoizeLast } from '../utils/memoize';
 import { getCustomerPrice, getPromotionsByProduct } from './catalog';
 import { countUnitsToNextFree, priceOrderLine, priceReturnLine, sumLines } from './pricing';
 import { computeReturnables, getReturnable } from './returnables';
@@ -58,17 +59,27 @@ const priceLine = (line, draft, { snapshot, currency, today }) => {
   };
 };
 
-// An edit replaces one line object. The other lines of a long order keep their prices, and their rows.
-const pricedLines = new WeakMap();
+// An edit replaces one line object. The other lines of a long order keep their prices, and their rows,
+// until one of the arguments changes.
+const getPricedLineCache = memoizeLast(() => new WeakMap());
 
-const priceOrderLines = (draft, context) =>
-  draft.lines.map((line) => {
-    const cached = pricedLines.get(line);
-    if (cached?.snapshot === context.snapshot && cached.today === context.today) return cached.pricedLine;
+const priceOrderLines = (draft, context) => {
+  const { productsById, customersById, pricesByList, promotions } = context.snapshot;
+  const pricedLines = getPricedLineCache(
+    productsById,
+    customersById,
+    pricesByList,
+    promotions,
+    context.today,
+  );
+  return draft.lines.map((line) => {
+    const cachedLine = pricedLines.get(line);
+    if (cachedLine) return cachedLine;
     const pricedLine = priceLine(line, draft, context);
-    pricedLines.set(line, { snapshot: context.snapshot, today: context.today, pricedLine });
+    pricedLines.set(line, pricedLine);
     return pricedLine;
   });
+};
 
 /** Returns the draft in the shape of a document, with priced lines and totals. */
 export const priceDraft = (draft, context) => {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDialog } from '../context/DialogContext';
 import { useWorkspace } from '../context/WorkspaceContext';
 import { getDocumentQueryKey } from '../services/documents';
+import { useFocusedStore } from './useFocusedStore';
 import { useQuery } from './useQuery';
 import { useSnapshotQuery } from './useSnapshot';
 import { useStore } from './useStore';
@@ -10,7 +11,7 @@ import { useStore } from './useStore';
 /** A query whose `data` is the priced draft if there is one, else the server's document. */
 export const useDocument = (id) => {
   const { documents } = useWorkspace();
-  const draft = useStore(documents.store, (state) => state.drafts[id]);
+  const draft = useFocusedStore(documents.store, (state) => state.drafts[id]);
   const isSending = useStore(documents.store, (state) => state.sendingIds.includes(id));
   const catalogQuery = useSnapshotQuery('hasCatalog');
   const sentQuery = useQuery(getDocumentQueryKey(id), (api) => api.get(`/documents/${id}`), {

@@ -2,12 +2,13 @@ import { useMemo } from 'react';
 import { useWorkspace } from '../context/WorkspaceContext';
 import { mergeSummaries } from '../domain/documents';
 import { sortBy } from '../utils/collections';
+import { useFocusedStore } from './useFocusedStore';
 import { useSnapshot } from './useSnapshot';
 import { useStore } from './useStore';
 
 /** The drafts worth listing, unpriced. `documents.price` needs the catalog to be loaded. */
 export const useDrafts = () => {
-  const drafts = useStore(useWorkspace().documents.store, (state) => state.drafts);
+  const drafts = useFocusedStore(useWorkspace().documents.store, (state) => state.drafts);
   return useMemo(
     () => Object.values(drafts).filter((draft) => draft.lines.length > 0 || draft.wasSent),
     [drafts],

@@ -30,9 +30,9 @@ export const createFieldServices = (dependencies) => {
 
     /** Resolves once the unsent work is loaded. The snapshot goes on loading behind the first screen. */
     start: async () => {
+      snapshotLoading = snapshot.load();
       await Promise.all([documents.load(), outbox.start()]);
       await equipmentChecks.load();
-      snapshotLoading = snapshot.load();
     },
 
     refresh: async () => {

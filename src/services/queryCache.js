@@ -1,12 +1,14 @@
 import { createStore } from '../utils/store';
 
 const MAX_STORED_QUERY_COUNT = 150;
+const MAX_UNSTORED_QUERY_COUNT = 20;
 const RECENT_KEYS = 'recentKeys';
 
 /** Server reads by key. The last answer for each is stored, so it opens at once and works offline. */
 export const createQueryCache = ({ storage }) => {
   const values = storage.getScope('values');
   const queries = new Map();
+  const unstoredKeys = [];
   let recentKeys = null;
 
   const storeValue = async (key, value) => {
@@ -72,10 +74,17 @@ export const createQueryCache = ({ storage }) => {
     };
   };
 
+  // Each search text is a new unstored query, so only the latest ones stay in memory.
+  const addQuery = (key, isStored) => {
+    queries.set(key, createQuery(key, isStored));
+    if (!isStored) unstoredKeys.push(key);
+    if (unstoredKeys.length > MAX_UNSTORED_QUERY_COUNT) queries.delete(unstoredKeys.shift());
+  };
+
   return {
     getQuery: (keyParts, { isStored = true } = {}) => {
       const key = JSON.stringify(keyParts);
-      if (!queries.has(key)) queries.set(key, createQuery(key, isStored));
+      if (!queries.has(key)) addQuery(key, isStored);
       return queries.get(key);
     },
     reloadShownQueries: () => Promise.all([...queries.values()].map((query) => query.reloadIfShown())),

@@ -4,7 +4,7 @@
  * The server splits it into versioned parts. A refresh stores each changed part under a new key, and only
  * then replaces the index that names them. So it applies as a whole, and resumes after a dropped connection.
  */
-import { indexById } from '../utils/collections';
+import { indexById, splitIntoChunks } from '../utils/collections';
 import { createStore } from '../utils/store';
 
 const INDEX_KEY = 'index';
@@ -45,6 +45,9 @@ const STATE_BUILDERS = {
 const ALL_KINDS = Object.keys(STATE_BUILDERS);
 // The first screen needs only these, so they are shown before the much larger catalog is read.
 const FIRST_SCREEN_KINDS = ['route', 'activity', 'customers'];
+const LATER_KINDS = ALL_KINDS.filter((kind) => !FIRST_SCREEN_KINDS.includes(kind));
+// Parts are read in batches: the reads of one overlap, and taps are handled between two.
+const READ_BATCH_SIZE = 12;
 
 export const createSnapshot = ({ api, storage }) => {
   const partStorage = storage.getScope('parts');
@@ -73,32 +76,22 @@ export const createSnapshot = ({ api, storage }) => {
     return loadedParts.get(storageKey) ?? partStorage.read(storageKey);
   };
 
-  const readParts = async (entries) => {
-    const parts = [];
-    // One at a time, so that taps are handled between two JSON parses.
-    for (const entry of entries) {
-      const part = await readPart(entry);
-      if (!part) throw new Error(`stored part ${getStorageKey(entry)} is missing`);
-      parts.push(part);
-      loadedParts.set(getStorageKey(part), part);
+  const loadKinds = async (kinds, index) => {
+    const storageKeys = index.parts.filter((part) => kinds.includes(getKind(part))).map(getStorageKey);
+    for (const batch of splitIntoChunks(storageKeys, READ_BATCH_SIZE)) {
+      const parts = await Promise.all(batch.map(partStorage.read));
+      if (parts.includes(null)) throw new Error(`stored part ${batch[parts.indexOf(null)]} is missing`);
+      parts.forEach((part) => loadedParts.set(getStorageKey(part), part));
     }
-    return parts;
+    return buildState(kinds, [...loadedParts.values()]);
   };
 
   const loadStoredData = async () => {
     const index = await storage.read(INDEX_KEY);
     if (!index) return;
-    const firstParts = await readParts(
-      index.parts.filter((part) => FIRST_SCREEN_KINDS.includes(getKind(part))),
-    );
-    store.setState({
-      ...buildState(FIRST_SCREEN_KINDS, firstParts),
-      hasCustomers: true,
-      syncedAt: index.syncedAt,
-    });
-
-    const otherKinds = ALL_KINDS.filter((kind) => !FIRST_SCREEN_KINDS.includes(kind));
-    store.setState({ ...buildState(otherKinds, await readParts(index.parts)), hasCatalog: true });
+    const firstState = await loadKinds(FIRST_SCREEN_KINDS, index);
+    store.setState({ ...firstState, hasCustomers: true, syncedAt: index.syncedAt });
+    store.setState({ ...(await loadKinds(LATER_KINDS, index)), hasCatalog: true });
   };
 
   const obtainParts = async (entries) => {

@@ -13,10 +13,9 @@ export const groupBy = (items, getKey) => {
 
 /** Returns a sorted copy. Keys are compared with `<`, so ISO dates sort by time. */
 export const sortBy = (items, getKey) =>
-  [...items].sort((first, second) => {
-    const [firstKey, secondKey] = [getKey(first), getKey(second)];
-    return firstKey < secondKey ? -1 : Number(firstKey > secondKey);
-  });
+  Array.from(items, (item) => ({ item, key: getKey(item) }))
+    .sort((first, second) => (first.key < second.key ? -1 : Number(first.key > second.key)))
+    .map(({ item }) => item);
 
 export const splitIntoChunks = (items, chunkSize) =>
   Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>

@@ -5,25 +5,30 @@ import Button from '../../../components/Button';
 import FittedText from '../../../components/FittedText';
 import Text from '../../../components/Text';
 import { useWorkspace } from '../../../context/WorkspaceContext';
+import { estimateTextWidth } from '../../../styles/textWidth';
 import { colors, radius, readableColumn, shadows, spacing } from '../../../styles/theme';
+
+// Below this size, the button moves under the total.
+const MIN_TOTAL_FONT_SIZE = 14;
 
 /** Floats over the product grid with the document's running total. */
 const OrderBar = ({ document, onReview }) => {
   const { t } = useTranslation();
   const { format } = useWorkspace();
   const insets = useSafeAreaInsets();
+  const total = format.amount(document.total);
   const saving =
     document.discountTotal > 0 && t('catalog.saved', { amount: format.amount(document.discountTotal) });
 
   return (
     <View style={[styles.overlay, { bottom: insets.bottom + spacing.card }]}>
       <View style={styles.bar}>
-        <View style={styles.totals}>
-          <Text variant="caption" color="onPanelMuted" numberOfLines={2}>
+        <View style={[styles.totals, { flexBasis: estimateTextWidth(total, MIN_TOTAL_FONT_SIZE) }]}>
+          <Text variant="caption" color="onPanelMuted" numberOfLines={3}>
             {format.join(t('common.productCount', { count: document.lineCount }), saving)}
           </Text>
           <FittedText variant="metric" color="onPanel">
-            {format.amount(document.total)}
+            {total}
           </FittedText>
         </View>
         <Button
@@ -42,6 +47,7 @@ const styles = StyleSheet.create({
   bar: {
     ...readableColumn,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.gap,
     padding: spacing.gap,
@@ -50,8 +56,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.panel,
     boxShadow: shadows.floating,
   },
-  totals: { flex: 1 },
-  button: { maxWidth: '55%' },
+  totals: { flexGrow: 1, flexShrink: 1 },
+  button: { maxWidth: '55%', marginStart: 'auto' },
 });
 
 export default OrderBar;

@@ -3,29 +3,33 @@ import NoResults from '../../../components/NoResults';
 import { useWorkspace } from '../../../context/WorkspaceContext';
 import { useColumnCount } from '../../../hooks/useColumnCount';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
+import { getPositionKey, useStagedItems } from '../../../hooks/useStagedItems';
 import { spacing } from '../../../styles/theme';
 
 const MIN_TILE_WIDTH = 152;
 const ORDER_BAR_CLEARANCE = 120;
+const FIRST_SCREEN_ROW_COUNT = 4;
 
 /** The entries that pass `catalogFilter`, as tiles. `empty` is shown when no product is offered at all. */
 const ProductGrid = ({ catalogFilter, renderProduct, empty }) => {
   const { refresh } = useWorkspace();
   const columnCount = useColumnCount(MIN_TILE_WIDTH);
   const { matchingEntries, offeredEntries, clear } = catalogFilter;
+  const entries = useStagedItems(matchingEntries, FIRST_SCREEN_ROW_COUNT * columnCount);
 
   return (
     <FlatList
       // FlatList cannot change its number of columns while mounted.
       key={columnCount}
       numColumns={columnCount}
-      data={matchingEntries}
-      renderItem={({ item }) => (
-        <View style={[styles.cell, { width: `${100 / columnCount}%` }]}>{renderProduct(item.product)}</View>
+      data={entries}
+      keyExtractor={getPositionKey}
+      renderItem={({ item: entry }) => (
+        <View style={[styles.cell, { width: `${100 / columnCount}%` }]}>{renderProduct(entry.item)}</View>
       )}
       ListEmptyComponent={offeredEntries.length > 0 ? <NoResults onClear={clear} /> : empty}
       refreshControl={useRefreshControl(refresh)}
-      initialNumToRender={4}
+      initialNumToRender={FIRST_SCREEN_ROW_COUNT}
       maxToRenderPerBatch={3}
       windowSize={3}
       keyboardShouldPersistTaps="handled"

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AddCaseButton from '../../../components/AddCaseButton';
 import Badge from '../../../components/Badge';
@@ -22,8 +21,7 @@ const keepSizeTogether = (name) => name.replace(/(\d) (?=\S{1,3}$)/, '$1\u00a0')
 
 /** An order's tile has `stockQty`, and a return's has `returnableQty`. Without `onChangeQty` it only shows. */
 const ProductTile = ({ product, price, promotions = [], stockQty, returnableQty, qty = 0, onChangeQty }) => {
-  const { t } = useTranslation();
-  const { format } = useWorkspace();
+  const { t, format } = useWorkspace();
   const { haptics } = useDevice();
   const name = format.productName(product.name);
   const max = returnableQty ?? MAX_QTY;
@@ -79,7 +77,9 @@ const ProductTile = ({ product, price, promotions = [], stockQty, returnableQty,
           />
         )}
       </View>
-      {onChangeQty && qty > 0 && <Stepper name={name} value={qty} max={max} onChange={handleChange} />}
+      {onChangeQty && qty > 0 && (
+        <Stepper key={product.id} name={name} value={qty} max={max} onChange={handleChange} />
+      )}
       {onChangeQty && qty === 0 && (
         <Touchable
           aria-label={t('catalog.addProduct', { name })}

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useWorkspace } from '../../../context/WorkspaceContext';
 import { getCatalogIndex, getPromotionsByProduct } from '../../../domain/catalog';
-import { filterByQuery } from '../../../domain/search';
+import { createSearch } from '../../../domain/search';
 import { useSnapshot } from '../../../hooks/useSnapshot';
 
 const ALL_PRODUCTS = { kind: 'all' };
@@ -12,7 +12,7 @@ const ALL_PRODUCTS = { kind: 'all' };
  */
 export const useCatalogFilter = ({ usualOrder, returnables }) => {
   const { format, today } = useWorkspace();
-  const { entries, categories } = getCatalogIndex(
+  const { entries, activeEntries, categories } = getCatalogIndex(
     useSnapshot((state) => state.products),
     format.language,
   );
@@ -24,20 +24,22 @@ export const useCatalogFilter = ({ usualOrder, returnables }) => {
   const [filter, setFilter] = useState(ALL_PRODUCTS);
 
   const offeredEntries = useMemo(
-    () => entries.filter(({ product }) => (returnables ? returnables.has(product.id) : product.active)),
-    [entries, returnables],
+    () => (returnables ? entries.filter(({ id }) => returnables.has(id)) : activeEntries),
+    [entries, activeEntries, returnables],
   );
 
-  const matchingEntries = useMemo(() => {
+  const search = useMemo(() => {
+    if (filter.kind === 'all') return createSearch(offeredEntries);
     const usualIds = new Set(usualOrder?.map(([productId]) => productId));
     const isInFilter = {
-      all: () => true,
       usual: ({ id }) => usualIds.has(id),
       promotions: ({ id }) => promotionsByProduct.has(id),
-      category: ({ product }) => product.category === filter.category,
+      category: ({ item }) => item.category === filter.category,
     }[filter.kind];
-    return filterByQuery(offeredEntries, query).filter(isInFilter);
-  }, [offeredEntries, query, filter, usualOrder, promotionsByProduct]);
+    return createSearch(offeredEntries.filter(isInFilter));
+  }, [offeredEntries, filter, usualOrder, promotionsByProduct]);
+
+  const matchingEntries = useMemo(() => search(query), [search, query]);
 
   const clear = () => {
     setQuery('');

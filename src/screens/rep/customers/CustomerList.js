@@ -2,57 +2,30 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import CardList from '../../../components/CardList';
 import EmptyState from '../../../components/EmptyState';
-import ListRow from '../../../components/ListRow';
 import NoResults from '../../../components/NoResults';
 import QueryView from '../../../components/QueryView';
 import Screen from '../../../components/Screen';
 import SearchField from '../../../components/SearchField';
-import { useWorkspace } from '../../../context/WorkspaceContext';
-import { sumOverdue } from '../../../domain/credit';
-import { filterByQuery, foldSearchText } from '../../../domain/search';
+import { buildSearchIndex, filterByQuery } from '../../../domain/search';
 import { useCustomers } from '../../../hooks/useCustomers';
 import { useSnapshotQuery } from '../../../hooks/useSnapshot';
-import { sortBy } from '../../../utils/collections';
+import { getPositionKey, useStagedItems } from '../../../hooks/useStagedItems';
+import CustomerRow from './CustomerRow';
 
-const toSearchEntry = (customer) => {
-  const { name, address, ownerName, ownerTaxId, code, phone } = customer;
-  const searchText = foldSearchText([name, address, ownerName, ownerTaxId, code, phone].join('\n'));
-  return { id: customer.id, customer, searchText };
-};
+const FIRST_SCREEN_ROW_COUNT = 10;
+
+const getSearchText = ({ name, address, ownerName, ownerTaxId, code, phone }) =>
+  [name, address, ownerName, ownerTaxId, code, phone].join('\n');
 
 /** A whole screen that lists and searches the customers. */
 const CustomerList = ({ onSelect, ...screenProps }) => {
   const { t } = useTranslation();
-  const { format, today } = useWorkspace();
   const snapshotQuery = useSnapshotQuery();
   const customers = useCustomers();
   const [query, setQuery] = useState('');
-  const entries = useMemo(
-    () => sortBy(customers.map(toSearchEntry), (entry) => entry.searchText),
-    [customers],
-  );
-
-  const renderCustomer = ({ customer }) => {
-    const overdueAmount = sumOverdue(customer.dueItems, today);
-    const creditCaption = customer.balance < 0 ? t('common.inCredit') : null;
-    return (
-      <ListRow
-        icon="storefront-outline"
-        iconTone={customer.active ? 'primary' : 'neutral'}
-        title={customer.name}
-        subtitle={format.join(!customer.active && t('customers.closed'), customer.address ?? customer.code)}
-        value={format.amount(Math.abs(customer.balance))}
-        valueColor={customer.balance < 0 ? 'success' : 'text'}
-        valueCaption={
-          overdueAmount > 0
-            ? t('common.amountOverdue', { amount: format.amount(overdueAmount) })
-            : creditCaption
-        }
-        valueCaptionColor={overdueAmount > 0 ? 'danger' : 'success'}
-        onPress={() => onSelect(customer)}
-      />
-    );
-  };
+  const entries = useMemo(() => buildSearchIndex(customers, getSearchText), [customers]);
+  const matchingEntries = useMemo(() => filterByQuery(entries, query), [entries, query]);
+  const items = useStagedItems(matchingEntries, FIRST_SCREEN_ROW_COUNT);
 
   return (
     <Screen
@@ -62,9 +35,10 @@ const CustomerList = ({ onSelect, ...screenProps }) => {
       <QueryView query={snapshotQuery}>
         {() => (
           <CardList
-            sections={[{ key: 'customers', items: filterByQuery(entries, query) }]}
-            renderItem={renderCustomer}
-            minColumnWidth={340}
+            sections={[{ key: 'customers', items }]}
+            getKey={getPositionKey}
+            renderItem={({ item }) => <CustomerRow customer={item} onSelect={onSelect} />}
+            hasColumns
             onRefresh={snapshotQuery.reload}
             empty={
               entries.length > 0 ? (
