@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, spacing, tones } from '../styles/theme';
 import Icon from './Icon';
@@ -30,4 +31,4 @@ const styles = StyleSheet.create({
   label: { flexShrink: 1 },
 });
 
-export default Badge;
+export default memo(Badge);

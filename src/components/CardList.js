@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
 import { useColumnCount } from '../hooks/useColumnCount';
 import { useRefreshControl } from '../hooks/useRefreshControl';
-import { colors, radius, readableColumn, spacing } from '../styles/theme';
+import { colors, radius, readableColumn, sizes, spacing } from '../styles/theme';
 import { splitIntoChunks } from '../utils/collections';
 import Card from './Card';
 import Divider from './Divider';
@@ -13,7 +13,7 @@ const getId = (item) => item.id;
 const buildRows = (sections, columnCount, getKey) =>
   sections.flatMap((section) => {
     const itemRows = splitIntoChunks(section.items, columnCount).map((items, index, allRows) => ({
-      key: `${section.key}/${getKey(items[0])}`,
+      key: `${section.key}/${getKey(items[0], index)}`,
       section,
       items,
       isFirst: index === 0,
@@ -25,7 +25,7 @@ const buildRows = (sections, columnCount, getKey) =>
 /**
  * A virtualised list of `sections`: `{ key, items, title?, detail?, isDanger? }`.
  *
- * A section's items share one card, unless `isSeparated`. With `minColumnWidth`, a wide screen shows
+ * A section's items share one card, unless `isSeparated`. With `hasColumns`, a wide screen shows
  * separate cards in columns. `paging` is the result of usePagedQuery.
  */
 const CardList = ({
@@ -33,14 +33,14 @@ const CardList = ({
   renderItem,
   getKey = getId,
   isSeparated,
-  minColumnWidth = Infinity,
+  hasColumns,
   header,
   footer,
   empty,
   paging,
   onRefresh,
 }) => {
-  const columnCount = useColumnCount(minColumnWidth);
+  const columnCount = useColumnCount(hasColumns ? sizes.cardColumnWidth : Infinity);
   const rows = useMemo(() => buildRows(sections, columnCount, getKey), [sections, columnCount, getKey]);
 
   const renderRow = ({ item: { section, items, isFirst, isLast } }) => {

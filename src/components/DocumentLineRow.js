@@ -5,11 +5,13 @@ import { MAX_QTY } from '../config/limits';
 import { useWorkspace } from '../context/WorkspaceContext';
 import { addAmounts } from '../domain/money';
 import { describeCases } from '../i18n/describeCases';
+import { keepSizeTogether } from '../i18n/keepSizeTogether';
 import { spacing } from '../styles/theme';
 import AddCaseButton from './AddCaseButton';
 import AdjustmentBadge from './AdjustmentBadge';
 import Badge from './Badge';
 import PromotionBadge from './PromotionBadge';
+import SplitLine from './SplitLine';
 import Stepper from './Stepper';
 import Text from './Text';
 
@@ -36,24 +38,27 @@ const DocumentLineRow = ({ line, adjustment, unitsPerCase = 1, maxQty = MAX_QTY,
 
   return (
     <View style={styles.row}>
-      <View style={styles.heading}>
-        <View style={styles.titles}>
-          <Text variant="bodyStrong">{name}</Text>
+      <View>
+        <SplitLine end={<Text variant="amount">{format.amount(line.lineTotal)}</Text>}>
+          <Text variant="bodyStrong">{keepSizeTogether(name)}</Text>
+        </SplitLine>
+        <SplitLine
+          isTopAligned
+          end={
+            earlierTotal !== line.lineTotal && (
+              <Text variant="caption" color="secondary" style={styles.earlierTotal}>
+                {format.amount(earlierTotal)}
+              </Text>
+            )
+          }
+        >
           <Text variant="caption" color="secondary">
             {format.join(
               onChangeQty ? t('document.pricePerUnit', priceTerms) : t('document.qtyAtPrice', priceTerms),
               describeCases(line.qty, unitsPerCase, t),
             )}
           </Text>
-        </View>
-        <View style={styles.amounts}>
-          <Text variant="amount">{format.amount(line.lineTotal)}</Text>
-          {earlierTotal !== line.lineTotal && (
-            <Text variant="caption" color="secondary" style={styles.earlierTotal}>
-              {format.amount(earlierTotal)}
-            </Text>
-          )}
-        </View>
+        </SplitLine>
       </View>
       <View style={styles.controls}>
         <View style={styles.notes}>
@@ -98,9 +103,6 @@ const DocumentLineRow = ({ line, adjustment, unitsPerCase = 1, maxQty = MAX_QTY,
 
 const styles = StyleSheet.create({
   row: { gap: spacing.xs, paddingHorizontal: spacing.card, paddingVertical: spacing.gap },
-  heading: { flexDirection: 'row', gap: spacing.gap },
-  titles: { flex: 1 },
-  amounts: { alignItems: 'flex-end' },
   earlierTotal: { textDecorationLine: 'line-through' },
   controls: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
   notes: { maxWidth: '100%', alignItems: 'flex-start', gap: spacing.xs },

@@ -13,7 +13,7 @@ const EmptyState = ({ icon, tone, title, message, actionLabel, onAction, childre
     <Text variant="large" color="secondary" isCentered>
       {message}
     </Text>
-    {children}
+    {children && <View style={styles.extra}>{children}</View>}
     {actionLabel && <Button variant="outline" label={actionLabel} onPress={onAction} style={styles.action} />}
   </View>
 );
@@ -22,7 +22,7 @@ const styles = StyleSheet.create({
   container: {
     flexGrow: 1,
     width: '100%',
-    maxWidth: 340,
+    maxWidth: 310,
     alignSelf: 'center',
     alignItems: 'center',
     justifyContent: 'center',
@@ -30,6 +30,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xl,
   },
   title: { marginTop: spacing.sm },
+  extra: { alignSelf: 'stretch', marginTop: spacing.gap },
   action: { minWidth: 180, marginTop: spacing.gap },
 });
 

@@ -1,15 +1,14 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { estimateTextWidth } from '../styles/textWidth';
 import { textVariants } from '../styles/typography';
 import Text, { MAX_FONT_SCALE } from './Text';
-
-const AVERAGE_CHARACTER_WIDTH_EM = 0.6;
 
 /** One line, such as a 10-digit amount, that shrinks to the available width instead of clipping. */
 const FittedText = ({ variant, children, ...props }) => {
   const { fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(Infinity);
-  const textWidthEm = children.length * AVERAGE_CHARACTER_WIDTH_EM * Math.min(fontScale, MAX_FONT_SCALE);
+  const textWidthEm = estimateTextWidth(children, Math.min(fontScale, MAX_FONT_SCALE));
   const fontSize = Math.min(textVariants[variant].fontSize, Math.floor(width / textWidthEm));
 
   return (

@@ -1,14 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, spacing } from '../styles/theme';
 import FittedText from './FittedText';
 import IconButton from './IconButton';
+import Subtitle from './Subtitle';
 import Text from './Text';
 
 /** A tab's header has a large title and Settings. Any other has Back and a centered title. */
-const Header = ({ title, subtitle, action, isTab }) => {
+const Header = ({ title, subtitle, reference, action, isTab }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
@@ -33,11 +35,7 @@ const Header = ({ title, subtitle, action, isTab }) => {
             {title}
           </Text>
         )}
-        {Boolean(subtitle) && (
-          <Text variant="caption" color="secondary" isCentered={!isTab} numberOfLines={2}>
-            {subtitle}
-          </Text>
-        )}
+        <Subtitle text={subtitle} reference={reference} isCentered={!isTab} />
       </View>
       <View style={styles.actions}>
         {action}
@@ -69,4 +67,4 @@ const styles = StyleSheet.create({
   actions: { minWidth: sizes.touchTarget, flexDirection: 'row', alignItems: 'center' },
 });
 
-export default Header;
+export default memo(Header);

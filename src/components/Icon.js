@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useIsRtl } from '../context/DirectionContext';
 import { colors } from '../styles/theme';
@@ -23,4 +24,4 @@ const styles = StyleSheet.create({
   mirrored: { transform: [{ scaleX: -1 }] },
 });
 
-export default Icon;
+export default memo(Icon);

@@ -1,11 +1,20 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import { spacing } from '../styles/theme';
 import Icon from './Icon';
 import IconDisc from './IconDisc';
+import SplitLine from './SplitLine';
+import Subtitle from './Subtitle';
 import Text from './Text';
 import Touchable from './Touchable';
 
-/** Every part but `title` is optional. The value moves under the title when the two do not fit side by side. */
+// A longer value is set smaller, so that it stays beside the title.
+const MAX_REGULAR_VALUE_LENGTH = 14;
+
+/**
+ * Every part but `title` is optional. `value` faces the title, and `valueCaption` or `trailing` then faces
+ * the subtitle. Without a value, `trailing` faces both.
+ */
 const ListRow = ({
   icon,
   iconTone,
@@ -13,7 +22,8 @@ const ListRow = ({
   title,
   titleColor,
   subtitle,
-  subtitleColor = 'secondary',
+  reference,
+  subtitleColor,
   value,
   valueColor,
   valueCaption,
@@ -23,34 +33,43 @@ const ListRow = ({
   onPress,
 }) => {
   const Container = onPress ? Touchable : View;
+  // On a narrow screen, two columns of text need the width of the decorative icon.
+  const hasIcon = !(useIsNarrow() && (value || trailing)) && Boolean(icon);
+
+  const titleText = (
+    <Text variant="bodyStrong" color={titleColor}>
+      {title}
+    </Text>
+  );
+  const subtitleText = <Subtitle text={subtitle} reference={reference} color={subtitleColor} />;
+  const valueText = (
+    <Text variant={value?.length > MAX_REGULAR_VALUE_LENGTH ? 'bodyStrong' : 'amount'} color={valueColor}>
+      {value}
+    </Text>
+  );
+  const captionText = Boolean(valueCaption) && (
+    <Text variant="caption" color={valueCaptionColor}>
+      {valueCaption}
+    </Text>
+  );
 
   return (
     <Container onPress={onPress} style={styles.row}>
-      {icon ? <IconDisc name={icon} tone={iconTone} /> : leading}
+      {hasIcon ? <IconDisc name={icon} tone={iconTone} /> : leading}
       <View style={styles.content}>
-        <View style={styles.titles}>
-          <Text variant="bodyStrong" color={titleColor}>
-            {title}
-          </Text>
-          {Boolean(subtitle) && (
-            <Text variant="caption" color={subtitleColor} numberOfLines={2}>
-              {subtitle}
-            </Text>
-          )}
-        </View>
-        {Boolean(value) && (
-          <View style={styles.values}>
-            <Text variant="amount" color={valueColor}>
-              {value}
-            </Text>
-            {Boolean(valueCaption) && (
-              <Text variant="caption" color={valueCaptionColor}>
-                {valueCaption}
-              </Text>
-            )}
-          </View>
+        {value ? (
+          <>
+            <SplitLine end={valueText}>{titleText}</SplitLine>
+            <SplitLine isTopAligned end={captionText || trailing}>
+              {subtitleText}
+            </SplitLine>
+          </>
+        ) : (
+          <SplitLine end={trailing}>
+            {titleText}
+            {subtitleText}
+          </SplitLine>
         )}
-        {trailing && <View style={styles.values}>{trailing}</View>}
       </View>
       {hasChevron && <Icon name="chevron-forward" size={16} />}
     </Container>
@@ -66,9 +85,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.card,
     paddingVertical: spacing.gap,
   },
-  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
-  values: { alignItems: 'flex-end', maxWidth: '100%', marginStart: 'auto' },
+  content: { flex: 1 },
 });
 
 export default ListRow;

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import EmptyState from './EmptyState';
 
 /** A search or filter that matches nothing. */
-const NoResults = ({ onClear }) => {
+const NoResults = ({ message, onClear }) => {
   const { t } = useTranslation();
 
   return (
@@ -10,7 +10,7 @@ const NoResults = ({ onClear }) => {
       icon="search-outline"
       tone="neutral"
       title={t('common.noResults')}
-      message={t('common.noResultsHint')}
+      message={message ?? t('common.noResultsHint')}
       actionLabel={t('common.showAll')}
       onAction={onClear}
     />

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDevice } from '../context/ServicesContext';
 import { fitRegion } from '../domain/maps';
 import { useIsOnline } from '../hooks/useIsOnline';
@@ -8,6 +8,9 @@ import Icon from './Icon';
 import Text from './Text';
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
+const HEIGHT_RATIO = 0.38;
+const MIN_HEIGHT = 148;
+const MAX_HEIGHT = 240;
 
 /**
  * A map fitted to `pins`: `{ id, lat, lng, color, label?, isRaised?, onPress? }`, at least one.
@@ -17,6 +20,7 @@ const PinMap = ({ pins, isMovable = false }) => {
   const { t } = useTranslation();
   const { MapView, Marker, isAvailable } = useDevice().maps;
   const isOnline = useIsOnline();
+  const { width } = useWindowDimensions();
 
   if (!isAvailable || !isOnline) {
     return (
@@ -44,7 +48,7 @@ const PinMap = ({ pins, isMovable = false }) => {
         toolbarEnabled={false}
         moveOnMarkerPress={false}
         userInterfaceStyle="light"
-        style={styles.map}
+        style={{ height: Math.min(Math.max(width * HEIGHT_RATIO, MIN_HEIGHT), MAX_HEIGHT) }}
       >
         {pins.map((pin, index) => (
           <Marker
@@ -79,7 +83,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     backgroundColor: colors.grey,
   },
-  map: { height: 148 },
   placeholder: {
     flexDirection: 'row',
     alignItems: 'center',

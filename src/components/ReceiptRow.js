@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useWorkspace } from '../context/WorkspaceContext';
 import ListRow from './ListRow';
 import SyncStateBadge from './SyncStateBadge';
-import Text from './Text';
 
 /** One of today's cash payments in a list. It opens the receipt. */
 const ReceiptRow = ({ title, payment: { id, amount, createdAt, receiptNumber, syncState } }) => {
@@ -12,13 +11,10 @@ const ReceiptRow = ({ title, payment: { id, amount, createdAt, receiptNumber, sy
   return (
     <ListRow
       title={title}
-      subtitle={format.join(format.time(createdAt), format.code(receiptNumber))}
-      trailing={
-        <>
-          <Text variant="amount">{format.amount(amount)}</Text>
-          <SyncStateBadge syncState={syncState} />
-        </>
-      }
+      subtitle={format.time(createdAt)}
+      reference={format.code(receiptNumber)}
+      value={format.amount(amount)}
+      trailing={<SyncStateBadge syncState={syncState} />}
       onPress={() => navigation.navigate('Receipt', { paymentId: id })}
     />
   );

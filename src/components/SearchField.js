@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, spacing } from '../styles/theme';
@@ -49,4 +50,4 @@ const styles = StyleSheet.create({
   },
 });
 
-export default SearchField;
+export default memo(SearchField);

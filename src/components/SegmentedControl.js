@@ -27,13 +27,21 @@ const SegmentedControl = ({ label, options, value, onChange }) => (
 );
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', padding: 3, borderRadius: radius.control, backgroundColor: colors.grey },
+  // A segment that does not fit moves to a second row, where shrinking would break its word.
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    padding: 3,
+    borderRadius: radius.control,
+    backgroundColor: colors.grey,
+  },
   segment: {
     flexGrow: 1,
     flexShrink: 1,
+    minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderRadius: 10,
   },
   selected: { backgroundColor: colors.surface, boxShadow: shadows.raised },

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useWorkspace } from '../context/WorkspaceContext';
 import { isUnsent } from '../domain/outboxItems';
 import { useOutboxItems } from '../hooks/useFieldWork';
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import { useSnapshot } from '../hooks/useSnapshot';
 import { sizes } from '../styles/theme';
 import Badge from './Badge';
@@ -19,6 +20,7 @@ const SyncBadge = () => {
   const navigation = useNavigation();
   const { format } = useWorkspace();
   const { width } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const syncedAt = useSnapshot((state) => state.syncedAt);
   const unsentItems = useOutboxItems().filter(isUnsent);
 
@@ -29,6 +31,8 @@ const SyncBadge = () => {
   const countLabel = hasFailed ? t('syncBadge.notSent', { count }) : t('syncBadge.waiting', { count });
   const timeLabel = time ? t('syncBadge.syncedAt', { time }) : t('outbox.neverSynced');
   const label = count > 0 ? format.join(time, countLabel) : timeLabel;
+  // On a narrow screen, the icon stands for the words.
+  const shortLabel = time ? format.join(time, count > 0 && format.number(count)) : t('syncState.pending');
 
   return (
     <Touchable
@@ -36,7 +40,7 @@ const SyncBadge = () => {
       onPress={() => navigation.navigate('Outbox')}
       style={[styles.target, { maxWidth: width * MAX_WIDTH_FRACTION }]}
     >
-      <Badge label={label} numberOfLines={2} {...SYNC_STATE_STYLES[syncState]} />
+      <Badge label={isNarrow ? shortLabel : label} numberOfLines={2} {...SYNC_STATE_STYLES[syncState]} />
     </Touchable>
   );
 };

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
 import { useIsRtl } from '../context/DirectionContext';
 import { isolateText } from '../i18n/bidi';
@@ -41,4 +42,4 @@ const styles = StyleSheet.create({
   centered: { textAlign: 'center' },
 });
 
-export default Text;
+export default memo(Text);

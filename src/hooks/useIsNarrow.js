@@ -1,9 +1,8 @@
 import { useWindowDimensions } from 'react-native';
-
-const MIN_REGULAR_WIDTH = 360;
+import { sizes } from '../styles/theme';
 
 /** True on a small phone, and on a regular one with large text. */
 export const useIsNarrow = () => {
   const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < MIN_REGULAR_WIDTH;
+  return width / fontScale < sizes.regularPhoneWidth;
 };

@@ -43,7 +43,14 @@ export const spacing = { xs: 4, sm: 8, gap: 12, card: 16, gutter: 20, lg: 24, xl
 
 export const radius = { control: 12, panel: 16, dialog: 20, pill: 999 };
 
-export const sizes = { touchTarget: 44, readableWidth: 720, formWidth: 440, dialogWidth: 320 };
+export const sizes = {
+  touchTarget: 44,
+  regularPhoneWidth: 360,
+  readableWidth: 840,
+  cardColumnWidth: 340,
+  formWidth: 440,
+  dialogWidth: 320,
+};
 
 export const shadows = {
   card: '0 1px 2px rgba(17, 24, 39, 0.05)',

@@ -90,7 +90,7 @@ test('an approved order opens with its lines and totals', async () => {
 
   await press(/Order · /);
 
-  expect(screen.root).toHaveTextContent(/Black tea4 × ₼5.00 per pack.*Subtotal₼20.00.*Total₼18.00/);
+  expect(screen.root).toHaveTextContent(/Black tea₼18.004 × ₼5.00 per pack.*Subtotal₼20.00.*Total₼18.00/);
 });
 
 test('the tabs share one request for the outlets', async () => {

@@ -52,7 +52,7 @@ test('acceptance check 4: offline, the catalog loads and the draft saves', async
   await restartApp(device);
   await pressTab('Documents');
 
-  expect(screen.getByRole('button', { name: 'Corner shop' })).toHaveTextContent(/₼20.00Draft/);
+  expect(screen.getByRole('button', { name: 'Corner shop' })).toHaveTextContent(/₼20.00Order.*Draft/);
 });
 
 test('acceptance check 5: offline, Send is blocked and the status stays draft', async () => {

@@ -33,13 +33,13 @@ test('a week shows the total of its items', async () => {
 test('a partly paid item shows its remaining amount', async () => {
   await openSchedule({ amount: 100, remainingAmount: 40 });
 
-  expect(screen.getByRole('button', { name: /INV-1/ })).toHaveTextContent(/₼40.00of ₼100.00/);
+  expect(screen.getByRole('button', { name: /INV-1/ })).toHaveTextContent(/₼40.00INV-1of ₼100.00/);
 });
 
 test('items beyond 8 weeks are summed in one line', async () => {
   await openSchedule({}, { dueDate: getDate(70) }, { dueDate: getDate(90) });
 
-  expect(screen.root).toHaveTextContent(/From 10 May2 later payments₼200.00/);
+  expect(screen.root).toHaveTextContent(/From 10 May₼200.002 later payments/);
 });
 
 test('an item opens its invoice', async () => {

@@ -158,6 +158,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     justifyContent: 'center',
     gap: spacing.card,
+    paddingTop: spacing.gap,
     paddingBottom: spacing.xl,
   },
   brand: { alignItems: 'center', marginBottom: spacing.card },

@@ -4,12 +4,13 @@ import Banner from '../../components/Banner';
 import Card from '../../components/Card';
 import Divider from '../../components/Divider';
 import InvoiceStatusBadge from '../../components/InvoiceStatusBadge';
+import SplitLine from '../../components/SplitLine';
+import Subtitle from '../../components/Subtitle';
 import SummaryRow from '../../components/SummaryRow';
 import Text from '../../components/Text';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import { countDaysBetween } from '../../domain/calendar';
 import { isCreditNote } from '../../domain/invoices';
-import { spacing } from '../../styles/theme';
 import { listInvoiceTotals } from './listInvoiceTotals';
 
 /** Everything but the lines. It comes before them, since an invoice can have hundreds. */
@@ -30,16 +31,11 @@ const InvoiceOverview = ({ invoice }) => {
         />
       )}
       <Card style={styles.card}>
-        <View style={styles.heading}>
-          <View style={styles.outlet}>
+        <View>
+          <SplitLine end={<InvoiceStatusBadge invoice={invoice} />}>
             <Text variant="largeStrong">{invoice.outletName}</Text>
-            {Boolean(invoice.outletAddress) && (
-              <Text variant="caption" color="secondary">
-                {invoice.outletAddress}
-              </Text>
-            )}
-          </View>
-          <InvoiceStatusBadge invoice={invoice} />
+          </SplitLine>
+          <Subtitle text={invoice.outletAddress} />
         </View>
         <Divider />
         <SummaryRow label={t('invoice.date')} value={format.dateWithYear(invoice.date)} />
@@ -61,8 +57,6 @@ const InvoiceOverview = ({ invoice }) => {
 
 const styles = StyleSheet.create({
   card: { gap: 10 },
-  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  outlet: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
 });
 
 export default InvoiceOverview;

@@ -8,6 +8,7 @@ import { useWorkspace } from '../../context/WorkspaceContext';
 import { getLineName } from '../../domain/invoices';
 import { usePdfSharing } from '../../hooks/usePdfSharing';
 import { useQuery } from '../../hooks/useQuery';
+import { keepSizeTogether } from '../../i18n/keepSizeTogether';
 import { buildInvoicePdf } from './buildInvoicePdf';
 import InvoiceOverview from './InvoiceOverview';
 
@@ -23,7 +24,7 @@ const InvoiceScreen = ({ route }) => {
 
   const renderLine = (line) => (
     <ListRow
-      title={getLineName(line, format.language)}
+      title={keepSizeTogether(getLineName(line, format.language))}
       subtitle={t('document.qtyAtPrice', {
         qty: line.qty,
         unit: format.unit(line.unit),

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import ListRow from '../../components/ListRow';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import { getBalanceChange } from '../../domain/ledger';
-import { describeBalance, listEntryDetails } from './describeLedger';
+import { describeBalance, describeEntry } from './describeLedger';
 
 const ICONS_BY_TYPE = {
   purchase: { icon: 'cart-outline', iconTone: 'primary' },
@@ -20,7 +20,7 @@ const LedgerEntryRow = ({ entry, onPress }) => {
     <ListRow
       {...ICONS_BY_TYPE[entry.type]}
       title={t(`statement.type.${entry.type}`)}
-      subtitle={format.join(format.dateWithoutYear(entry.date), ...listEntryDetails(entry, { t, format }))}
+      {...describeEntry(entry, { t, format })}
       value={format.signedAmount(change)}
       valueColor={change < 0 ? 'success' : 'text'}
       valueCaption={describeBalance(entry.runningBalance, { t, format })}

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { buildMonthSections } from '../../components/buildMonthSections';
 import CardList from '../../components/CardList';
 import ChipRow from '../../components/ChipRow';
@@ -10,9 +9,9 @@ import PeriodChip from '../../components/PeriodChip';
 import PeriodPresetChips from '../../components/PeriodPresetChips';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
+import TileGrid from '../../components/TileGrid';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import { usePdfSharing } from '../../hooks/usePdfSharing';
-import { spacing } from '../../styles/theme';
 import BalanceTile from './BalanceTile';
 import { buildStatementPdf } from './buildStatementPdf';
 import LedgerEntryRow from './LedgerEntryRow';
@@ -64,7 +63,7 @@ const StatementScreen = ({ navigation, route }) => {
           <CardList
             key={JSON.stringify(period)}
             header={
-              <View style={styles.tiles}>
+              <TileGrid values={[page.openingBalance, page.closingBalance].map(format.amount)}>
                 <BalanceTile
                   label={t('statement.openingBalance')}
                   balance={page.openingBalance}
@@ -76,7 +75,7 @@ const StatementScreen = ({ navigation, route }) => {
                   date={range.to}
                   debtColor="primary"
                 />
-              </View>
+              </TileGrid>
             }
             sections={buildMonthSections(page.items, format)}
             renderItem={renderEntry}
@@ -95,9 +94,5 @@ const StatementScreen = ({ navigation, route }) => {
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', gap: spacing.gap },
-});
 
 export default StatementScreen;

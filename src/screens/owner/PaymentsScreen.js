@@ -8,7 +8,7 @@ import Screen from '../../components/Screen';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import { sumAmounts } from '../../domain/money';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
-import { listEntryDetails } from '../ledger/describeLedger';
+import { describeEntry } from '../ledger/describeLedger';
 
 const PaymentsScreen = ({ navigation }) => {
   const { t } = useTranslation();
@@ -28,10 +28,7 @@ const PaymentsScreen = ({ navigation }) => {
       icon={payment.isCash ? 'cash-outline' : 'arrow-down'}
       iconTone="success"
       title={payment.outletName}
-      subtitle={format.join(
-        format.dateWithoutYear(payment.date),
-        ...listEntryDetails(payment, { t, format }),
-      )}
+      {...describeEntry(payment, { t, format })}
       value={format.amount(payment.amount)}
       valueColor="success"
       onPress={() =>
@@ -45,6 +42,7 @@ const PaymentsScreen = ({ navigation }) => {
       <QueryView query={query}>
         {(page) => (
           <CardList
+            hasColumns
             sections={buildSections(page)}
             renderItem={renderPayment}
             empty={

@@ -85,6 +85,7 @@ const AccountScreen = ({ navigation }) => {
       </ScrollContent>
     ) : (
       <CardList
+        hasColumns
         header={renderHeader(outlets)}
         sections={[
           {

@@ -46,7 +46,8 @@ const ApprovedDocumentScreen = ({ route }) => {
   return (
     <Screen
       title={document ? t(`document.type.${document.type}`) : t('account.documents')}
-      subtitle={format.join(document?.outletName, format.code(getReceiptNumber(documentId)))}
+      subtitle={document?.outletName}
+      reference={format.code(getReceiptNumber(documentId))}
     >
       <QueryView query={query}>{renderDocument}</QueryView>
     </Screen>

@@ -6,7 +6,10 @@ import Text from '../../../components/Text';
 import { useWorkspace } from '../../../context/WorkspaceContext';
 import { getCreditBalance, getTotalDebt } from '../../../domain/outlets';
 import { splitDebtByPeriod } from '../../../domain/schedule';
+import { useColumnCount } from '../../../hooks/useColumnCount';
+import { estimateTextWidth } from '../../../styles/textWidth';
 import { colors, radius, spacing } from '../../../styles/theme';
+import { textVariants } from '../../../styles/typography';
 
 const PERIOD_COLORS = {
   overdue: colors.onPanelDanger,
@@ -20,9 +23,14 @@ const DebtPanel = ({ outlets, dueItems }) => {
   const { company, today, format } = useWorkspace();
   const totalDebt = getTotalDebt(outlets);
   const creditBalance = getCreditBalance(outlets);
+  const parts = splitDebtByPeriod(dueItems ?? [], today, company);
+  const legendWidths = parts.flatMap(({ period, amount }) => [
+    estimateTextWidth(t(`schedule.period.${period}`), textVariants.caption.fontSize),
+    estimateTextWidth(format.amount(amount), textVariants.bodyStrong.fontSize),
+  ]);
+  const isLegendStacked = useColumnCount(Math.max(...legendWidths) + spacing.gap) < parts.length;
 
   const renderParts = () => {
-    const parts = splitDebtByPeriod(dueItems, today, company);
     return (
       <>
         <View style={styles.bar} aria-hidden>
@@ -38,7 +46,7 @@ const DebtPanel = ({ outlets, dueItems }) => {
         </View>
         <View style={styles.legend}>
           {parts.map(({ period, amount }) => (
-            <View key={period} accessible>
+            <View key={period} accessible style={isLegendStacked && [styles.legend, styles.legendRow]}>
               <View style={styles.legendLabel}>
                 <View style={[styles.dot, { backgroundColor: PERIOD_COLORS[period] }]} />
                 <Text variant="caption" color="onPanelMuted">
@@ -87,6 +95,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.gap,
     rowGap: spacing.sm,
   },
+  legendRow: { width: '100%' },
   legendLabel: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   dot: { width: 8, height: 8, borderRadius: radius.pill },
   credit: { paddingTop: spacing.gap, borderTopWidth: 1, borderTopColor: colors.panelTrack },

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import ListRow from '../../../components/ListRow';
 import RowGroup from '../../../components/RowGroup';
+import Text from '../../../components/Text';
 import { useWorkspace } from '../../../context/WorkspaceContext';
 import { findLastPaidOutlet } from '../../../domain/outlets';
 
@@ -17,8 +18,11 @@ const LastPaymentCard = ({ outlets, onPress }) => {
           iconTone="success"
           title={t('account.lastPayment')}
           subtitle={format.join(format.date(outlet.lastPayment.date), outlet.name)}
-          value={format.amount(outlet.lastPayment.amount)}
-          valueColor="success"
+          trailing={
+            <Text variant="amount" color="success">
+              {format.amount(outlet.lastPayment.amount)}
+            </Text>
+          }
           hasChevron
           onPress={onPress}
         />

@@ -61,7 +61,7 @@ const InvoicesScreen = ({ navigation }) => {
             // Another filter or search starts at the top of its list.
             key={JSON.stringify([filters, query.appliedSearch])}
             isSeparated
-            minColumnWidth={340}
+            hasColumns
             header={query.isLocalSearch && <Banner icon="search" message={t('invoices.offlineSearch')} />}
             sections={buildMonthSections(page.items, format)}
             renderItem={(invoice) => (

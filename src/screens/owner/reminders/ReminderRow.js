@@ -5,6 +5,7 @@ import Badge from '../../../components/Badge';
 import Text from '../../../components/Text';
 import { useWorkspace } from '../../../context/WorkspaceContext';
 import { getDuePeriod } from '../../../domain/schedule';
+import { keepSizeTogether } from '../../../i18n/keepSizeTogether';
 import { colors, sizes, spacing } from '../../../styles/theme';
 
 const ReminderRow = ({ reminder: { productId, name, nextDate, avgIntervalDays }, isEnabled, onToggle }) => {
@@ -32,7 +33,7 @@ const ReminderRow = ({ reminder: { productId, name, nextDate, avgIntervalDays },
   return (
     <View style={styles.row}>
       <View style={styles.content} accessible>
-        <Text variant="bodyStrong">{productName}</Text>
+        <Text variant="bodyStrong">{keepSizeTogether(productName)}</Text>
         <View style={styles.details}>
           {renderDateBadge()}
           <Text variant="caption" color="secondary">

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import Banner from '../../../components/Banner';
+import CardList from '../../../components/CardList';
 import EmptyState from '../../../components/EmptyState';
 import QueryView from '../../../components/QueryView';
-import RowGroup from '../../../components/RowGroup';
 import Screen from '../../../components/Screen';
-import ScrollContent from '../../../components/ScrollContent';
 import Text from '../../../components/Text';
 import { useWorkspace } from '../../../context/WorkspaceContext';
 import { getDueReminders, getNotificationTime } from '../../../domain/reminders';
@@ -14,6 +13,8 @@ import { sortBy } from '../../../utils/collections';
 import ReminderRow from './ReminderRow';
 import ReorderButton from './ReorderButton';
 
+const getProductId = (reminder) => reminder.productId;
+
 const RemindersScreen = () => {
   const { t } = useTranslation();
   const { company, today, format, refresh, reminders } = useWorkspace();
@@ -22,7 +23,7 @@ const RemindersScreen = () => {
   const handleToggle = useReminderToggle();
   const items = sortBy(query.data ?? [], (reminder) => reminder.nextDate);
 
-  const renderList = () => (
+  const header = (
     <>
       {error && (
         <Banner
@@ -36,17 +37,16 @@ const RemindersScreen = () => {
       <Text variant="caption" color="secondary">
         {t('reminders.switchHint', { time: format.time(getNotificationTime(today, company)) })}
       </Text>
-      <RowGroup>
-        {items.map((reminder) => (
-          <ReminderRow
-            key={reminder.productId}
-            reminder={reminder}
-            isEnabled={reminder.productId in triggers}
-            onToggle={handleToggle}
-          />
-        ))}
-      </RowGroup>
     </>
+  );
+
+  const renderReminder = (reminder) => (
+    <ReminderRow
+      key={reminder.productId}
+      reminder={reminder}
+      isEnabled={reminder.productId in triggers}
+      onToggle={handleToggle}
+    />
   );
 
   return (
@@ -58,17 +58,21 @@ const RemindersScreen = () => {
     >
       <QueryView query={{ ...query, reload: refresh }}>
         {() => (
-          <ScrollContent onRefresh={refresh}>
-            {items.length > 0 ? (
-              renderList()
-            ) : (
+          <CardList
+            hasColumns
+            header={items.length > 0 ? header : null}
+            sections={[{ key: 'reminders', items }]}
+            getKey={getProductId}
+            renderItem={renderReminder}
+            empty={
               <EmptyState
                 icon="notifications-outline"
                 title={t('reminders.empty')}
                 message={t('reminders.emptyHint')}
               />
-            )}
-          </ScrollContent>
+            }
+            onRefresh={refresh}
+          />
         )}
       </QueryView>
     </Screen>

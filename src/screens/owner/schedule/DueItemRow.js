@@ -18,9 +18,7 @@ const DueItemRow = ({ item, outletName, onPress }) => {
   const isOverdue = period === 'overdue';
   const reference = item.invoiceNumber ? format.code(item.invoiceNumber) : t('schedule.adjustment');
   const overdueLabel = t('schedule.daysOverdue', { count: countDaysBetween(item.dueDate, today) });
-  const [title, ...details] = (
-    isOverdue ? [overdueLabel, reference, outletName] : [outletName, reference]
-  ).filter(Boolean);
+  const [title, subtitle] = isOverdue ? [overdueLabel, outletName] : [outletName];
   const color = isOverdue ? 'danger' : undefined;
   const captionColor = isOverdue ? 'onGrey' : undefined;
 
@@ -36,9 +34,10 @@ const DueItemRow = ({ item, outletName, onPress }) => {
           </Text>
         </View>
       }
-      title={title}
+      title={title ?? reference}
       titleColor={color}
-      subtitle={format.join(...details)}
+      subtitle={subtitle}
+      reference={title && reference}
       subtitleColor={captionColor}
       value={format.amount(item.remainingAmount)}
       valueColor={color}

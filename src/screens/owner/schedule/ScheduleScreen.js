@@ -53,6 +53,7 @@ const ScheduleScreen = ({ navigation }) => {
 
     return (
       <CardList
+        hasColumns
         sections={sections}
         renderItem={renderItem}
         footer={remainder.items.length > 0 ? renderRemainder(remainder) : null}

@@ -9,6 +9,9 @@ import ProductGrid from './ProductGrid';
 import ProductTile from './ProductTile';
 import { useCatalogFilter } from './useCatalogFilter';
 
+// Without a stepper, two tiles fit the narrowest phone.
+const MIN_TILE_WIDTH = 134;
+
 const CatalogScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const catalogQuery = useSnapshotQuery('hasCatalog');
@@ -44,6 +47,7 @@ const CatalogScreen = ({ navigation }) => {
       <QueryView query={catalogQuery}>
         {() => (
           <ProductGrid
+            minTileWidth={MIN_TILE_WIDTH}
             catalogFilter={catalogFilter}
             renderProduct={renderProduct}
             empty={

@@ -1,3 +1,4 @@
+import { createContext, memo, useContext } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import NoResults from '../../../components/NoResults';
 import { useWorkspace } from '../../../context/WorkspaceContext';
@@ -10,24 +11,32 @@ const MIN_TILE_WIDTH = 152;
 const ORDER_BAR_CLEARANCE = 120;
 const FIRST_SCREEN_ROW_COUNT = 4;
 
-/** The entries that pass `catalogFilter`, as tiles. `empty` is shown when no product is offered at all. */
-const ProductGrid = ({ catalogFilter, renderProduct, empty }) => {
+// `renderProduct` changes with each tap. Through a context it reaches the tiles without rendering the list.
+const RenderProductContext = createContext(null);
+
+const TileSlot = ({ product }) => useContext(RenderProductContext)(product);
+
+const Cell = memo(function Cell({ product, columnCount }) {
+  return (
+    <View style={[styles.cell, { width: `${100 / columnCount}%` }]}>
+      <TileSlot product={product} />
+    </View>
+  );
+});
+
+const CellList = memo(function CellList({ entries, empty }) {
   const { refresh } = useWorkspace();
   const columnCount = useColumnCount(MIN_TILE_WIDTH);
-  const { matchingEntries, offeredEntries, clear } = catalogFilter;
-  const entries = useStagedItems(matchingEntries, FIRST_SCREEN_ROW_COUNT * columnCount);
 
   return (
     <FlatList
       // FlatList cannot change its number of columns while mounted.
       key={columnCount}
       numColumns={columnCount}
-      data={entries}
+      data={useStagedItems(entries, FIRST_SCREEN_ROW_COUNT * columnCount)}
       keyExtractor={getPositionKey}
-      renderItem={({ item: entry }) => (
-        <View style={[styles.cell, { width: `${100 / columnCount}%` }]}>{renderProduct(entry.item)}</View>
-      )}
-      ListEmptyComponent={offeredEntries.length > 0 ? <NoResults onClear={clear} /> : empty}
+      renderItem={({ item: entry }) => <Cell product={entry.item} columnCount={columnCount} />}
+      ListEmptyComponent={empty}
       refreshControl={useRefreshControl(refresh)}
       initialNumToRender={FIRST_SCREEN_ROW_COUNT}
       maxToRenderPerBatch={3}
@@ -35,6 +44,18 @@ const ProductGrid = ({ catalogFilter, renderProduct, empty }) => {
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />
+  );
+});
+
+/** The entries that pass `catalogFilter`, as tiles. `empty` is shown when no product is offered at all. */
+const ProductGrid = ({ catalogFilter, renderProduct, empty }) => {
+  const { matchingEntries, offeredEntries, clear } = catalogFilter;
+  const emptyState = offeredEntries.length > 0 ? <NoResults onClear={clear} /> : empty;
+
+  return (
+    <RenderProductContext.Provider value={renderProduct}>
+      <CellList entries={matchingEntries} empty={matchingEntries.length === 0 ? emptyState : null} />
+    </RenderProductContext.Provider>
   );
 };
 

@@ -45,10 +45,12 @@ const ProductPickerScreen = ({ navigation, route }) => {
     };
   };
 
+  const linesByProduct = new Map(document?.lines.map((line) => [line.productId, line]));
+
   const renderProduct = (product) => (
     <ProductTile
       product={product}
-      qty={document.lines.find((line) => line.productId === product.id)?.qty}
+      qty={linesByProduct.get(product.id)?.qty}
       onChangeQty={handleChangeQty}
       {...getTerms(product)}
     />

@@ -12,12 +12,10 @@ import { MAX_QTY } from '../../../config/limits';
 import { useDevice } from '../../../context/ServicesContext';
 import { useWorkspace } from '../../../context/WorkspaceContext';
 import { describeCases } from '../../../i18n/describeCases';
+import { keepSizeTogether } from '../../../i18n/keepSizeTogether';
 import { colors, radius, sizes, spacing } from '../../../styles/theme';
 
 const LOW_STOCK_QTY = 24;
-
-/** Prevents a line break inside a final "450 g". */
-const keepSizeTogether = (name) => name.replace(/(\d) (?=\S{1,3}$)/, '$1\u00a0');
 
 /** An order's tile has `stockQty`, and a return's has `returnableQty`. Without `onChangeQty` it only shows. */
 const ProductTile = ({ product, price, promotions = [], stockQty, returnableQty, qty = 0, onChangeQty }) => {
@@ -64,7 +62,7 @@ const ProductTile = ({ product, price, promotions = [], stockQty, returnableQty,
         {format.join(format.unit(product.unit), packaging)}
       </Text>
       <View style={[styles.priceRow, onChangeQty && styles.priceRowWithButton]}>
-        <Text variant="amount" color="primary">
+        <Text variant="amount" color="primary" style={onChangeQty && styles.priceBesideButton}>
           {format.amount(price)}
         </Text>
         {onChangeQty && (
@@ -97,7 +95,7 @@ const ProductTile = ({ product, price, promotions = [], stockQty, returnableQty,
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, gap: spacing.xs, padding: spacing.gap },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
-  name: { flexGrow: 1, minHeight: 40 },
+  name: { flexGrow: 1 },
   priceRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
   priceRowWithButton: {
     alignContent: 'center',
@@ -105,6 +103,8 @@ const styles = StyleSheet.create({
     marginTop: -spacing.gap,
     marginBottom: -spacing.xs,
   },
+  // Offsets the row's negative margin when a long price pushes the case button to the next line.
+  priceBesideButton: { marginVertical: 10 },
   addButton: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',

@@ -26,7 +26,7 @@ const CustomerActions = ({ customer }) => {
       style={[styles.action, isNarrow && styles.halfWidth, isDisabled && styles.disabled]}
     >
       <IconDisc name={icon} tone={isDisabled ? 'neutral' : tone} />
-      <Text variant="captionStrong" isCentered>
+      <Text variant="captionStrong" isCentered style={styles.label}>
         {label}
       </Text>
     </Card>
@@ -69,12 +69,12 @@ const styles = StyleSheet.create({
   // A tile widens for a long label, where equal widths would break the word.
   action: {
     flexGrow: 1,
-    minWidth: 73,
     alignItems: 'center',
     gap: 6,
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.gap,
   },
+  label: { minWidth: 63 },
   halfWidth: { flexBasis: '40%' },
   disabled: { opacity: 0.5 },
 });

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import Banner from '../../../components/Banner';
+import ColumnPair from '../../../components/ColumnPair';
 import EmptyState from '../../../components/EmptyState';
 import IconButton from '../../../components/IconButton';
 import QueryView from '../../../components/QueryView';
@@ -39,13 +40,23 @@ const CustomerScreen = ({ route }) => {
         />
       )}
       <VisitBanner outletId={outletId} />
-      <BalanceCard customer={customer} />
-      <CustomerActions customer={customer} />
-      {customer.active && <UsualOrderCard customer={customer} />}
-      <CustomerActivity outletId={outletId} />
-      <DueDates customer={customer} />
-      <PurchaseHistory customer={customer} />
-      <CustomerContacts customer={customer} />
+      <ColumnPair
+        start={
+          <>
+            <BalanceCard customer={customer} />
+            <CustomerActions customer={customer} />
+            {customer.active && <UsualOrderCard customer={customer} />}
+            <DueDates customer={customer} />
+            <CustomerActivity outletId={outletId} />
+          </>
+        }
+        end={
+          <>
+            <PurchaseHistory customer={customer} />
+            <CustomerContacts customer={customer} />
+          </>
+        }
+      />
     </ScrollContent>
   );
 

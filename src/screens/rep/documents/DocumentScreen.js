@@ -119,10 +119,8 @@ const DocumentScreen = ({ navigation, route }) => {
   return (
     <Screen
       title={document ? t(`document.type.${document.type}`) : t('tabs.documents')}
-      subtitle={
-        document &&
-        format.join(document.outletName, document.sentAt && format.code(getReceiptNumber(documentId)))
-      }
+      subtitle={document?.outletName}
+      reference={document?.sentAt && format.code(getReceiptNumber(documentId))}
       action={
         document &&
         isEditable(document) && (

@@ -42,11 +42,11 @@ const DocumentsScreen = ({ navigation, route }) => {
             onPress={() => navigation.navigate('Document', { documentId: document.id })}
           />
         )}
-        minColumnWidth={340}
+        hasColumns
         onRefresh={catalogQuery.reload}
         empty={
           allDocuments.length > 0 ? (
-            <NoResults onClear={() => setChosenGroup(null)} />
+            <NoResults message={t('documents.emptyHint')} onClear={() => setChosenGroup(null)} />
           ) : (
             <EmptyState
               icon="document-text-outline"

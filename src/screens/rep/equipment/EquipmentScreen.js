@@ -55,7 +55,7 @@ const EquipmentScreen = ({ navigation, route }) => {
             isSeparated
             sections={[{ key: 'equipment', items: entries }]}
             renderItem={renderEntry}
-            minColumnWidth={340}
+            hasColumns
             onRefresh={snapshotQuery.reload}
             empty={
               <EmptyState

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Badge from '../../../components/Badge';
+import FittedText from '../../../components/FittedText';
 import MetricTile from '../../../components/MetricTile';
-import Text from '../../../components/Text';
 import { useWorkspace } from '../../../context/WorkspaceContext';
 import { subtractAmounts } from '../../../domain/money';
 import { getPercentChange } from '../../../domain/reports';
@@ -31,16 +31,16 @@ const ComparisonTile = ({ label, current, previous, formatValue }) => {
     <MetricTile label={label} value={formatValue(current)}>
       <View style={styles.comparison}>
         <Badge label={changeLabel} {...TREND_STYLES[trend]} />
-        <Text variant="caption" color="secondary">
+        <FittedText variant="caption" color="secondary">
           {t('reports.previousValue', { value: formatValue(previous) })}
-        </Text>
+        </FittedText>
       </View>
     </MetricTile>
   );
 };
 
 const styles = StyleSheet.create({
-  comparison: { maxWidth: '100%', alignItems: 'flex-start', gap: spacing.xs },
+  comparison: { alignSelf: 'stretch', alignItems: 'flex-start', gap: spacing.xs },
 });
 
 export default ComparisonTile;

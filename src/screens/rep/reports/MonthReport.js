@@ -5,13 +5,13 @@ import Card from '../../../components/Card';
 import QueryView from '../../../components/QueryView';
 import ScrollContent from '../../../components/ScrollContent';
 import SectionHeader from '../../../components/SectionHeader';
+import TileGrid from '../../../components/TileGrid';
 import { useWorkspace } from '../../../context/WorkspaceContext';
 import { addMonths, getMonth } from '../../../domain/calendar';
 import { useQuery } from '../../../hooks/useQuery';
 import ComparisonTile from './ComparisonTile';
 import MonthStepper from './MonthStepper';
 import StatementLink from './StatementLink';
-import TileRow from './TileRow';
 
 const MonthReport = () => {
   const { t } = useTranslation();
@@ -32,14 +32,12 @@ const MonthReport = () => {
 
     return (
       <ScrollContent onRefresh={query.reload}>
-        <TileRow>
+        <TileGrid values={[current.sales, current.collections, current.orderTotal].map(format.amount)}>
           {renderTile('sales', t('reports.sales'))}
           {renderTile('collections', t('reports.collections'))}
-        </TileRow>
-        <TileRow>
           {renderTile('visitCount', t('reports.visits'), format.number)}
           {renderTile('orderTotal', format.join(t('reports.orders'), format.number(current.orderCount)))}
-        </TileRow>
+        </TileGrid>
         <SectionHeader title={t('reports.salesByMonth')} />
         <Card>
           <BarChart key={month} label={t('reports.salesByMonth')} bars={salesByMonth} />

@@ -25,7 +25,9 @@ const MonthStepper = ({ month, previousPeriod, onStep }) => {
         </Text>
         {previousPeriod && (
           <Text variant="caption" color="secondary" isCentered>
-            {t('reports.against', { period: format.dateRange(previousPeriod.from, previousPeriod.to) })}
+            {t('reports.against', {
+              period: [previousPeriod.from, previousPeriod.to].map(format.dateWithoutYear).join(' – '),
+            })}
           </Text>
         )}
       </View>
@@ -47,6 +49,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: spacing.sm,
     paddingTop: spacing.gap,
+    paddingBottom: spacing.xs,
   },
   titles: { flex: 1 },
 });

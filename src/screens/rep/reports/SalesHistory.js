@@ -56,6 +56,7 @@ const SalesHistory = () => {
         {({ items }) => (
           <CardList
             key={listName}
+            hasColumns
             isSeparated={!showsDocuments}
             header={<StatementLink />}
             sections={[{ key: listName, items }]}
@@ -77,7 +78,12 @@ const SalesHistory = () => {
 };
 
 const styles = StyleSheet.create({
-  filters: { ...readableColumn, paddingHorizontal: spacing.gutter, paddingTop: spacing.gap },
+  filters: {
+    ...readableColumn,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.gap,
+    paddingBottom: spacing.xs,
+  },
 });
 
 export default SalesHistory;

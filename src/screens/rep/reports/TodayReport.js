@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import Banner from '../../../components/Banner';
 import Card from '../../../components/Card';
@@ -6,8 +5,8 @@ import CardList from '../../../components/CardList';
 import FittedText from '../../../components/FittedText';
 import ListRow from '../../../components/ListRow';
 import QueryView from '../../../components/QueryView';
+import ReceiptRow from '../../../components/ReceiptRow';
 import RowGroup from '../../../components/RowGroup';
-import SyncStateBadge from '../../../components/SyncStateBadge';
 import Text from '../../../components/Text';
 import { useWorkspace } from '../../../context/WorkspaceContext';
 import { useSnapshotQuery } from '../../../hooks/useSnapshot';
@@ -15,7 +14,6 @@ import { useTodaySummary } from './useTodaySummary';
 
 const TodayReport = () => {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { format } = useWorkspace();
   const snapshotQuery = useSnapshotQuery();
   const { date, visitCount, orders, returns, cash, payments } = useTodaySummary();
@@ -55,23 +53,14 @@ const TodayReport = () => {
   );
 
   const renderPayment = (payment) => (
-    <ListRow
-      title={payment.outletName || t('route.formerCustomer')}
-      subtitle={format.join(format.time(payment.createdAt), format.code(payment.receiptNumber))}
-      trailing={
-        <>
-          <Text variant="amount">{format.amount(payment.amount)}</Text>
-          <SyncStateBadge syncState={payment.syncState} />
-        </>
-      }
-      onPress={() => navigation.navigate('Receipt', { paymentId: payment.id })}
-    />
+    <ReceiptRow title={payment.outletName || t('route.formerCustomer')} payment={payment} />
   );
 
   return (
     <QueryView query={snapshotQuery}>
       {() => (
         <CardList
+          hasColumns
           header={header}
           sections={[{ key: 'receipts', title: t('reports.receipts'), items: payments }]}
           renderItem={renderPayment}

@@ -1,0 +1,15 @@
+import { useEffect } from 'react';
+import { useWorkspace } from '../../../context/WorkspaceContext';
+import { getCatalogIndex } from '../../../domain/catalog';
+import { useSnapshot } from '../../../hooks/useSnapshot';
+
+/** Builds the catalog's index behind the current screen, so that opening the catalog does not wait for it. */
+export const useCatalogPreparation = () => {
+  const { language } = useWorkspace().format;
+  const products = useSnapshot((state) => state.products);
+
+  useEffect(() => {
+    const timer = setTimeout(() => getCatalogIndex(products, language));
+    return () => clearTimeout(timer);
+  }, [products, language]);
+};
