@@ -1,6 +1,7 @@
 /** The browser preview's entry: the real app, with stand-ins for the phone's modules. */
 import { registerRootComponent } from 'expo';
 import { StyleSheet, View } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 import App from '../../App';
 import { createPreviewDevice } from './device';
 
@@ -10,6 +11,9 @@ const direction = device.localization.isRtl() ? 'rtl' : 'ltr';
 
 // Dialogs are mounted outside the root view.
 document.documentElement.dir = direction;
+
+// Detaches the inactive tabs, which is the default on phones only.
+enableScreens();
 
 const styles = StyleSheet.create({ root: { flex: 1 } });
 
