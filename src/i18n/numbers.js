@@ -1,7 +1,9 @@
 import localeData from './localeData.json';
 
-export const localizeDigits = (text, language) =>
-  String(text).replace(/\d/g, (digit) => localeData[language].digits[digit]);
+export const localizeDigits = (text, language) => {
+  const { digits } = localeData[language];
+  return digits[0] === '0' ? String(text) : String(text).replace(/\d/g, (digit) => digits[digit]);
+};
 
 /** Formats the magnitude of `value`. A non-zero fraction is never hidden, down to 4 decimals. */
 export const formatMagnitude = (value, language, minDecimals = 0) => {
