@@ -15,13 +15,16 @@ const MapView = ({ region, initialRegion, style, children }) => (
   </View>
 );
 
-const Marker = ({ coordinate, onPress, children }) => {
+const Marker = ({ coordinate, zIndex, onPress, children }) => {
   const region = useContext(RegionContext);
   const top = `${50 - ((coordinate.latitude - region.latitude) / region.latitudeDelta) * 100}%`;
   const left = `${50 + ((coordinate.longitude - region.longitude) / region.longitudeDelta) * 100}%`;
 
   return (
-    <div onClick={onPress} style={{ position: 'absolute', top, left, transform: 'translate(-50%, -50%)' }}>
+    <div
+      onClick={onPress}
+      style={{ position: 'absolute', top, left, zIndex, transform: 'translate(-50%, -50%)' }}
+    >
       {children}
     </div>
   );

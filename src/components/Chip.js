@@ -31,6 +31,7 @@ const styles = StyleSheet.create({
     minWidth: sizes.touchTarget,
     maxWidth: 280,
     justifyContent: 'center',
+    paddingVertical: spacing.xs,
   },
   chip: {
     flexDirection: 'row',

@@ -21,15 +21,22 @@ const SectionHeader = ({ title, detail, color, onPress }) => {
           {detailText}
         </Touchable>
       ) : (
-        detailText
+        Boolean(detail) && detailText
       )}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap, paddingTop: spacing.xs },
-  title: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.gap,
+    paddingTop: spacing.xs,
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
   link: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
