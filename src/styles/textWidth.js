@@ -5,7 +5,8 @@ const WIDTHS_EM = [
   [/[\u0600-\u06ff]/, 0.52],
   [/[\u0400-\u04ff]/, 0.72],
   [/[\u10a0-\u10ff]/, 0.75],
-  [/./u, 0.66],
+  [/[₼₺₾]/, 0.9],
+  [/./u, 0.67],
 ];
 
 /** The approximate width of one line of `text`, for choosing a layout before anything is measured. */

@@ -5,6 +5,7 @@ import Text from '../../../components/Text';
 import { useWorkspace } from '../../../context/WorkspaceContext';
 import { countDaysBetween } from '../../../domain/calendar';
 import { getDuePeriod } from '../../../domain/schedule';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { colors, spacing, tones } from '../../../styles/theme';
 
 const PERIOD_TONES = { overdue: tones.danger, thisWeek: tones.warning, later: tones.neutral };
@@ -13,6 +14,7 @@ const PERIOD_TONES = { overdue: tones.danger, thisWeek: tones.warning, later: to
 const DueItemRow = ({ item, outletName, onPress }) => {
   const { t } = useTranslation();
   const { company, today, format } = useWorkspace();
+  const isNarrow = useIsNarrow();
   const period = getDuePeriod(item.dueDate, today, company);
   const { foreground, background } = PERIOD_TONES[period];
   const isOverdue = period === 'overdue';
@@ -22,21 +24,23 @@ const DueItemRow = ({ item, outletName, onPress }) => {
   const color = isOverdue ? 'danger' : undefined;
   const captionColor = isOverdue ? 'onGrey' : undefined;
 
+  const dateTile = (
+    <View style={[styles.date, { backgroundColor: colors[background] }]}>
+      <Text variant="bodyStrong" color={foreground}>
+        {format.number(Number(item.dueDate.slice(8)))}
+      </Text>
+      <Text variant="caption" color={foreground} isCentered style={styles.month}>
+        {format.shortMonth(item.dueDate)}
+      </Text>
+    </View>
+  );
+
   return (
     <ListRow
-      leading={
-        <View style={[styles.date, { backgroundColor: colors[background] }]}>
-          <Text variant="bodyStrong" color={foreground}>
-            {format.number(Number(item.dueDate.slice(8)))}
-          </Text>
-          <Text variant="caption" color={foreground} isCentered style={styles.month}>
-            {format.shortMonth(item.dueDate)}
-          </Text>
-        </View>
-      }
+      leading={!isNarrow && dateTile}
       title={title ?? reference}
       titleColor={color}
-      subtitle={subtitle}
+      subtitle={isNarrow ? format.join(format.dateWithoutYear(item.dueDate), subtitle) : subtitle}
       reference={title && reference}
       subtitleColor={captionColor}
       value={format.amount(item.remainingAmount)}

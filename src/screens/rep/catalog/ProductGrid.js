@@ -26,7 +26,7 @@ const Cell = memo(function Cell({ product, columnCount }) {
 
 const CellList = memo(function CellList({ entries, empty }) {
   const { refresh } = useWorkspace();
-  const columnCount = useColumnCount(MIN_TILE_WIDTH);
+  const columnCount = useColumnCount(minTileWidth);
 
   return (
     <FlatList
@@ -48,7 +48,7 @@ const CellList = memo(function CellList({ entries, empty }) {
 });
 
 /** The entries that pass `catalogFilter`, as tiles. `empty` is shown when no product is offered at all. */
-const ProductGrid = ({ catalogFilter, renderProduct, empty }) => {
+const ProductGrid = ({ catalogFilter, renderProduct, empty, minTileWidth = MIN_TILE_WIDTH }) => {
   const { matchingEntries, offeredEntries, clear } = catalogFilter;
   const emptyState = offeredEntries.length > 0 ? <NoResults onClear={clear} /> : empty;
 
