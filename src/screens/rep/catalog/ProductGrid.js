@@ -24,7 +24,7 @@ const Cell = memo(function Cell({ product, columnCount }) {
   );
 });
 
-const CellList = memo(function CellList({ entries, empty }) {
+const CellList = memo(function CellList({ entries, empty, minTileWidth }) {
   const { refresh } = useWorkspace();
   const columnCount = useColumnCount(minTileWidth);
 
@@ -54,7 +54,11 @@ const ProductGrid = ({ catalogFilter, renderProduct, empty, minTileWidth = MIN_T
 
   return (
     <RenderProductContext.Provider value={renderProduct}>
-      <CellList entries={matchingEntries} empty={matchingEntries.length === 0 ? emptyState : null} />
+      <CellList
+        minTileWidth={minTileWidth}
+        entries={matchingEntries}
+        empty={matchingEntries.length === 0 ? emptyState : null}
+      />
     </RenderProductContext.Provider>
   );
 };
