@@ -1,7 +1,7 @@
 """The connection pool, the per-request transaction, and query helpers that belong to no domain."""
 
-from collections.abc import AsyncIterator, Collection
-from typing import Annotated
+from collections.abc import AsyncIterator, Callable, Collection
+from typing import Annotated, Concatenate, ParamSpec, TypeVar
 
 from fastapi import Depends, Request
 from fastapi.concurrency import run_in_threadpool
@@ -23,6 +23,9 @@ from karvan.settings import StorageSettings
 
 POOL_SIZE = 10
 CONNECT_TIMEOUT_SECONDS = 5
+
+P = ParamSpec("P")
+ResultT = TypeVar("ResultT")
 
 
 def create_database_engine(settings: StorageSettings, *, lock_timeout_seconds: float = 0) -> Engine:
@@ -46,7 +49,8 @@ async def open_session(request: Request) -> AsyncIterator[Session]:
         with Session(request.app.state.engine, expire_on_commit=False) as session:
             try:
                 yield session
-                await run_in_threadpool(session.commit)
+                if session.in_transaction():
+                    await run_in_threadpool(session.commit)
             except Exception:
                 await run_in_threadpool(session.close)
                 raise
@@ -54,6 +58,22 @@ async def open_session(request: Request) -> AsyncIterator[Session]:
 
 # scope="function" commits before the response is sent, so a failed commit is never reported as success.
 DatabaseSession = Annotated[Session, Depends(open_session, scope="function")]
+
+
+async def run_and_commit(
+    write: Callable[Concatenate[Session, P], ResultT], session: Session, *args: P.args, **kwargs: P.kwargs
+) -> ResultT:
+    """Run a frequent write and its commit in one worker thread.
+
+    A synchronous route switches threads twice more, to validate and to commit, while it holds its locks.
+    """
+
+    def run_write() -> ResultT:
+        result = write(session, *args, **kwargs)
+        session.commit()
+        return result
+
+    return await run_in_threadpool(run_write)
 
 
 def begin_snapshot(session: Session) -> None:

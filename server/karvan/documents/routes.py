@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from karvan.auth.dependencies import CurrentRep, CurrentUser
-from karvan.database import DatabaseSession
+from karvan.database import DatabaseSession, run_and_commit
 from karvan.documents import approval, reading, sending
 from karvan.documents.schemas import (
     DocumentApproval,
@@ -19,17 +19,18 @@ router = APIRouter(tags=["documents"])
 
 
 @router.post("/documents")
-def send_document(body: DocumentCreate, rep: CurrentRep, session: DatabaseSession) -> DocumentRead:
+async def send_document(body: DocumentCreate, rep: CurrentRep, session: DatabaseSession) -> DocumentRead:
     """Price the document and reserve its units, replacing an unapproved version with the same id."""
-    return sending.send_document(session, rep=rep, version=body)
+    return await run_and_commit(sending.send_document, session, rep=rep, version=body)
 
 
 @router.post("/documents/{document_id}/approve")
-def approve_document(
+async def approve_document(
     document_id: UUID, rep: CurrentRep, session: DatabaseSession, body: DocumentApproval | None = None
 ) -> DocumentRead:
-    return approval.approve_document(
-        session, rep=rep, document_id=document_id, expected_updated_at=body.updated_at if body else None
+    updated_at = body.updated_at if body else None
+    return await run_and_commit(
+        approval.approve_document, session, rep=rep, document_id=document_id, expected_updated_at=updated_at
     )
 
 
