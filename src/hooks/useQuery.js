@@ -20,7 +20,7 @@ export const useQuery = (key, fetchData, { isEnabled = true, isStored = true } =
   useEffect(() => {
     if (!isEnabled) return undefined;
     // Screens that mount together share one request.
-    if (!query.isFetchingWhileShown()) loadOnChange();
+    if (!query.hasSharedRequest()) loadOnChange();
     return query.markShown();
   }, [query, isEnabled, today]);
 

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReminderScheduling } from '../hooks/useReminders';
 import AccountScreen from '../screens/owner/account/AccountScreen';
@@ -10,15 +11,14 @@ import ScheduleScreen from '../screens/owner/schedule/ScheduleScreen';
 import { Stack, stackOptions, Tabs, tabsProps } from './navigators';
 import { commonScreens } from './commonScreens';
 
-// Every tab mounts at launch and stores its data, so a tab that was never visited opens offline.
-const tabOptions = { ...tabsProps.screenOptions, lazy: false };
-
 const OwnerTabs = () => {
   const { t } = useTranslation();
   useReminderScheduling();
+  // The other tabs mount right after the first and store their data, so an unvisited tab opens offline.
+  const isLazy = useDeferredValue(false, true);
 
   return (
-    <Tabs.Navigator {...tabsProps} screenOptions={tabOptions}>
+    <Tabs.Navigator {...tabsProps} screenOptions={{ ...tabsProps.screenOptions, lazy: isLazy }}>
       <Tabs.Screen
         name="Account"
         component={AccountScreen}

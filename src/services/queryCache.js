@@ -2,6 +2,7 @@ import { createStore } from '../utils/store';
 
 const MAX_STORED_QUERY_COUNT = 150;
 const MAX_UNSTORED_QUERY_COUNT = 20;
+const SHARED_REQUEST_MS = 1_000;
 const RECENT_KEYS = 'recentKeys';
 
 /** Server reads by key. The last answer for each is stored, so it opens at once and works offline. */
@@ -69,7 +70,11 @@ export const createQueryCache = ({ storage }) => {
           shownCount -= 1;
         };
       },
-      isFetchingWhileShown: () => shownCount > 0 && store.getState().isFetching,
+      /** True while another screen's request is in flight, or was answered a moment ago. */
+      hasSharedRequest: () => {
+        const { isFetching, updatedAt } = store.getState();
+        return shownCount > 0 && (isFetching || Math.abs(Date.now() - updatedAt) < SHARED_REQUEST_MS);
+      },
       reloadIfShown: () => (shownCount > 0 ? runRequest(lastFetchData, Date.now) : undefined),
     };
   };

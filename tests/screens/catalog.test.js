@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { launchAs, press, pressTab, typeText } from '../support/app';
+import { launchAs, openCustomer, press, pressTab, typeText } from '../support/app';
 import { createFakeServer, Problem } from '../support/fakeServer';
 import { buildCustomer, buildProduct, buildPromotion, getDate, REP } from '../support/fixtures';
 
@@ -68,4 +68,15 @@ test('customers can be found by tax ID', async () => {
 
   expect(screen.getByText('Kiosk')).toBeOnTheScreen();
   expect(screen.queryByText('Corner shop')).toBeNull();
+});
+
+test('a hidden screen shows the edits to a draft once it is shown again', async () => {
+  await launchAs(REP, createFakeServer());
+  await openCustomer();
+  await press('Order');
+  await press('Add Black tea');
+
+  await press('Back');
+
+  expect(screen.getByRole('button', { name: '1 product' })).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { createFakeDevice } from '../support/fakeDevice';
 import { createFakeServer, Problem } from '../support/fakeServer';
-import { buildCustomer, buildDocument, OTHER_REP, REP } from '../support/fixtures';
+import { buildCustomer, buildDocument, buildProduct, OTHER_REP, REP } from '../support/fixtures';
 import { flushPromises, launchServices, signInTo } from '../support/services';
 
 jest.useFakeTimers();
@@ -82,4 +82,15 @@ test('another user of the phone does not see a draft', async () => {
   await services.session.signOut();
 
   expect(getDrafts(await signInTo(services, OTHER_REP))).toEqual([]);
+});
+
+test('a priced draft takes the price that a refresh brings', async () => {
+  const { server, services, documents } = await startWithDraft();
+  const [draft] = getDrafts(services.getWorkspace());
+  documents.price(draft);
+  server.syncData.catalog = [buildProduct({ price: 6 })];
+
+  await services.getWorkspace().refresh();
+
+  expect(documents.price(draft).total).toBe(18);
 });
