@@ -56,6 +56,7 @@ const runOrExit = (programPath, args, env) => {
 const runExpoOrExit = (args) => runOrExit(EXPO_PATH, args, readDevEnvironment());
 
 module.exports = {
+  EXPO_PATH,
   PROJECT_ROOT,
   exitWithError,
   getVenvProgramPath,
