@@ -4,23 +4,24 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useWorkspace } from '../context/WorkspaceContext';
 import { isUnsent } from '../domain/outboxItems';
 import { useOutboxItems } from '../hooks/useFieldWork';
-import { useIsNarrow } from '../hooks/useIsNarrow';
 import { useSnapshot } from '../hooks/useSnapshot';
+import { estimateTextWidth } from '../styles/textWidth';
 import { sizes } from '../styles/theme';
+import { textVariants } from '../styles/typography';
 import Badge from './Badge';
 import { SYNC_STATE_STYLES } from './SyncStateBadge';
 import Touchable from './Touchable';
 
 // The rest of the header is for its title and Settings.
 const MAX_WIDTH_FRACTION = 0.42;
+const ICON_AND_PADDING_WIDTH = 32;
 
 /** The last sync time and the count of unsent items. It opens the outbox. */
 const SyncBadge = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { format } = useWorkspace();
-  const { width } = useWindowDimensions();
-  const isNarrow = useIsNarrow();
+  const { width, fontScale } = useWindowDimensions();
   const syncedAt = useSnapshot((state) => state.syncedAt);
   const unsentItems = useOutboxItems().filter(isUnsent);
 
@@ -31,16 +32,22 @@ const SyncBadge = () => {
   const countLabel = hasFailed ? t('syncBadge.notSent', { count }) : t('syncBadge.waiting', { count });
   const timeLabel = time ? t('syncBadge.syncedAt', { time }) : t('outbox.neverSynced');
   const label = count > 0 ? format.join(time, countLabel) : timeLabel;
-  // On a narrow screen, the icon stands for the words.
+  const maxWidth = width * MAX_WIDTH_FRACTION;
+  const labelWidth = estimateTextWidth(label, textVariants.captionStrong.fontSize * fontScale);
+  // Where the words do not fit on one line, the icon stands for them.
   const shortLabel = time ? format.join(time, count > 0 && format.number(count)) : t('syncState.pending');
 
   return (
     <Touchable
       aria-label={t('syncBadge.label', { status: label })}
       onPress={() => navigation.navigate('Outbox')}
-      style={[styles.target, { maxWidth: width * MAX_WIDTH_FRACTION }]}
+      style={[styles.target, { maxWidth }]}
     >
-      <Badge label={isNarrow ? shortLabel : label} numberOfLines={2} {...SYNC_STATE_STYLES[syncState]} />
+      <Badge
+        label={labelWidth + ICON_AND_PADDING_WIDTH > maxWidth ? shortLabel : label}
+        numberOfLines={2}
+        {...SYNC_STATE_STYLES[syncState]}
+      />
     </Touchable>
   );
 };

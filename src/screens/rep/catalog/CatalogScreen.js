@@ -9,9 +9,6 @@ import ProductGrid from './ProductGrid';
 import ProductTile from './ProductTile';
 import { useCatalogFilter } from './useCatalogFilter';
 
-// Without a stepper, two tiles fit the narrowest phone.
-const MIN_TILE_WIDTH = 134;
-
 const CatalogScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const catalogQuery = useSnapshotQuery('hasCatalog');
@@ -47,7 +44,6 @@ const CatalogScreen = ({ navigation }) => {
       <QueryView query={catalogQuery}>
         {() => (
           <ProductGrid
-            minTileWidth={MIN_TILE_WIDTH}
             catalogFilter={catalogFilter}
             renderProduct={renderProduct}
             empty={

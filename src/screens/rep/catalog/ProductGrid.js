@@ -24,9 +24,9 @@ const Cell = memo(function Cell({ product, columnCount }) {
   );
 });
 
-const CellList = memo(function CellList({ entries, empty, minTileWidth }) {
+const CellList = memo(function CellList({ entries, empty }) {
   const { refresh } = useWorkspace();
-  const columnCount = useColumnCount(minTileWidth);
+  const columnCount = useColumnCount(MIN_TILE_WIDTH);
 
   return (
     <FlatList
@@ -48,17 +48,13 @@ const CellList = memo(function CellList({ entries, empty, minTileWidth }) {
 });
 
 /** The entries that pass `catalogFilter`, as tiles. `empty` is shown when no product is offered at all. */
-const ProductGrid = ({ catalogFilter, renderProduct, empty, minTileWidth = MIN_TILE_WIDTH }) => {
+const ProductGrid = ({ catalogFilter, renderProduct, empty }) => {
   const { matchingEntries, offeredEntries, clear } = catalogFilter;
   const emptyState = offeredEntries.length > 0 ? <NoResults onClear={clear} /> : empty;
 
   return (
     <RenderProductContext.Provider value={renderProduct}>
-      <CellList
-        minTileWidth={minTileWidth}
-        entries={matchingEntries}
-        empty={matchingEntries.length === 0 ? emptyState : null}
-      />
+      <CellList entries={matchingEntries} empty={matchingEntries.length === 0 ? emptyState : null} />
     </RenderProductContext.Provider>
   );
 };
