@@ -104,7 +104,9 @@ const captureScreenshots = async () => {
   const previewDirectory = process.env.PREVIEW_DIRECTORY || path.join(PROJECT_ROOT, 'build/preview');
   if (!process.env.PREVIEW_DIRECTORY) runOrExit(process.execPath, ['scripts/buildPreview.js'], process.env);
   const flows = FLOWS.filter(({ scenes }) => Object.keys(scenes).some((name) => scenePattern.test(name)));
-  const browser = await chromium.launch(getLaunchOptions());
+  const browser = await chromium.launch({ ...getLaunchOptions(), handleSIGINT: false });
+  // Closing the browser fails the current flow, so the stack below is still stopped.
+  process.once('SIGINT', () => browser.close());
 
   for (const language of languages) {
     // The flows write to the server, so each language starts from new sample data.

@@ -152,7 +152,8 @@ const createDriver = ({ page, stack, language, country }) => {
     /** Passes each value of the matching responses through `reviver`, as `JSON.parse` does. */
     rewriteResponses: (pathPattern, reviver) =>
       stub(pathPattern, async (route) => {
-        const response = await route.fetch();
+        // The server may close an idle connection just as it is reused.
+        const response = await route.fetch({ maxRetries: 2 });
         await route.fulfill({ response, json: JSON.parse(await response.text(), reviver) });
       }),
     clearStubs: async () => {

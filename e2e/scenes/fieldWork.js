@@ -17,14 +17,17 @@ const scenes = {
     await app.press('cashPayment.record');
   },
   payment: (app) => app.press('cashPayment.overdue'),
-  'payment-confirmation': (app) => app.press('cashPayment.recordAmount'),
+  'payment-leave': (app) => app.press('common.back'),
+  'payment-confirmation': (app) => app.press('common.cancel', 'cashPayment.recordAmount'),
   receipt: async (app) => {
     await app.press('cashPayment.confirm');
     await app.waitForText('syncState.synced');
   },
   'receipt-pdf': (app) => app.press('receipt.share'),
+  'equipment-unfinished': (app) =>
+    app.press('common.done', 'customerCard.equipment', 'equipment.takePhotoOf', 'common.back'),
   equipment: async (app) => {
-    await app.press('common.done', 'customerCard.equipment', 'equipment.takePhotoOf');
+    await app.press('common.cancel');
     await app.select('equipment.condition.ok');
     await app.waitForText('equipment.checkedToday');
   },
@@ -40,14 +43,16 @@ const scenes = {
     await pressRouteStop(app, 2);
     await app.press('visit.start');
   },
+  'route-in-progress': (app) => app.press('common.back'),
   'receipt-failed': async (app) => {
+    await pressRouteStop(app, 2);
     await app.refuseRequests(/payments/, 422, { code: 'cash_cap_exceeded' });
     await app.press('customerCard.cash');
     await app.fill('cashPayment.amount', '250');
     await app.press('cashPayment.recordAmount', 'cashPayment.confirm');
     await app.waitForText('receipt.failedHint');
   },
-  'route-in-progress': (app) => app.press('common.done', 'common.back'),
+  'route-not-sent': (app) => app.press('common.done', 'common.back'),
   'visit-switch': async (app) => {
     await setOffline(app.page, true);
     await pressRouteStop(app, 3);

@@ -6,6 +6,7 @@ const LIST_FIELDS = ['items', 'route', 'customers', 'catalog', 'documents', 'pay
 const AMOUNT_FIELD_PATTERN = /(^price|^vat|^sales|^collections|balance|amount|total|limit|discount)$/i;
 // Takes an outlet's debt in Iraqi dinars to 10 digits.
 const AMOUNT_FACTOR = 2000;
+const CLOSED_OUTLET = { active: false, balance: -120, dueItems: [], equipment: [], monthlyPurchases: [] };
 
 const clearLists = (field, value) => (LIST_FIELDS.includes(field) ? [] : value);
 
@@ -60,6 +61,15 @@ const repScenes = {
   'reports-sales-empty': (app) => app.select('reports.view.sales'),
 };
 
+const closedOutletScenes = {
+  'customer-card-closed': async (app) => {
+    await app.rewriteResponses(/parts\/customers/, (field, value) => CLOSED_OUTLET[field] ?? value);
+    await app.signIn('rep');
+    await pressRouteStop(app, 0);
+  },
+  'equipment-empty': (app) => app.press('customerCard.equipment'),
+};
+
 const largeAmountScenes = {
   'large-account': async (app) => {
     await app.rewriteResponses(DATA_PATHS, enlargeAmounts);
@@ -92,5 +102,6 @@ const largeAmountScenes = {
 module.exports = [
   { name: 'owner states', scenes: ownerScenes },
   { name: 'representative states', scenes: repScenes },
+  { name: 'closed outlet', scenes: closedOutletScenes },
   { name: 'large amounts', country: 'IQ', scenes: largeAmountScenes },
 ];

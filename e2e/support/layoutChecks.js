@@ -21,8 +21,16 @@ const findTextFaults = () => {
     return false;
   };
 
+  // scrollWidth is rounded, and a fraction of a pixel is enough to bring an ellipsis.
+  const hasEllipsis = (element) => {
+    const range = new Range();
+    range.selectNodeContents(element);
+    const excess = range.getBoundingClientRect().width - element.getBoundingClientRect().width;
+    return getComputedStyle(element).whiteSpace === 'nowrap' && excess > 0.05;
+  };
+
   const describeFault = (element) => {
-    if (element.scrollWidth > element.clientWidth + 1) return 'truncated';
+    if (hasEllipsis(element)) return 'truncated';
     if (element.scrollHeight > element.clientHeight + 8) return 'truncated';
     if (isWordBroken(element.firstChild)) return 'broken word';
     return isOutsideContainer(element) ? 'overflowing' : null;
