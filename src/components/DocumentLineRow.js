@@ -19,7 +19,7 @@ import Text from './Text';
 const DocumentLineRow = ({ line, adjustment, unitsPerCase = 1, maxQty = MAX_QTY, onChangeQty }) => {
   const { t } = useTranslation();
   const { format } = useWorkspace();
-  const name = format.productName(line.name);
+  const name = line.name ? format.productName(line.name) : t('document.unknownProduct');
   const priceTerms = { price: format.amount(line.unitPrice), unit: format.unit(line.unit), qty: line.qty };
   const earlierTotal = adjustment?.old.lineTotal ?? addAmounts(line.lineTotal, line.discount);
 

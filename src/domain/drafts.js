@@ -28,8 +28,13 @@ export const setLineQuantity = (lines, productId, qty) => {
 
 export const copyLines = (document) => document.lines.map(({ productId, qty }) => ({ productId, qty }));
 
+// A draft outlives the catalog that it was made from, for example when the server is restored from a backup.
+const UNKNOWN_PRODUCT = { sku: '', name: null, unit: '', price: 0 };
+
+const getProduct = (snapshot, productId) => snapshot.productsById.get(productId) ?? UNKNOWN_PRODUCT;
+
 const describeLine = ({ productId, qty }, snapshot) => {
-  const { sku, name, unit } = snapshot.productsById.get(productId);
+  const { sku, name, unit } = getProduct(snapshot, productId);
   return { productId, qty, sku, name, unit };
 };
 
@@ -46,7 +51,7 @@ const priceReturnLines = (draft, context) => {
 };
 
 const priceLine = (line, draft, { snapshot, currency, today }) => {
-  const product = snapshot.productsById.get(line.productId);
+  const product = getProduct(snapshot, line.productId);
   const customer = snapshot.customersById.get(draft.outletId);
   const unitPrice = getCustomerPrice(product, customer, snapshot.pricesByList);
   const promotions = getPromotionsByProduct(snapshot.promotions, today).get(line.productId) ?? [];

@@ -210,3 +210,17 @@ test('a draft that the phone could not store says so', async () => {
 
   expect(screen.getByText('Draft not saved')).toBeOnTheScreen();
 });
+
+test('a draft whose product left the catalog still opens, and the line can be removed', async () => {
+  const server = createOrderServer();
+  const device = await launchAs(REP, server);
+  await buildOrder(1);
+  server.syncData.catalog = [];
+  await restartApp(device);
+  await pressTab('Documents');
+  await press('Corner shop');
+
+  await press('Remove Unknown product');
+
+  expect(screen.getByText('No products')).toBeOnTheScreen();
+});
