@@ -18,6 +18,7 @@ export const createDocuments = (dependencies) => {
   const { createId, getVisitId } = dependencies;
   /** `summaries` are the server's answers to this phone, which a refresh may not include yet. */
   const store = createStore({ drafts: {}, summaries: [], holds: [], sendingIds: [], unsavedIds: [] });
+  const approvingIds = new Set();
 
   const getDraft = (id) => store.getState().drafts[id];
   const getQuery = (id) => queryCache.getQuery(getDocumentQueryKey(id));
@@ -84,8 +85,13 @@ export const createDocuments = (dependencies) => {
     cacheStorage.write(HOLDS_KEY, store.getState().holds).catch(() => {});
   };
 
+  const isLocked = (id) =>
+    store.getState().sendingIds.includes(id) ||
+    approvingIds.has(id) ||
+    (!getDraft(id) && getSentDocument(id).status === 'approved');
+
   const editLines = (id, getLines) => {
-    if (store.getState().sendingIds.includes(id)) return;
+    if (isLocked(id)) return;
     const draft = getDraft(id) ?? reopenDocument(getSentDocument(id));
     const lines = getLines(draft.lines);
     if (lines.length > MAX_LINE_COUNT) {
@@ -250,6 +256,7 @@ export const createDocuments = (dependencies) => {
 
     approve: async (id) => {
       requireConnection();
+      approvingIds.add(id);
       try {
         return acceptDocument(
           await api.post(`/documents/${id}/approve`, { updatedAt: getSentDocument(id).updatedAt }),
@@ -257,6 +264,8 @@ export const createDocuments = (dependencies) => {
       } catch (error) {
         if (error.status === 409) await reloadDocument(id);
         throw error;
+      } finally {
+        approvingIds.delete(id);
       }
     },
 

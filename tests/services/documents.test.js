@@ -94,3 +94,26 @@ test('a priced draft takes the price that a refresh brings', async () => {
 
   expect(documents.price(draft).total).toBe(18);
 });
+
+test('an edit during an approval does not reopen the document', async () => {
+  const { server, services, documents, id } = await startWithDraft();
+  const document = await documents.send(id);
+  server.on('POST /documents/:id/approve', { ...document, status: 'approved' });
+
+  const approval = documents.approve(id);
+  documents.setQuantity(id, '1', 4);
+  await approval;
+
+  expect(getDrafts(services.getWorkspace())).toEqual([]);
+});
+
+test('an edit after an approval does not reopen the document', async () => {
+  const { server, services, documents, id } = await startWithDraft();
+  const document = await documents.send(id);
+  server.on('POST /documents/:id/approve', { ...document, status: 'approved' });
+  await documents.approve(id);
+
+  documents.setQuantity(id, '1', 4);
+
+  expect(getDrafts(services.getWorkspace())).toEqual([]);
+});
