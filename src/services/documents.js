@@ -207,6 +207,20 @@ export const createDocuments = (dependencies) => {
     return results;
   };
 
+  const withdrawDocument = async (id) => {
+    try {
+      acceptDocument(await api.delete(`/documents/${id}`));
+    } catch (error) {
+      // The draft's send never arrived.
+      if (error.status === 404 && getDraft(id)) return;
+      if (error.code !== 'document_locked') throw error;
+      // An approval whose answer was lost stands, so only the later edits can be discarded.
+      await reloadDocument(id);
+      await removeDraft(id);
+      throw new ApiError({ status: 409, code: 'document_approved', detail: error.message });
+    }
+  };
+
   return {
     store,
     price,
@@ -273,10 +287,7 @@ export const createDocuments = (dependencies) => {
     discard: async (id) => {
       if (getDraft(id)?.wasSent !== false) {
         requireConnection();
-        await api.delete(`/documents/${id}`).then(acceptDocument, (error) => {
-          // The send never arrived, or it was approved and only the later edits remain to discard.
-          if (!getDraft(id) || ![404, 409].includes(error.status)) throw error;
-        });
+        await withdrawDocument(id);
       }
       await removeDraft(id);
     },

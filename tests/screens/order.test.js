@@ -9,7 +9,7 @@ import {
   setOnline,
   typeText,
 } from '../support/app';
-import { createFakeServer } from '../support/fakeServer';
+import { createFakeServer, Problem } from '../support/fakeServer';
 import { buildCustomer, buildDocument, buildProduct, buildPromotion, REP } from '../support/fixtures';
 
 jest.useFakeTimers();
@@ -223,4 +223,25 @@ test('a draft whose product left the catalog still opens, and the line can be re
   await press('Remove Unknown product');
 
   expect(screen.getByText('No products')).toBeOnTheScreen();
+});
+
+test.each([
+  ['a confirmed order', async () => {}],
+  ['an edited order', () => press('More Black tea')],
+])('discarding %s that the server has as approved says that it stands', async (_, editOrder) => {
+  const server = createOrderServer();
+  await launchAs(REP, server);
+  await buildOrder(4);
+  await press('Send');
+  await editOrder();
+  const [{ body }] = server.getRequests('POST /documents');
+  server.on('DELETE /documents/:id', () => Promise.reject(new Problem(409, 'document_locked')));
+  server.on('GET /documents/:id', buildDocument(body, { status: 'approved' }));
+
+  await press('Discard');
+  fireEvent.press(screen.getAllByRole('button', { name: 'Discard' }).at(-1));
+  await advanceTime();
+
+  expect(screen.getByText(/Ask your office to cancel it/)).toBeOnTheScreen();
+  expect(screen.getByText('Approved')).toBeOnTheScreen();
 });
