@@ -115,7 +115,10 @@ export const createSession = ({ device, storage, connection }) => {
       // The server ends the old token before the new one arrives here.
       isChangingPassword = true;
       try {
-        const { token } = await store.getState().workspace.api.post('/auth/password', request);
+        const { workspace } = store.getState();
+        const { token } = await workspace.api.post('/auth/password', request);
+        // After a sign-out, `credentials` may be the next user's.
+        if (store.getState().workspace !== workspace) return;
         credentials.token = token;
         await device.secureStore.setItem(TOKEN_KEY, token);
       } finally {

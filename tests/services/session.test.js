@@ -1,0 +1,41 @@
+import { createFakeDevice } from '../support/fakeDevice';
+import { createFakeServer } from '../support/fakeServer';
+import { OTHER_REP, REP } from '../support/fixtures';
+import { launchServices, signInTo } from '../support/services';
+
+jest.useFakeTimers();
+
+/** `finishPasswordChange` delivers the server's answer, which holds a token of REP. */
+const signOutDuringPasswordChange = async () => {
+  const server = createFakeServer();
+  const device = createFakeDevice(server);
+  const services = await launchServices(device);
+  await signInTo(services, REP);
+  let resolveRequest = null;
+  server.on('POST /auth/password', () => new Promise((resolve) => (resolveRequest = resolve)));
+  const change = services.session.changePassword({ currentPassword: 'old', newPassword: 'new password' });
+  await services.session.signOut();
+
+  const finishPasswordChange = () => {
+    resolveRequest({ token: `token-${REP.id}` });
+    return change;
+  };
+  return { device, services, finishPasswordChange };
+};
+
+test('a password change that ends after sign-out stores no token', async () => {
+  const { device, finishPasswordChange } = await signOutDuringPasswordChange();
+
+  await finishPasswordChange();
+
+  expect([...device.secureStore.values]).toEqual([]);
+});
+
+test('a password change that ends after sign-out does not give its token to the next user', async () => {
+  const { services, finishPasswordChange } = await signOutDuringPasswordChange();
+  const { api } = await signInTo(services, OTHER_REP);
+
+  await finishPasswordChange();
+
+  expect(await api.get('/auth/me')).toMatchObject({ user: OTHER_REP });
+});
