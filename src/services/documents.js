@@ -106,16 +106,19 @@ export const createDocuments = (dependencies) => {
     saveInBackground({ ...draft, lines, updatedAt });
   };
 
+  const setSummaries = (summaries) => {
+    store.setState({ summaries });
+    // The next refresh brings the same summaries.
+    cacheStorage.write(SUMMARIES_KEY, summaries).catch(() => {});
+  };
+
   /** @param {import('../api/schema').components['schemas']['DocumentRead']} document */
   const acceptDocument = (document) => {
     const { lines, adjustments, serverNote, ...summary } = document;
     const otherSummaries = store.getState().summaries.filter(({ id }) => id !== document.id);
-    const summaries = [summary, ...otherSummaries].slice(0, MAX_LOCAL_SUMMARY_COUNT);
     recordHold(document);
     getQuery(document.id).setData(document);
-    store.setState({ summaries });
-    // The next refresh brings the same summaries.
-    cacheStorage.write(SUMMARIES_KEY, summaries).catch(() => {});
+    setSummaries([summary, ...otherSummaries].slice(0, MAX_LOCAL_SUMMARY_COUNT));
     return document;
   };
 
@@ -238,6 +241,11 @@ export const createDocuments = (dependencies) => {
         summaries: summaries ?? [],
         holds: holds ?? [],
       });
+    },
+
+    removeSummaries: (summaries) => {
+      if (summaries.length === 0) return;
+      setSummaries(store.getState().summaries.filter((summary) => !summaries.includes(summary)));
     },
 
     /** Returns the id of the customer's unsent draft of that type, or of a new one. */

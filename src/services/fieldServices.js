@@ -25,6 +25,15 @@ export const createFieldServices = (dependencies) => {
   });
   let snapshotLoading = null;
 
+  // A refresh supersedes the answers that came before it. Kept, they would show an old status again
+  // once the server no longer lists the document.
+  const refreshSnapshot = async () => {
+    const earlierSummaries = documents.store.getState().summaries;
+    const isRefreshed = await snapshot.refresh();
+    if (isRefreshed) documents.removeSummaries(earlierSummaries);
+    return isRefreshed;
+  };
+
   return {
     services: { snapshot, documents, outbox, visits, equipmentChecks },
 
@@ -37,7 +46,7 @@ export const createFieldServices = (dependencies) => {
 
     refresh: async () => {
       await snapshotLoading;
-      await outbox.flushAndRefresh(snapshot.refresh);
+      await outbox.flushAndRefresh(refreshSnapshot);
       await equipmentChecks.removeObsoletePhotos();
     },
 

@@ -117,3 +117,28 @@ test('an edit after an approval does not reopen the document', async () => {
 
   expect(getDrafts(services.getWorkspace())).toEqual([]);
 });
+
+test('a sent document that a later refresh does not list is dropped, also after a restart', async () => {
+  const { device, services, documents, id } = await startWithDraft();
+  await documents.send(id);
+
+  await services.getWorkspace().refresh();
+
+  await flushPromises();
+  device.setOnline(false);
+  const restartedWorkspace = (await launchServices(device)).getWorkspace();
+  expect(documents.store.getState().summaries).toEqual([]);
+  expect(restartedWorkspace.documents.store.getState().summaries).toEqual([]);
+});
+
+test('a document sent during a refresh stays listed', async () => {
+  const { server, services, documents, id } = await startWithDraft();
+  server.on('GET /sync/manifest', async () => {
+    await documents.send(id);
+    return { parts: [] };
+  });
+
+  await services.getWorkspace().refresh();
+
+  expect(documents.store.getState().summaries).toMatchObject([{ id }]);
+});
