@@ -248,10 +248,11 @@ export const createDocuments = (dependencies) => {
       setSummaries(store.getState().summaries.filter((summary) => !summaries.includes(summary)));
     },
 
-    /** Returns the id of the customer's unsent draft of that type, or of a new one. */
+    /** Returns the id of the customer's draft of that type, or of a new one. */
     openDraft: (type, customer) => {
       const draft = Object.values(store.getState().drafts).find(
-        (candidate) => candidate.type === type && candidate.outletId === customer.id && !candidate.wasSent,
+        (candidate) =>
+          candidate.type === type && candidate.outletId === customer.id && !isLocked(candidate.id),
       );
       if (draft) return saveInBackground({ ...draft, visitId: getVisitId(customer.id) ?? draft.visitId });
       return saveInBackground(createDraft({ type, outletId: customer.id, outletName: customer.name }, []));

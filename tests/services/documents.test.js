@@ -142,3 +142,19 @@ test('a document sent during a refresh stays listed', async () => {
 
   expect(documents.store.getState().summaries).toMatchObject([{ id }]);
 });
+
+test("a draft whose send failed is still the customer's draft", async () => {
+  const { server, documents, id } = await startWithDraft();
+  server.on('POST /documents', () => Promise.reject(new TypeError('connection lost')));
+  await expect(documents.send(id)).rejects.toMatchObject({ code: 'network' });
+
+  expect(documents.openDraft('order', buildCustomer())).toBe(id);
+});
+
+test("a draft that is being sent is not the customer's draft", async () => {
+  const { server, documents, id } = await startWithDraft();
+  server.on('POST /documents', () => new Promise(() => {}));
+  documents.send(id);
+
+  expect(documents.openDraft('order', buildCustomer())).not.toBe(id);
+});
