@@ -3,6 +3,13 @@ export const isAwaitingApproval = (document) =>
 
 export const isEditable = (document) => document.status === 'draft' || isAwaitingApproval(document);
 
+/** Changed lines come first, so that none is approved unseen at the end of a long order. */
+export const sortAdjustedLinesFirst = ({ lines, adjustments = [] }) => {
+  const adjustedIds = new Set(adjustments.map((adjustment) => adjustment.productId));
+  const isAdjusted = (line) => adjustedIds.has(line.productId);
+  return [...lines.filter(isAdjusted), ...lines.filter((line) => !isAdjusted(line))];
+};
+
 const isLaterVersion = (summary, otherSummary) => {
   const sentDifference = Date.parse(summary.sentAt) - Date.parse(otherSummary.sentAt);
   return sentDifference > 0 || (sentDifference === 0 && isAwaitingApproval(otherSummary));

@@ -1,6 +1,7 @@
 import { ApiError, isConnectionError } from '../api/client';
 import { MAX_LINE_COUNT } from '../config/limits';
 import { getToday } from '../domain/calendar';
+import { sortAdjustedLinesFirst } from '../domain/documents';
 import { copyLines, priceDraft, setLineQuantity } from '../domain/drafts';
 import { getHeldUnits, isSameVersion } from '../domain/returnables';
 import { sortBy } from '../utils/collections';
@@ -73,7 +74,9 @@ export const createDocuments = (dependencies) => {
   const reopenDocument = (document) => {
     const { id, type, outletId, outletName, visitId, updatedAt } = document;
     const draft = { id, type, outletId, outletName, visitId, updatedAt, wasSent: true };
-    return { ...draft, lines: copyLines(document), heldUnits: getHeldUnits(document) };
+    // In the order on screen, so that the edited row does not move away under the finger.
+    const lines = copyLines({ lines: sortAdjustedLinesFirst(document) });
+    return { ...draft, lines, heldUnits: getHeldUnits(document) };
   };
 
   /** See domain/returnables.js. A lost write only leaves the limit to the server. */

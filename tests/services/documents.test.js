@@ -158,3 +158,15 @@ test("a draft that is being sent is not the customer's draft", async () => {
 
   expect(documents.openDraft('order', buildCustomer())).not.toBe(id);
 });
+
+test('an edit keeps the adjusted lines first, where the editor showed them', async () => {
+  const { server, documents, id } = await startWithDraft();
+  const [line] = documents.price(documents.store.getState().drafts[id]).lines;
+  const fields = { lines: [line, { ...line, productId: '2' }], adjustments: [{ productId: '2' }] };
+  server.on('POST /documents', ({ body }) => buildDocument(body, { status: 'adjusted', ...fields }));
+  await documents.send(id);
+
+  documents.setQuantity(id, '2', 1);
+
+  expect(documents.store.getState().drafts[id].lines).toMatchObject([{ productId: '2' }, { productId: '1' }]);
+});

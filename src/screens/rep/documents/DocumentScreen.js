@@ -11,7 +11,7 @@ import Screen from '../../../components/Screen';
 import SummaryRow from '../../../components/SummaryRow';
 import { useDialog } from '../../../context/DialogContext';
 import { useWorkspace } from '../../../context/WorkspaceContext';
-import { isEditable } from '../../../domain/documents';
+import { isEditable, sortAdjustedLinesFirst } from '../../../domain/documents';
 import { getReceiptNumber } from '../../../domain/receiptNumber';
 import { getReturnable } from '../../../domain/returnables';
 import { useCustomer } from '../../../hooks/useCustomers';
@@ -86,14 +86,10 @@ const DocumentScreen = ({ navigation, route }) => {
       );
     };
 
-    // Changed lines come first, so that none is approved unseen at the end of a long order.
-    const changedLines = document.lines.filter((line) => adjustments.has(line.productId));
-    const unchangedLines = document.lines.filter((line) => !adjustments.has(line.productId));
-
     return (
       <CardList
         header={<DocumentBanners document={document} customer={customer} />}
-        sections={[{ key: 'lines', items: [...droppedLines, ...changedLines, ...unchangedLines] }]}
+        sections={[{ key: 'lines', items: [...droppedLines, ...sortAdjustedLinesFirst(document)] }]}
         getKey={getProductId}
         renderItem={renderLine}
         empty={
