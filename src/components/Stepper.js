@@ -14,17 +14,17 @@ const Stepper = ({ name, value, max = MAX_QTY, onChange, style }) => {
   const { t, format } = useWorkspace();
   const { haptics } = useDevice();
   // An emptied field is shown as typed, but does not change the quantity.
-  const [isEmptied, setIsEmptied] = useState(false);
+  const [emptiedValue, setEmptiedValue] = useState(null);
 
   const handleStep = (step) => {
     haptics.playTap();
-    setIsEmptied(false);
+    setEmptiedValue(null);
     onChange(Math.min(value + step, Math.max(max, 0)));
   };
 
   const handleChangeText = (text) => {
     const qty = parseQuantityInput(text);
-    setIsEmptied(text === '' || qty === 0);
+    setEmptiedValue(text === '' || qty === 0 ? value : null);
     if (qty >= 1) onChange(Math.min(qty, max));
   };
 
@@ -44,9 +44,9 @@ const Stepper = ({ name, value, max = MAX_QTY, onChange, style }) => {
         aria-label={t('stepper.quantity', { name })}
         inputMode="numeric"
         selectTextOnFocus
-        value={isEmptied ? '' : localizeDigits(value, format.language)}
+        value={emptiedValue === value ? '' : localizeDigits(value, format.language)}
         onChangeText={handleChangeText}
-        onBlur={() => setIsEmptied(false)}
+        onBlur={() => setEmptiedValue(null)}
       />
       <IconButton
         icon="add"

@@ -245,3 +245,13 @@ test.each([
   expect(screen.getByText(/Ask your office to cancel it/)).toBeOnTheScreen();
   expect(screen.getByText('Approved')).toBeOnTheScreen();
 });
+
+test('adding a case to an emptied quantity field shows the new quantity', async () => {
+  await launchAs(REP, createOrderServer({ catalog: [buildProduct({ unitsPerCase: 3 })] }));
+  await buildOrder(4);
+  await typeText('Quantity of Black tea', '');
+
+  await press('Add a case of Black tea');
+
+  expect(screen.getByLabelText('Quantity of Black tea')).toHaveDisplayValue('7');
+});
