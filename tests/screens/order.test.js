@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { sleep } from '../../src/utils/async';
 import {
   advanceTime,
   launchAs,
@@ -254,4 +255,23 @@ test('adding a case to an emptied quantity field shows the new quantity', async 
   await press('Add a case of Black tea');
 
   expect(screen.getByLabelText('Quantity of Black tea')).toHaveDisplayValue('7');
+});
+
+test('a discard that ends after the user left the editor closes no other screen', async () => {
+  const server = createOrderServer();
+  await launchAs(REP, server);
+  await buildOrder(4);
+  await press('Send');
+  const [{ body }] = server.getRequests('POST /documents');
+  server.on('DELETE /documents/:id', () =>
+    sleep(5_000).then(() => buildDocument(body, { status: 'rejected' })),
+  );
+  await press('Discard');
+  fireEvent.press(screen.getAllByRole('button', { name: 'Discard' }).at(-1));
+  await advanceTime();
+
+  await press('Back');
+  await advanceTime(5_000);
+
+  expect(screen.getByRole('button', { name: 'Order' })).toBeOnTheScreen();
 });

@@ -32,7 +32,7 @@ const ChangePasswordScreen = ({ navigation }) => {
       return;
     }
     device.haptics.playSuccess();
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
     dialog.inform({
       icon: 'checkmark',
       tone: 'success',

@@ -62,7 +62,8 @@ const DocumentScreen = ({ navigation, route }) => {
     });
     if (!isConfirmed) return;
     await documents.discard(documentId).then(
-      () => navigation.goBack(),
+      // After the user has left, `goBack` would close whichever screen is on top.
+      () => navigation.isFocused() && navigation.goBack(),
       (error) => dialog.showError(error, t('document.notDiscarded')),
     );
   };
