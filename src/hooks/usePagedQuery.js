@@ -9,6 +9,7 @@ export const usePagedQuery = (key, path, parameters, options) => {
   const { api } = useWorkspace();
 
   const appendNextPage = async (list) => {
+    if (!list.nextCursor) return list;
     const page = await api.get(path, { ...parameters, limit: PAGE_SIZE, cursor: list.nextCursor });
     return { ...list, items: [...list.items, ...page.items], nextCursor: page.nextCursor };
   };
@@ -25,7 +26,7 @@ export const usePagedQuery = (key, path, parameters, options) => {
   const result = useQuery(key, fetchList, options);
 
   const [loadMore, isLoadingMore] = useGuardedAction(async () => {
-    if (result.data?.nextCursor && !result.isFetching) await result.query.extend(appendNextPage);
+    if (result.data?.nextCursor) await result.query.extend(appendNextPage);
   });
 
   return { ...result, loadMore, isLoadingMore };

@@ -27,6 +27,7 @@ export const createQueryCache = ({ storage }) => {
     const store = createStore({ data: undefined, updatedAt: null, error: null, isFetching: false });
     let lastRequestId = 0;
     let lastFetchData = null;
+    let lastLoad = null;
     let shownCount = 0;
 
     // A failed read or write of the cache loses nothing: the server still has the data.
@@ -53,16 +54,26 @@ export const createQueryCache = ({ storage }) => {
       }
     };
 
+    /** Never rejects: a failure becomes the state's `error`, beside any earlier `data`. */
+    const load = (fetchData) => {
+      lastFetchData = fetchData;
+      lastLoad = runRequest(fetchData, Date.now);
+      return lastLoad;
+    };
+
     return {
       store,
       setData,
-      /** Never rejects: a failure becomes the state's `error`, beside any earlier `data`. */
-      load: (fetchData) => {
-        lastFetchData = fetchData;
-        return runRequest(fetchData, Date.now);
+      load,
+      /** Like `load`, for a further page: it follows any load, and the data stays as old as its first page. */
+      extend: async (fetchData) => {
+        let awaitedLoad = null;
+        while (awaitedLoad !== lastLoad) {
+          awaitedLoad = lastLoad;
+          await awaitedLoad;
+        }
+        await runRequest(fetchData, () => store.getState().updatedAt);
       },
-      /** Like `load`, for a further page: the data stays as old as its first page. */
-      extend: (fetchData) => runRequest(fetchData, () => store.getState().updatedAt),
       /** Returns the function that undoes it. */
       markShown: () => {
         shownCount += 1;
@@ -75,7 +86,7 @@ export const createQueryCache = ({ storage }) => {
         const { isFetching, updatedAt } = store.getState();
         return shownCount > 0 && (isFetching || Math.abs(Date.now() - updatedAt) < SHARED_REQUEST_MS);
       },
-      reloadIfShown: () => (shownCount > 0 ? runRequest(lastFetchData, Date.now) : undefined),
+      reloadIfShown: () => (shownCount > 0 ? load(lastFetchData) : undefined),
     };
   };
 

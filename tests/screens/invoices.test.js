@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { sleep } from '../../src/utils/async';
 import { advanceTime, launchAs, press, pressTab, restartApp, setOnline, typeText } from '../support/app';
 import { Problem } from '../support/fakeServer';
 import { buildOutlet, getDate, OWNER } from '../support/fixtures';
@@ -78,6 +79,20 @@ describe('the list', () => {
     const { server } = await openInvoices({ invoices });
 
     await scrollToEnd('INV-0');
+
+    expect(server.getRequests('GET /invoices').at(-1).query.cursor).toBe('40');
+  });
+
+  test('loads the next page when its end is reached during a refresh', async () => {
+    const invoices = Array.from({ length: 41 }, (_, index) => buildInvoice({ id: String(index) }));
+    const { server, device } = await openInvoices({ invoices });
+    const serverFetch = server.fetch;
+    server.fetch = (url, options) => sleep(2_000).then(() => serverFetch(url, options));
+    device.foreground();
+    await advanceTime();
+
+    await scrollToEnd('INV-0');
+    await advanceTime(5_000);
 
     expect(server.getRequests('GET /invoices').at(-1).query.cursor).toBe('40');
   });
