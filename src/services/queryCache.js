@@ -86,6 +86,7 @@ export const createQueryCache = ({ storage }) => {
         const { isFetching, updatedAt } = store.getState();
         return shownCount > 0 && (isFetching || Math.abs(Date.now() - updatedAt) < SHARED_REQUEST_MS);
       },
+      getErrorIfShown: () => (shownCount > 0 ? store.getState().error : null),
       reloadIfShown: () => (shownCount > 0 ? load(lastFetchData) : undefined),
     };
   };
@@ -103,6 +104,7 @@ export const createQueryCache = ({ storage }) => {
       if (!queries.has(key)) addQuery(key, isStored);
       return queries.get(key);
     },
+    findShownError: () => [...queries.values()].map((query) => query.getErrorIfShown()).find(Boolean),
     reloadShownQueries: () => Promise.all([...queries.values()].map((query) => query.reloadIfShown())),
   };
 };

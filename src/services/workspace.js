@@ -53,7 +53,7 @@ export const createWorkspace = (dependencies) => {
     forceSync: async () => {
       await fieldServices?.retryFailedItems();
       const [profileError] = await Promise.all([refreshProfile(), refresh()]);
-      return profileError ?? fieldServices?.getSyncError() ?? null;
+      return profileError ?? fieldServices?.getSyncError() ?? queryCache.findShownError() ?? null;
     },
 
     start: async () => {
