@@ -1,7 +1,7 @@
 import { ApiError, isConnectionError } from '../api/client';
 import { MAX_LINE_COUNT } from '../config/limits';
 import { getToday } from '../domain/calendar';
-import { sortAdjustedLinesFirst } from '../domain/documents';
+import { isAwaitingApproval, sortAdjustedLinesFirst } from '../domain/documents';
 import { copyLines, priceDraft, setLineQuantity } from '../domain/drafts';
 import { getHeldUnits, isSameVersion } from '../domain/returnables';
 import { sortBy } from '../utils/collections';
@@ -246,9 +246,14 @@ export const createDocuments = (dependencies) => {
       });
     },
 
-    removeSummaries: (summaries) => {
-      if (summaries.length === 0) return;
-      setSummaries(store.getState().summaries.filter((summary) => !summaries.includes(summary)));
+    /** Call after a refresh, with the summaries from before it. An unlisted one can no longer be approved. */
+    removeSupersededSummaries: (earlierSummaries) => {
+      const syncedIds = new Set(snapshot.store.getState().documents.map(({ id }) => id));
+      const superseded = earlierSummaries.filter(
+        (summary) => syncedIds.has(summary.id) || isAwaitingApproval(summary),
+      );
+      if (superseded.length === 0) return;
+      setSummaries(store.getState().summaries.filter((summary) => !superseded.includes(summary)));
     },
 
     /** Returns the id of the customer's draft of that type, or of a new one. */

@@ -30,7 +30,7 @@ export const createFieldServices = (dependencies) => {
   const refreshSnapshot = async () => {
     const earlierSummaries = documents.store.getState().summaries;
     const isRefreshed = await snapshot.refresh();
-    if (isRefreshed) documents.removeSummaries(earlierSummaries);
+    if (isRefreshed) documents.removeSupersededSummaries(earlierSummaries);
     return isRefreshed;
   };
 

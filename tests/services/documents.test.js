@@ -118,7 +118,7 @@ test('an edit after an approval does not reopen the document', async () => {
   expect(getDrafts(services.getWorkspace())).toEqual([]);
 });
 
-test('a sent document that a later refresh does not list is dropped, also after a restart', async () => {
+test('an unapproved document that a later refresh does not list is dropped, also after a restart', async () => {
   const { device, services, documents, id } = await startWithDraft();
   await documents.send(id);
 
