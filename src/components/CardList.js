@@ -96,7 +96,7 @@ const CardList = ({
       }
       onEndReached={paging?.loadMore}
       refreshControl={useRefreshControl(onRefresh)}
-      windowSize={7}
+      windowSize={5}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, columnCount === 1 && readableColumn]}
     />
