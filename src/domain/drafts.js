@@ -26,6 +26,14 @@ export const setLineQuantity = (lines, productId, qty) => {
     : [...lines, { productId, qty }];
 };
 
+/** The units of `lines` beyond those of `otherLines`. */
+export const subtractLines = (lines, otherLines) => {
+  const otherQuantities = new Map(otherLines.map((line) => [line.productId, line.qty]));
+  return lines
+    .map(({ productId, qty }) => ({ productId, qty: qty - (otherQuantities.get(productId) ?? 0) }))
+    .filter((line) => line.qty > 0);
+};
+
 export const copyLines = (document) => document.lines.map(({ productId, qty }) => ({ productId, qty }));
 
 // A draft outlives the catalog that it was made from, for example when the server is restored from a backup.

@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDialog } from '../context/DialogContext';
 import { useWorkspace } from '../context/WorkspaceContext';
-import { getDocumentQueryKey } from '../services/documents';
+import { getDocumentQueryKey } from '../services/sentDocuments';
 import { useFocusedStore } from './useFocusedStore';
 import { useQuery } from './useQuery';
 import { useSnapshotQuery } from './useSnapshot';

@@ -1,59 +1,31 @@
 import { ApiError, isConnectionError } from '../api/client';
 import { MAX_LINE_COUNT } from '../config/limits';
 import { getToday } from '../domain/calendar';
-import { isAwaitingApproval, sortAdjustedLinesFirst } from '../domain/documents';
-import { copyLines, priceDraft, setLineQuantity } from '../domain/drafts';
-import { getHeldUnits, isSameVersion } from '../domain/returnables';
+import { sortAdjustedLinesFirst } from '../domain/documents';
+import { copyLines, priceDraft, setLineQuantity, subtractLines } from '../domain/drafts';
+import { getHeldUnits } from '../domain/returnables';
 import { sortBy } from '../utils/collections';
 import { createStore } from '../utils/store';
-
-const SUMMARIES_KEY = 'documentSummaries';
-const HOLDS_KEY = 'returnHolds';
-const MAX_LOCAL_SUMMARY_COUNT = 100;
-
-export const getDocumentQueryKey = (id) => ['document', id];
+import { createDraftStore } from './draftStore';
+import { createSentDocuments } from './sentDocuments';
 
 /** Orders and returns. A draft lives only on this phone, and hides the server's document of the same id. */
 export const createDocuments = (dependencies) => {
-  const { api, company, connection, snapshot, queryCache, draftStorage, cacheStorage } = dependencies;
-  const { createId, getVisitId } = dependencies;
-  /** `summaries` are the server's answers to this phone, which a refresh may not include yet. */
-  const store = createStore({ drafts: {}, summaries: [], holds: [], sendingIds: [], unsavedIds: [] });
+  const { api, company, connection, snapshot, createId, getVisitId } = dependencies;
+  const store = createStore({ drafts: {}, unsavedIds: [], sendingIds: [], summaries: [], holds: [] });
+  const { loadDrafts, getDraft, saveDraft, saveInBackground, removeDraft } = createDraftStore({
+    ...dependencies,
+    store,
+  });
+  const {
+    loadSummaries,
+    getSentDocument,
+    acceptDocument,
+    reloadDocument,
+    recordHold,
+    removeSupersededSummaries,
+  } = createSentDocuments({ ...dependencies, store });
   const approvingIds = new Set();
-
-  const getDraft = (id) => store.getState().drafts[id];
-  const getQuery = (id) => queryCache.getQuery(getDocumentQueryKey(id));
-  const getSentDocument = (id) => getQuery(id).store.getState().data;
-
-  const setMembership = (listName, id, isMember) => {
-    const ids = store.getState()[listName];
-    if (ids.includes(id) === isMember) return;
-    store.setState({ [listName]: isMember ? [...ids, id] : ids.filter((otherId) => otherId !== id) });
-  };
-
-  const saveDraft = async (draft) => {
-    store.setState({ drafts: { ...store.getState().drafts, [draft.id]: draft } });
-    try {
-      const isWorthKeeping = draft.lines.length > 0 || draft.wasSent;
-      await (isWorthKeeping ? draftStorage.write(draft.id, draft) : draftStorage.remove(draft.id));
-      setMembership('unsavedIds', draft.id, false);
-    } catch (error) {
-      setMembership('unsavedIds', draft.id, true);
-      throw error;
-    }
-  };
-
-  /** A failure shows in `unsavedIds`, and the next edit writes the whole draft again. */
-  const saveInBackground = (draft) => {
-    saveDraft(draft).catch(() => {});
-    return draft.id;
-  };
-
-  const removeDraft = (id) => {
-    const { [id]: _, ...drafts } = store.getState().drafts;
-    store.setState({ drafts });
-    return draftStorage.remove(id);
-  };
 
   const createDraft = ({ type, outletId, outletName }, lines) => {
     const updatedAt = new Date().toISOString();
@@ -79,15 +51,6 @@ export const createDocuments = (dependencies) => {
     return { ...draft, lines, heldUnits: getHeldUnits(document) };
   };
 
-  /** See domain/returnables.js. A lost write only leaves the limit to the server. */
-  const recordHold = (document) => {
-    if (document.type !== 'return') return;
-    const hold = { id: document.id, updatedAt: document.updatedAt, units: getHeldUnits(document) };
-    const otherHolds = store.getState().holds.filter((otherHold) => !isSameVersion(otherHold, hold));
-    store.setState({ holds: [hold, ...otherHolds].slice(0, MAX_LOCAL_SUMMARY_COUNT) });
-    cacheStorage.write(HOLDS_KEY, store.getState().holds).catch(() => {});
-  };
-
   const isLocked = (id) =>
     store.getState().sendingIds.includes(id) ||
     approvingIds.has(id) ||
@@ -108,24 +71,6 @@ export const createDocuments = (dependencies) => {
     const updatedAt = new Date(Math.max(Date.now(), Date.parse(draft.updatedAt) + 1)).toISOString();
     saveInBackground({ ...draft, lines, updatedAt });
   };
-
-  const setSummaries = (summaries) => {
-    store.setState({ summaries });
-    // The next refresh brings the same summaries.
-    cacheStorage.write(SUMMARIES_KEY, summaries).catch(() => {});
-  };
-
-  /** @param {import('../api/schema').components['schemas']['DocumentRead']} document */
-  const acceptDocument = (document) => {
-    const { lines, adjustments, serverNote, ...summary } = document;
-    const otherSummaries = store.getState().summaries.filter(({ id }) => id !== document.id);
-    recordHold(document);
-    getQuery(document.id).setData(document);
-    setSummaries([summary, ...otherSummaries].slice(0, MAX_LOCAL_SUMMARY_COUNT));
-    return document;
-  };
-
-  const reloadDocument = async (id) => acceptDocument(await api.get(`/documents/${id}`));
 
   const requireConnection = () => {
     if (!connection.getState().isOnline)
@@ -166,10 +111,10 @@ export const createDocuments = (dependencies) => {
     });
   };
 
-  /** An approval whose answer was lost has locked the document, so the later edits move to a new draft. */
+  /** An approval whose answer was lost has locked the document, so the units added since move to a new draft. */
   const detachFromApproved = async (draft) => {
-    await reloadDocument(draft.id);
-    await saveDraft(createDraft(draft, copyLines(draft)));
+    const approvedDocument = await reloadDocument(draft.id);
+    await saveDraft(createDraft(draft, subtractLines(draft.lines, approvedDocument.lines)));
     await removeDraft(draft.id);
   };
 
@@ -177,7 +122,7 @@ export const createDocuments = (dependencies) => {
   const send = async (id) => {
     requireConnection();
     const draft = getDraft(id);
-    setMembership('sendingIds', id, true);
+    store.setState({ sendingIds: [...store.getState().sendingIds, id] });
     try {
       const document = acceptDocument(await postDraft(draft));
       await removeDraft(id);
@@ -186,7 +131,7 @@ export const createDocuments = (dependencies) => {
       if (error.code === 'document_locked') await detachFromApproved(draft);
       throw error;
     } finally {
-      setMembership('sendingIds', id, false);
+      store.setState({ sendingIds: store.getState().sendingIds.filter((otherId) => otherId !== id) });
     }
   };
 
@@ -232,29 +177,8 @@ export const createDocuments = (dependencies) => {
     price,
     send,
     sendAll,
-
-    load: async () => {
-      const [drafts, summaries, holds] = await Promise.all([
-        draftStorage.readAll(),
-        cacheStorage.read(SUMMARIES_KEY),
-        cacheStorage.read(HOLDS_KEY),
-      ]);
-      store.setState({
-        drafts: Object.fromEntries(drafts.map((draft) => [draft.id, draft])),
-        summaries: summaries ?? [],
-        holds: holds ?? [],
-      });
-    },
-
-    /** Call after a refresh, with the summaries from before it. An unlisted one can no longer be approved. */
-    removeSupersededSummaries: (earlierSummaries) => {
-      const syncedIds = new Set(snapshot.store.getState().documents.map(({ id }) => id));
-      const superseded = earlierSummaries.filter(
-        (summary) => syncedIds.has(summary.id) || isAwaitingApproval(summary),
-      );
-      if (superseded.length === 0) return;
-      setSummaries(store.getState().summaries.filter((summary) => !superseded.includes(summary)));
-    },
+    removeSupersededSummaries,
+    load: () => Promise.all([loadDrafts(), loadSummaries()]),
 
     /** Returns the id of the customer's draft of that type, or of a new one. */
     openDraft: (type, customer) => {

@@ -56,7 +56,7 @@ test('an edit is later than the version before it, even if the clock was set bac
   expect(second).toBeGreaterThan(first);
 });
 
-test('edits to a document that turns out to be approved move to a new draft', async () => {
+test('only the units added to a document that turns out to be approved move to a new draft', async () => {
   const { server, services, documents, id } = await startWithDraft();
   const document = await documents.send(id);
   documents.setQuantity(id, '1', 4);
@@ -65,7 +65,7 @@ test('edits to a document that turns out to be approved move to a new draft', as
 
   await expect(documents.send(id)).rejects.toMatchObject({ code: 'document_locked' });
 
-  expect(getDrafts(services.getWorkspace())).toMatchObject([{ wasSent: false, lines: [{ qty: 4 }] }]);
+  expect(getDrafts(services.getWorkspace())).toMatchObject([{ wasSent: false, lines: [{ qty: 1 }] }]);
 });
 
 test('a draft survives sign-out', async () => {

@@ -8,7 +8,7 @@ import Screen from '../../../components/Screen';
 import { useWorkspace } from '../../../context/WorkspaceContext';
 import { getReceiptNumber } from '../../../domain/receiptNumber';
 import { useQuery } from '../../../hooks/useQuery';
-import { getDocumentQueryKey } from '../../../services/documents';
+import { getDocumentQueryKey } from '../../../services/sentDocuments';
 
 const getProductId = (line) => line.productId;
 
