@@ -73,6 +73,9 @@ export const createPreviewDevice = ({ apiUrl }) => {
     },
     pdf: {
       readFontBase64,
+      deleteSharedFiles: async () => {
+        preview.sharedPdfs = [];
+      },
       share: async (pdf) => {
         preview.sharedPdfs.push(pdf);
         if (!navigator.webdriver)

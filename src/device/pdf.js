@@ -1,5 +1,5 @@
 import { Asset } from 'expo-asset';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import * as Print from 'expo-print';
 import * as Sharing from 'expo-sharing';
 
@@ -15,6 +15,8 @@ const PRINT_OPTIONS = {
   textZoom: 100,
 };
 
+const getPdfDirectory = () => new Directory(Paths.cache, 'pdfs');
+
 export const pdf = {
   /** expo-print has no base URL on Android, so a template embeds its fonts. */
   readFontBase64: async (fontAsset) => {
@@ -25,7 +27,8 @@ export const pdf = {
   /** Prints `html` to a PDF named `fileName`, and opens the share sheet. */
   share: async ({ html, fileName }) => {
     const { uri } = await Print.printToFileAsync({ html, ...PRINT_OPTIONS });
-    const namedFile = new File(Paths.cache, fileName);
+    getPdfDirectory().create({ idempotent: true });
+    const namedFile = new File(getPdfDirectory(), fileName);
     await new File(uri).move(namedFile, { overwrite: true });
     try {
       await Sharing.shareAsync(namedFile.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
@@ -33,5 +36,11 @@ export const pdf = {
       // Android refuses a second share sheet while the first is open, which is no failure to the user.
       if (error.code !== 'ERR_SHARING_IN_PROGRESS') throw error;
     }
+  },
+
+  /** The receiving app reads a file after the share sheet closes, so files stay until sign-out. */
+  deleteSharedFiles: async () => {
+    const directory = getPdfDirectory();
+    if (directory.exists) directory.delete();
   },
 };

@@ -25,6 +25,7 @@ export const createSession = ({ device, storage, connection }) => {
       device.secureStore.removeItem(TOKEN_KEY),
       storage.remove(PROFILE_KEY),
       device.notifications.replaceScheduled([]),
+      device.pdf.deleteSharedFiles(),
     ]);
   };
 

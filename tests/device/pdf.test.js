@@ -37,7 +37,7 @@ test('the page is A4 with margins, whatever the font size of the phone', async (
 test('the share sheet gets a PDF under its own name', async () => {
   await share();
 
-  expect(Sharing.shareAsync).toHaveBeenCalledWith('file:///cache/INV-1.pdf', {
+  expect(Sharing.shareAsync).toHaveBeenCalledWith('file:///cache/pdfs/INV-1.pdf', {
     mimeType: 'application/pdf',
     UTI: 'com.adobe.pdf',
   });
@@ -47,7 +47,7 @@ test('sharing a name again replaces the file', async () => {
   await share();
   await share({ html: 'second' });
 
-  expect([...files]).toEqual([['file:///cache/INV-1.pdf', 'second']]);
+  expect([...files]).toEqual([['file:///cache/pdfs/INV-1.pdf', 'second']]);
 });
 
 test('a share while the sheet is already open is not an error', async () => {
@@ -68,4 +68,12 @@ test('a font is read from its local copy, since an Android resource has no file 
   Asset.fromModule.mockReturnValue({ uri: 'raw_font', downloadAsync: async () => ({ localUri }) });
 
   expect(await pdf.readFontBase64(1)).toBe('Zm9udA==');
+});
+
+test('the shared files can be deleted', async () => {
+  await share();
+
+  await pdf.deleteSharedFiles();
+
+  expect([...files]).toEqual([]);
 });

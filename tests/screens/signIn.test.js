@@ -96,6 +96,14 @@ test('sign-out leaves nothing of the account on the phone', async () => {
   expect([...device.storage.values, ...device.secureStore.values]).toEqual([]);
 });
 
+test('sign-out deletes the shared PDFs', async () => {
+  const device = await launchAs(OWNER, createOwnerServer());
+
+  await signOut();
+
+  expect(device.pdf.deleteSharedFiles).toHaveBeenCalled();
+});
+
 describe('change password', () => {
   const changePassword = async (server, repeatedPassword = 'new password') => {
     const device = await launchAs(OWNER, server);

@@ -74,7 +74,7 @@ export const createFakeDevice = (server) => {
       },
     },
     notifications: { requestPermission: resolveTo(true), replaceScheduled: resolveTo() },
-    pdf: { readFontBase64: resolveTo('Zm9udA=='), share: resolveTo() },
+    pdf: { readFontBase64: resolveTo('Zm9udA=='), share: resolveTo(), deleteSharedFiles: resolveTo() },
 
     sockets,
     foreground: foregroundEvents.emit,

@@ -10,6 +10,15 @@ class Path {
 }
 
 export class Directory extends Path {
+  get exists() {
+    return directories.has(this.uri);
+  }
+
+  delete() {
+    [...files.keys()].filter((uri) => uri.startsWith(`${this.uri}/`)).forEach((uri) => files.delete(uri));
+    directories.delete(this.uri);
+  }
+
   create({ idempotent } = {}) {
     if (directories.has(this.uri) && !idempotent) throw new Error(`directory ${this.uri} exists`);
     directories.add(this.uri);
