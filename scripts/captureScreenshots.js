@@ -12,7 +12,7 @@ const { findTextFaults } = require('../e2e/support/layoutChecks');
 const { startStack } = require('../e2e/support/stack');
 
 const COUNTRIES_BY_LANGUAGE = { en: 'AZ', az: 'AZ', ru: 'AZ', tr: 'TR', ka: 'GE', ar: 'IQ', ckb: 'IQ' };
-const HEIGHTS_BY_WIDTH = { 320: 640, 390: 844, 820: 1180 };
+const HEIGHTS_BY_WIDTH = { 320: 640, 360: 760, 390: 844, 820: 1180 };
 const ACTION_TIMEOUT_MS = 15_000;
 
 const { values: options } = parseArgs({

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
+import IconDisc from '../../components/IconDisc';
 import ListRow from '../../components/ListRow';
 import RowGroup from '../../components/RowGroup';
 import Screen from '../../components/Screen';
@@ -72,7 +73,7 @@ const SettingsScreen = ({ navigation }) => {
             onPress={() => navigation.navigate('ChangePassword')}
           />
           <ListRow
-            icon="sync-outline"
+            leading={<IconDisc name="sync-outline" />}
             title={t('settings.forceSync')}
             subtitle={user.role === 'rep' ? t('settings.forceSyncRepHint') : t('settings.forceSyncOwnerHint')}
             trailing={

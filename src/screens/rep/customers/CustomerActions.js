@@ -13,6 +13,7 @@ const CustomerActions = ({ customer }) => {
   const navigation = useNavigation();
   const { documents } = useWorkspace();
   const isNarrow = useIsNarrow();
+  const pairStyle = [styles.pair, isNarrow && styles.fullWidth];
 
   const openPicker = (type) =>
     navigation.navigate('ProductPicker', { documentId: documents.openDraft(type, customer) });
@@ -34,38 +35,45 @@ const CustomerActions = ({ customer }) => {
 
   return (
     <View style={styles.actions}>
-      {renderAction({
-        label: t('document.type.order'),
-        icon: 'cart-outline',
-        tone: 'primary',
-        isDisabled: !customer.active,
-        onPress: () => openPicker('order'),
-      })}
-      {renderAction({
-        label: t('customerCard.cash'),
-        icon: 'cash-outline',
-        tone: 'success',
-        onPress: () => openScreen('Payment'),
-      })}
-      {renderAction({
-        label: t('document.type.return'),
-        icon: 'arrow-undo-outline',
-        tone: 'warning',
-        isDisabled: !customer.active,
-        onPress: () => openPicker('return'),
-      })}
-      {renderAction({
-        label: t('customerCard.equipment'),
-        icon: 'camera-outline',
-        tone: 'neutral',
-        onPress: () => openScreen('Equipment'),
-      })}
+      <View style={pairStyle}>
+        {renderAction({
+          label: t('document.type.order'),
+          icon: 'cart-outline',
+          tone: 'primary',
+          isDisabled: !customer.active,
+          onPress: () => openPicker('order'),
+        })}
+        {renderAction({
+          label: t('customerCard.cash'),
+          icon: 'cash-outline',
+          tone: 'success',
+          onPress: () => openScreen('Payment'),
+        })}
+      </View>
+      <View style={pairStyle}>
+        {renderAction({
+          label: t('document.type.return'),
+          icon: 'arrow-undo-outline',
+          tone: 'warning',
+          isDisabled: !customer.active,
+          onPress: () => openPicker('return'),
+        })}
+        {renderAction({
+          label: t('customerCard.equipment'),
+          icon: 'camera-outline',
+          tone: 'neutral',
+          onPress: () => openScreen('Equipment'),
+        })}
+      </View>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  // Tiles wrap in pairs, so that none is left alone on a row.
+  pair: { flexGrow: 1, flexDirection: 'row', gap: spacing.sm },
+  fullWidth: { width: '100%' },
   // A tile widens for a long label, where equal widths would break the word.
   action: {
     flexGrow: 1,

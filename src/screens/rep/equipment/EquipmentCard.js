@@ -10,6 +10,7 @@ import Text from '../../../components/Text';
 import { useWorkspace } from '../../../context/WorkspaceContext';
 import { getCompanyDate } from '../../../domain/calendar';
 import { CONDITIONS, isPhotoRequired } from '../../../domain/equipment';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { describeError } from '../../../i18n/describeError';
 import { spacing } from '../../../styles/theme';
 import PhotoField from './PhotoField';
@@ -19,6 +20,7 @@ const EquipmentCard = ({ entry, onTakePhoto, onChooseCondition, onOpenOutbox }) 
   const { t } = useTranslation();
   const { company, format } = useWorkspace();
   const { name, serialNumber, lastCheck, todayCheck, condition, photoSource, missingPart } = entry;
+  const isNarrow = useIsNarrow();
   const savingConditionRef = useRef(null);
 
   // A double tap queues one check, while a quick correction to another condition still counts.
@@ -46,7 +48,7 @@ const EquipmentCard = ({ entry, onTakePhoto, onChooseCondition, onOpenOutbox }) 
   return (
     <View role="group" aria-label={name} style={styles.card}>
       <ListRow
-        icon="cube-outline"
+        icon={isNarrow ? undefined : 'cube-outline'}
         title={name}
         subtitle={serialNumber && t('equipment.serial', { serialNumber: format.code(serialNumber) })}
         trailing={renderBadge()}
