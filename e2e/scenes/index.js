@@ -3,7 +3,8 @@
  *
  * A flow starts on the sign-in screen of a new browser context. Its `scenes` map each name to a function that
  * takes the driver and reaches that scene from the previous one. A scene named `*-pdf` has just shared a PDF,
- * and one named `*-scrolled` shows the end of its screen.
+ * and one named `*-scrolled` shows the end of its screen. A flow with `isLayoutOnly` repeats screens with other
+ * values, so the scan leaves it out.
  */
 const { createDriver } = require('./driver');
 

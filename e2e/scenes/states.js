@@ -103,5 +103,5 @@ module.exports = [
   { name: 'owner states', scenes: ownerScenes },
   { name: 'representative states', scenes: repScenes },
   { name: 'closed outlet', scenes: closedOutletScenes },
-  { name: 'large amounts', country: 'IQ', scenes: largeAmountScenes },
+  { name: 'large amounts', country: 'IQ', isLayoutOnly: true, scenes: largeAmountScenes },
 ];
