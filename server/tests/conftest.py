@@ -5,6 +5,7 @@ pytest_plugins = [
     "tests.fixtures.factories",
     "tests.fixtures.clients",
     "tests.fixtures.field",
+    "tests.fixtures.storage",
 ]
 
 settings.register_profile(

@@ -1,7 +1,6 @@
 """Checks, stores and reads photo files."""
 
 import asyncio
-import os
 from contextlib import suppress
 from io import BytesIO
 from pathlib import Path
@@ -12,6 +11,7 @@ import aiofiles.os
 import structlog
 from PIL.JpegImagePlugin import JpegImageFile
 
+from karvan.durability import fsync_path
 from karvan.errors import InvalidInputError, StorageUnavailableError, TooLargeError
 
 MAX_PHOTO_BYTES = 10 * 1024 * 1024
@@ -43,17 +43,22 @@ def build_photo_path(check_id: UUID) -> str:
     return f"equipment-checks/{check_id.hex[:2]}/{check_id}.jpg"
 
 
-async def write_photo(path: Path, content: bytes) -> None:
-    """Write the whole file or none. The caller must be the only writer of `path`."""
+async def write_photo(upload_directory: Path, photo_path: str, content: bytes) -> None:
+    """Write the file atomically and durably, since the phone deletes its copy once the request succeeds.
+
+    The caller must be the only writer of `photo_path`.
+    """
+    path = upload_directory / photo_path
     temporary_path = path.with_suffix(".tmp")
     try:
         await aiofiles.os.makedirs(path.parent, exist_ok=True)
         async with aiofiles.open(temporary_path, "wb") as file:
             await file.write(content)
-            await file.flush()
-            # The phone deletes its copy once the request succeeds.
-            await asyncio.to_thread(os.fsync, file.fileno())
+        await asyncio.to_thread(fsync_path, temporary_path)
         await aiofiles.os.replace(temporary_path, path)
+        # Every ancestor, since makedirs may have just created it.
+        for directory in Path(photo_path).parents:
+            await asyncio.to_thread(fsync_path, upload_directory / directory)
     except OSError as error:
         with suppress(OSError):
             await aiofiles.os.remove(temporary_path)

@@ -51,7 +51,7 @@ async def record_check(
     stored, is_new = await run_in_threadpool(_insert_check, session, rep=rep, check=check)
     if is_new:
         if stored.photo_path is not None:
-            await write_photo(upload_directory / stored.photo_path, photo)
+            await write_photo(upload_directory, stored.photo_path, photo)
         await run_in_threadpool(record_outlet_change, session, outlet_ids=[stored.outlet_id], topic="outlets")
     return _build_check_read(stored)
 

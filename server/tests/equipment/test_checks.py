@@ -110,6 +110,13 @@ def test_full_disk_leaves_no_row_and_no_file(rep_client, fields, session, list_f
     assert (session.exec(select(EquipmentCheck)).all(), list_files()) == ([], [])
 
 
+def test_photo_and_its_directories_are_fsynced(rep_client, fields, server_settings, is_fsynced):
+    post_check(rep_client, fields)
+
+    [path] = server_settings.upload_directory.rglob(f"{fields['id']}*")
+    assert all(map(is_fsynced, [path, *path.parents[:3]]))
+
+
 def test_check_at_a_former_outlet_is_flagged(rep_client, fields, outlet, reassign_outlet):
     reassign_outlet(outlet)
 

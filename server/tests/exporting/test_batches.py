@@ -8,7 +8,6 @@ from concurrent.futures import ThreadPoolExecutor
 import pytest
 from sqlmodel import select
 
-from karvan.backoffice.exporting import files
 from karvan.backoffice.exporting.service import ExportOptions, export_new_records
 from karvan.payments.tables import Payment
 from tests.fixtures.documents import build_document, build_line, send_document
@@ -42,7 +41,7 @@ def run_export_on_full_disk(run_export, monkeypatch):
 
     def run():
         with monkeypatch.context() as patch:
-            patch.setattr(files.os, "fsync", raise_no_space)
+            patch.setattr(os, "fsync", raise_no_space)
             return run_export()
 
     return run
@@ -136,6 +135,12 @@ def test_new_batch_never_overwrites_existing_directory(run_export, get_batch_dir
     get_batch_directory().mkdir()
 
     assert "already exists" in run_export().stderr
+
+
+def test_batch_files_and_their_directories_are_fsynced(run_export, tmp_path, is_fsynced):
+    run_export()
+
+    assert all(map(is_fsynced, [tmp_path, *tmp_path.rglob("*")]))
 
 
 def test_failed_run_leaves_no_files_and_marks_no_record(

@@ -1,6 +1,5 @@
 """Writes a batch's directory, which appears under its name only when every file is complete."""
 
-import os
 import shutil
 from pathlib import Path
 from urllib.parse import quote
@@ -11,6 +10,7 @@ from karvan.backoffice.exporting.queries import build_file_queries, select_photo
 from karvan.backoffice.exporting.spreadsheets import FileFormat, write_csv, write_xlsx
 from karvan.backoffice.tables import ExportBatch
 from karvan.companies.tables import Company
+from karvan.durability import fsync_path
 
 FETCH_ROW_COUNT = 5_000
 
@@ -59,15 +59,16 @@ def _copy_photos(session: Session, batch: ExportBatch, upload_directory: Path, d
 
 
 def _publish_directory(staging_directory: Path, directory: Path) -> None:
-    paths = [path for path in staging_directory.rglob("*") if path.is_file()]
+    """Move the files to `directory` durably, since the caller then marks their records as exported."""
+    paths = [path.relative_to(staging_directory) for path in staging_directory.rglob("*") if path.is_file()]
     for path in paths:
-        with path.open("r+b") as file:
-            os.fsync(file.fileno())
-    if not directory.exists():
+        fsync_path(staging_directory / path)
+    if directory.exists():
+        # A repeated batch replaces its own files and keeps any that the clerk has added.
+        for path in paths:
+            (directory / path).parent.mkdir(exist_ok=True)
+            (staging_directory / path).replace(directory / path)
+    else:
         staging_directory.rename(directory)
-        return
-    # A repeated batch replaces its own files and keeps any that the clerk has added.
-    for path in paths:
-        target = directory / path.relative_to(staging_directory)
-        target.parent.mkdir(exist_ok=True)
-        path.replace(target)
+    for changed_directory in {directory.parent, *((directory / path).parent for path in paths)}:
+        fsync_path(changed_directory)
