@@ -5,7 +5,7 @@ from dev.api import allow_cross_origin_requests
 from dev.stub_server import auth, documents, faults, outbox, reads, sync
 from dev.stub_server.fixture_files import Record
 from dev.stub_server.records import WriteLog
-from karvan.errors import register_error_handlers
+from karvan.problems import register_error_handlers
 
 router = APIRouter()
 

@@ -9,7 +9,7 @@ from fastapi import APIRouter, Request
 from pydantic import ConfigDict, Field
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
-from karvan.errors import build_problem_response
+from karvan.problems import build_problem_response
 from karvan.schemas import ApiModel
 
 CONTROL_PATH = "/_fault"

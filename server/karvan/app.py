@@ -16,7 +16,6 @@ from karvan.auth import routes as auth
 from karvan.database import POOL_SIZE, create_database_engine
 from karvan.documents import routes as documents
 from karvan.equipment import routes as equipment
-from karvan.errors import Problem, register_error_handlers
 from karvan.events import routes as events
 from karvan.events.listening import run_event_hub
 from karvan.invoices import routes as invoices
@@ -26,6 +25,7 @@ from karvan.logs import configure_logging
 from karvan.middleware import BodyLimitMiddleware, RequestLogMiddleware
 from karvan.outlets import routes as outlets
 from karvan.payments import routes as payments
+from karvan.problems import Problem, register_error_handlers
 from karvan.reminders import routes as reminders
 from karvan.reports import routes as reports
 from karvan.settings import ServerSettings

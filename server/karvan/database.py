@@ -1,23 +1,16 @@
-"""The connection pool, the per-request transaction, and query helpers that belong to no domain."""
+"""The connection pool and the per-request transaction."""
 
-from collections.abc import AsyncIterator, Callable, Collection
+from collections.abc import AsyncIterator, Callable
 from typing import Annotated, Concatenate, ParamSpec, TypeVar
 
 from fastapi import Depends, Request
 from fastapi.concurrency import run_in_threadpool
 from sqlalchemy import (
-    BigInteger,
-    ColumnElement,
     Engine,
-    any_,
-    bindparam,
     create_engine,
-    func,
-    literal,
     make_url,
 )
-from sqlalchemy.dialects.postgresql import ARRAY
-from sqlmodel import Session, col, select
+from sqlmodel import Session
 
 from karvan.settings import StorageSettings
 
@@ -81,21 +74,3 @@ def begin_snapshot(session: Session) -> None:
     # Authentication has begun a transaction, and the isolation level can only be set before one.
     session.commit()
     session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
-
-
-def match_any_id(column: ColumnElement[int] | int, ids: Collection[int]) -> ColumnElement[bool]:
-    """Bind `ids` as one array. `in_` binds a parameter for each id, which is slow for a thousand outlets."""
-    return col(column) == any_(literal(list(ids), ARRAY(BigInteger)))
-
-
-def match_bound_ids(column: ColumnElement[int] | int, name: str) -> ColumnElement[bool]:
-    """Match the list in the parameter `name`, for a statement that is built once.
-
-    Building a statement takes longer than running most of them, so frequent ones are module constants.
-    """
-    return col(column) == any_(bindparam(name, type_=ARRAY(BigInteger)))
-
-
-def acquire_advisory_lock(session: Session, *, namespace: str, key: str) -> None:
-    """Wait for the exclusive lock on `key`. It is released when the transaction ends."""
-    session.exec(select(func.pg_advisory_xact_lock(func.hashtext(namespace), func.hashtext(key))))

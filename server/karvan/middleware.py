@@ -9,7 +9,8 @@ import structlog
 from starlette.datastructures import Headers, MutableHeaders
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
-from karvan.errors import REQUEST_ID_HEADER, TooLargeError
+from karvan.errors import TooLargeError
+from karvan.problems import REQUEST_ID_HEADER
 
 MAX_JSON_BODY_BYTES = 1024 * 1024
 

@@ -7,8 +7,8 @@ from math import ceil
 from sqlmodel import Session, col, select
 
 from karvan.auth.tables import SignInFailure
-from karvan.database import acquire_advisory_lock
 from karvan.errors import TooManyRequestsError
+from karvan.sql import acquire_advisory_lock
 
 MAX_FAILURE_COUNT = 10
 FAILURE_WINDOW = timedelta(minutes=15)

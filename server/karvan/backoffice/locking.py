@@ -2,7 +2,7 @@
 
 from sqlmodel import Session
 
-from karvan.database import acquire_advisory_lock
+from karvan.sql import acquire_advisory_lock
 
 
 def lock_back_office(session: Session, *, company_id: str) -> None:

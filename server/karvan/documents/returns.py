@@ -1,43 +1,27 @@
 """What an outlet can still return, and what a return credits."""
 
-from collections import defaultdict
 from collections.abc import Collection, Sequence
-from dataclasses import dataclass
 from datetime import date
 from decimal import ROUND_HALF_UP, Decimal
 from uuid import UUID
 
-from pydantic_core import to_json
 from sqlalchemy import text
 from sqlmodel import Session
 
 from karvan.companies.tables import Company
 from karvan.documents.allocation import (
     RETURN_WINDOW,
-    Lot,
-    PastReturn,
     allocate_return,
-    apply_past_returns,
     count_returnable_units,
     sum_credit,
 )
 from karvan.documents.lines import Line
+from karvan.documents.lots import load_past_returns, load_remaining_lots
 from karvan.money import ZERO
 
 PRICE_PRECISION = Decimal("0.0001")
 
-OutletProduct = tuple[int, int]
-
-
-@dataclass
-class _LotScope:
-    outlet_id: int
-    first_date: date
-    product_ids: list[int]
-
-
-# Each query runs a LATERAL subquery for each outlet. As a plain join over many outlets, PostgreSQL
-# would scan every invoice line in the database.
+# LATERAL, since a plain join over many outlets would scan every invoice line in the database.
 _SELECT_INVOICED_TOTALS = text("""
     SELECT scope.outlet_id, total.*
     FROM unnest(CAST(:outlet_ids AS bigint[])) AS scope (outlet_id), LATERAL (
@@ -49,53 +33,13 @@ _SELECT_INVOICED_TOTALS = text("""
     ) AS total
 """)
 
-# A credit note that names a return replaces that return's lines and inherits its date, because the
-# goods came back on that day, whenever the back office booked them.
-_SELECT_PAST_RETURNS = text("""
-    SELECT scope.outlet_id, product_id, date, qty, allocations
-    FROM unnest(CAST(:outlet_ids AS bigint[])) AS scope (outlet_id), LATERAL (
-        SELECT product_id, CAST(timezone(:time_zone, sent_at) AS date) AS date, sent_at,
-            CAST(qty AS numeric) AS qty, allocations
-        FROM document JOIN document_line ON document_id = document.id
-        WHERE outlet_id = scope.outlet_id AND type = 'return' AND status <> 'rejected'
-            AND id IS DISTINCT FROM CAST(:excluded_document_id AS uuid)
-            AND NOT EXISTS (SELECT FROM invoice WHERE invoice.document_id = document.id AND NOT cancelled)
-        UNION ALL
-        SELECT invoice_line.product_id, coalesce(CAST(timezone(:time_zone, sent_at) AS date), invoice.date),
-            sent_at, sum(invoice_line.qty), allocations
-        FROM invoice JOIN invoice_line ON invoice_id = invoice.id
-        LEFT JOIN document ON document.id = invoice.document_id
-        LEFT JOIN document_line
-            ON document_line.document_id = document.id AND document_line.product_id = invoice_line.product_id
-        WHERE invoice.outlet_id = scope.outlet_id AND invoice.type = 'credit_note' AND NOT cancelled
-        GROUP BY 1, 2, sent_at, allocations, CASE WHEN document.id IS NULL THEN invoice.id END
-    ) AS past_return
-    ORDER BY date, sent_at NULLS LAST, qty
-""")
-
-# The key includes the amounts, so that a corrected invoice line is a new lot. OFFSET 0 keeps the
-# planner from flattening the subquery.
-_SELECT_LOTS = text("""
-    SELECT scope.outlet_id, product_id, concat_ws(':', id, position, qty, line_total), date, qty, line_total
-    FROM json_to_recordset(CAST(:scopes AS json))
-        AS scope (outlet_id bigint, first_date date, product_ids bigint[]),
-    LATERAL (
-        SELECT product_id, invoice.id, position, date, qty, line_total
-        FROM invoice JOIN invoice_line ON invoice_id = invoice.id
-        WHERE outlet_id = scope.outlet_id AND type = 'invoice' AND NOT cancelled
-            AND date >= first_date AND product_id = ANY(product_ids)
-        OFFSET 0
-    ) AS lot
-    ORDER BY date, id, position
-""")
-
 
 def get_returnables(
     session: Session, *, company: Company, outlet_ids: Collection[int]
 ) -> dict[int, dict[int, tuple[int, Decimal]]]:
     """Return the whole units that can be returned today and their value, by outlet and product."""
     today = company.get_today()
-    past_returns = _load_past_returns(session, company, outlet_ids, today)
+    past_returns = load_past_returns(session, company, outlet_ids, today)
     parameters = {"outlet_ids": list(outlet_ids), "first_date": today - RETURN_WINDOW, "today": today}
     totals = session.connection().execute(_SELECT_INVOICED_TOTALS, parameters).all()
 
@@ -107,7 +51,7 @@ def get_returnables(
         else:
             pairs_to_allocate.append((outlet_id, product_id))
 
-    lots_by_pair = _load_remaining_lots(session, company, pairs_to_allocate, past_returns, today)
+    lots_by_pair = load_remaining_lots(session, company, pairs_to_allocate, past_returns, today)
     for (outlet_id, product_id), lots in lots_by_pair.items():
         if qty := count_returnable_units(lots, today):
             allocations = allocate_return(
@@ -127,9 +71,9 @@ def price_return_lines(
     today: date,
 ) -> list[Line]:
     """Reduce `lines` to what is returnable, at the value paid. The outlet's revision must be locked."""
-    past_returns = _load_past_returns(session, company, [outlet_id], today, excluded_document_id=document_id)
+    past_returns = load_past_returns(session, company, [outlet_id], today, excluded_document_id=document_id)
     pairs = [(outlet_id, line.product_id) for line in lines]
-    lots_by_pair = _load_remaining_lots(session, company, pairs, past_returns, today)
+    lots_by_pair = load_remaining_lots(session, company, pairs, past_returns, today)
 
     priced_lines = []
     for line in lines:
@@ -142,53 +86,3 @@ def price_return_lines(
             mean_price = (credit / qty).quantize(PRICE_PRECISION, ROUND_HALF_UP)
             priced_lines.append(Line(line.product_id, qty, mean_price, ZERO, credit, allocations=allocations))
     return priced_lines
-
-
-def _load_past_returns(
-    session: Session,
-    company: Company,
-    outlet_ids: Collection[int],
-    today: date,
-    excluded_document_id: UUID | None = None,
-) -> dict[OutletProduct, list[PastReturn]]:
-    """Load, oldest first, the returns that can affect what is returnable `today`."""
-    parameters = {
-        "outlet_ids": list(outlet_ids),
-        "time_zone": company.time_zone.key,
-        "excluded_document_id": excluded_document_id,
-    }
-    rows = session.connection().execute(_SELECT_PAST_RETURNS, parameters).all()
-
-    past_returns: defaultdict[OutletProduct, list[PastReturn]] = defaultdict(list)
-    for outlet_id, product_id, return_date, qty, allocations in rows:
-        series = past_returns[outlet_id, product_id]
-        # Returns more than a window apart compete for no invoice line, so the earlier ones are irrelevant.
-        if series and return_date - series[-1].date > RETURN_WINDOW:
-            series.clear()
-        credited = {key: (Decimal(item[0]), Decimal(item[1])) for key, item in (allocations or {}).items()}
-        series.append(PastReturn(return_date, qty, credited))
-    return {pair: series for pair, series in past_returns.items() if today - series[-1].date <= RETURN_WINDOW}
-
-
-def _load_remaining_lots(
-    session: Session,
-    company: Company,
-    pairs: Sequence[OutletProduct],
-    past_returns: dict[OutletProduct, list[PastReturn]],
-    today: date,
-) -> dict[OutletProduct, list[Lot]]:
-    scopes: dict[int, _LotScope] = {}
-    for pair in pairs:
-        outlet_id, product_id = pair
-        scope = scopes.setdefault(outlet_id, _LotScope(outlet_id, today - RETURN_WINDOW, []))
-        scope.product_ids.append(product_id)
-        if pair in past_returns:
-            scope.first_date = min(scope.first_date, past_returns[pair][0].date - RETURN_WINDOW)
-    parameters = {"scopes": to_json(list(scopes.values())).decode()}
-
-    lots_by_pair: dict[OutletProduct, list[Lot]] = {pair: [] for pair in pairs}
-    for outlet_id, product_id, *lot_fields in session.connection().execute(_SELECT_LOTS, parameters).all():
-        lots_by_pair[outlet_id, product_id].append(Lot(*lot_fields))
-    for pair, lots in lots_by_pair.items():
-        apply_past_returns(lots, past_returns.get(pair, []), company.currency)
-    return lots_by_pair

@@ -6,7 +6,7 @@ from fastapi.concurrency import run_in_threadpool
 
 from karvan.auth.dependencies import CurrentRep, CurrentUser, Settings
 from karvan.database import DatabaseSession
-from karvan.equipment import service
+from karvan.equipment import reading, service
 from karvan.equipment.photos import MAX_PHOTO_BYTES, read_photo
 from karvan.equipment.schemas import EquipmentCheckCreate, EquipmentCheckRead
 
@@ -38,7 +38,7 @@ async def get_equipment_check_photo(
     session: DatabaseSession,
     settings: Settings,
 ) -> Response:
-    photo_path = await run_in_threadpool(service.get_photo_path, session, caller=caller, check_id=check_id)
+    photo_path = await run_in_threadpool(reading.get_photo_path, session, caller=caller, check_id=check_id)
     content = await read_photo(settings.upload_directory / photo_path)
     # no-store: a cached copy would be readable by the phone's next user.
     headers = {"Cache-Control": "no-store", "X-Content-Type-Options": "nosniff"}

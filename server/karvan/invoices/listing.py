@@ -7,7 +7,7 @@ from sqlmodel import Session, col, select
 
 from karvan.auth.sessions import Caller
 from karvan.catalog.tables import Product
-from karvan.database import begin_snapshot, match_any_id
+from karvan.database import begin_snapshot
 from karvan.invoices.schemas import InvoiceQuery, InvoiceSummary
 from karvan.invoices.search import SearchTerm, build_rare_term_conditions, match_lines, resolve_search_terms
 from karvan.invoices.settlement import get_invoice_status, get_remaining_amounts
@@ -17,6 +17,7 @@ from karvan.outlets.scope import resolve_outlet_ids
 from karvan.outlets.tables import Outlet
 from karvan.pagination import build_page
 from karvan.schemas import Page
+from karvan.sql import match_any_id
 
 PRODUCT_NAME_COUNT = 2
 

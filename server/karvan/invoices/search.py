@@ -27,9 +27,9 @@ from sqlalchemy.types import NullType
 from sqlmodel import Session, col, select
 
 from karvan.catalog.tables import Product
-from karvan.database import match_any_id
 from karvan.invoices.tables import Invoice, InvoiceLine, ProductAlias
 from karvan.search import fold_search_text
+from karvan.sql import match_any_id
 
 MAX_RARE_TERM_PRODUCT_COUNT = 100
 

@@ -5,10 +5,10 @@ from decimal import Decimal
 
 from sqlmodel import Session, select
 
-from karvan.database import match_bound_ids
 from karvan.invoices.schemas import InvoiceStatus
 from karvan.ledger.balances import select_due_items
 from karvan.money import ZERO
+from karvan.sql import match_bound_ids
 
 _DUE_ITEM = select_due_items()
 _SELECT_REMAINING_AMOUNTS = select(_DUE_ITEM.c.invoice_id, _DUE_ITEM.c.remaining_amount).where(

@@ -6,9 +6,9 @@ from decimal import Decimal
 from sqlalchemy import Subquery, func
 from sqlmodel import Session, col, select
 
-from karvan.database import match_bound_ids
 from karvan.ledger.tables import LedgerEntry
 from karvan.money import ZERO
+from karvan.sql import match_bound_ids
 
 _IS_OUTLET_ENTRY = match_bound_ids(LedgerEntry.outlet_id, "outlet_ids")
 

@@ -3,10 +3,10 @@ from collections.abc import Collection
 from sqlalchemy import true
 from sqlmodel import Session, col, select
 
-from karvan.database import match_bound_ids
 from karvan.ledger.tables import LedgerEntry
 from karvan.outlets.schemas import LastPayment
 from karvan.outlets.tables import Outlet
+from karvan.sql import match_bound_ids
 
 _LAST_ENTRY = (
     select(col(LedgerEntry.date), col(LedgerEntry.balance_change))

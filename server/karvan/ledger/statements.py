@@ -8,7 +8,7 @@ from sqlalchemy import Subquery, case, func
 from sqlmodel import Session, col, select
 
 from karvan.auth.sessions import Caller
-from karvan.database import begin_snapshot, match_any_id
+from karvan.database import begin_snapshot
 from karvan.invoices.tables import Invoice
 from karvan.ledger.paging import build_range_conditions
 from karvan.ledger.schemas import LedgerEntryRead, LedgerPage, LedgerQuery
@@ -18,6 +18,7 @@ from karvan.outlets.scope import resolve_outlet_ids
 from karvan.outlets.tables import Outlet
 from karvan.pagination import build_page
 from karvan.payments.tables import Payment
+from karvan.sql import match_any_id
 
 
 def get_statement(session: Session, *, caller: Caller, query: LedgerQuery) -> LedgerPage:

@@ -1,7 +1,7 @@
 """Records cash collected in the field, exactly once."""
 
-from collections.abc import Collection, Sequence
-from datetime import UTC, datetime, timedelta
+from collections.abc import Sequence
+from datetime import UTC, datetime
 from typing import Any
 
 from sqlalchemy import and_, bindparam, or_, text
@@ -14,11 +14,10 @@ from karvan.events.publishing import record_outlet_change
 from karvan.outlets.scope import get_current_or_former_outlet
 from karvan.outlets.tables import Outlet
 from karvan.payments.cash_cap import CASH_CAP_FACTOR, is_within_cash_cap
+from karvan.payments.reading import build_payment_read
 from karvan.payments.receipts import format_receipt_number, is_reference_of_payment, lock_payment_matching
 from karvan.payments.schemas import PaymentCreate, PaymentRead
 from karvan.payments.tables import Payment
-
-RECORDED_RECEIPT_PERIOD = timedelta(days=90)
 
 _LOCK_MATCHING_PAYMENTS = (
     select(Payment)
@@ -55,15 +54,6 @@ _INSERT_PAYMENT_WITH_ENTRY = text("""
     SELECT * FROM inserted
 """)
 _LOAD_INSERTED_PAYMENT = select(Payment).from_statement(_INSERT_PAYMENT_WITH_ENTRY)
-
-# received_at covers a payment that a wrong phone clock dated long ago.
-_SELECT_RECORDED_RECEIPTS = text("""
-    SELECT outlet_id, array_agg(receipt_number ORDER BY id)
-    FROM payment
-    WHERE outlet_id = ANY(CAST(:outlet_ids AS bigint[])) AND receipt_number IS NOT NULL
-        AND (date >= :from_date OR received_at >= :from_time)
-    GROUP BY outlet_id
-""")
 
 
 def record_payment(session: Session, *, rep: Caller, payment: PaymentCreate) -> PaymentRead:
@@ -104,29 +94,7 @@ def record_payment(session: Session, *, rep: Caller, payment: PaymentCreate) -> 
             f"payment id={payment.id} is recorded with outletId={stored.outlet_id} amount={stored.amount}"
         )
         raise ConflictError("payment_conflict", detail)
-    return _build_payment_read(stored)
-
-
-def list_todays_payments(session: Session, *, rep: Caller) -> list[PaymentRead]:
-    payments = session.exec(
-        select(Payment)
-        .where(Payment.rep_id == rep.rep_id, Payment.date == rep.company.get_today(), ~col(Payment.cancelled))
-        .order_by(col(Payment.created_at), col(Payment.id))
-    )
-    return [_build_payment_read(payment) for payment in payments]
-
-
-def get_recorded_receipts(
-    session: Session, *, company: Company, outlet_ids: Collection[int]
-) -> dict[int, list[str]]:
-    """Return the receipt numbers that a phone must no longer subtract from an outlet's balance."""
-    from_date = company.get_today() - RECORDED_RECEIPT_PERIOD
-    parameters = {
-        "outlet_ids": list(outlet_ids),
-        "from_date": from_date,
-        "from_time": company.get_day_start(from_date),
-    }
-    return dict(session.connection().execute(_SELECT_RECORDED_RECEIPTS, parameters).tuples().all())
+    return build_payment_read(stored)
 
 
 def _find_back_office_entry(matches: Sequence[Payment], payment: PaymentCreate) -> Payment | None:
@@ -158,7 +126,3 @@ def _insert_payment(
     values = field_values | {"date": ledger_date, "amount": payment.amount, "note": payment.note}
     inserted: Payment | None = session.scalar(_LOAD_INSERTED_PAYMENT, values)
     return inserted or session.exec(select(Payment).where(Payment.field_id == payment.id)).one()
-
-
-def _build_payment_read(payment: Payment) -> PaymentRead:
-    return PaymentRead.model_validate(payment.model_dump() | {"id": payment.field_id})

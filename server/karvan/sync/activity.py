@@ -5,7 +5,7 @@ from sqlmodel import Session
 
 from karvan.auth.sessions import Caller
 from karvan.documents.reading import list_recent_documents
-from karvan.payments.service import list_todays_payments
+from karvan.payments.reading import list_todays_payments
 from karvan.sync.encoding import EncodedFields
 from karvan.visits.service import list_current_visits
 from karvan.visits.stops import list_upcoming_stops

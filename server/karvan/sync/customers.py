@@ -7,14 +7,14 @@ from sqlmodel import Session, col, select
 from karvan.auth.sessions import Caller
 from karvan.catalog.tables import Product
 from karvan.documents.returns import get_returnables
-from karvan.equipment.service import get_outlet_equipment
+from karvan.equipment.reading import get_outlet_equipment
 from karvan.ledger.balances import get_balances
 from karvan.ledger.due_items import list_unpaid_due_items
 from karvan.ledger.last_payments import get_last_payments
 from karvan.ledger.schemas import DueItemRead
 from karvan.outlets.scope import IS_READABLE_BY
 from karvan.outlets.tables import Outlet, OutletRevision
-from karvan.payments.service import get_recorded_receipts
+from karvan.payments.reading import get_recorded_receipts
 from karvan.sync.catalog import IS_COMPANY_PRODUCT
 from karvan.sync.encoding import EncodedFields
 from karvan.sync.purchases import get_monthly_purchases, get_usual_orders

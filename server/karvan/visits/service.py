@@ -6,10 +6,10 @@ from sqlalchemy import or_
 from sqlmodel import Session, col, select
 
 from karvan.auth.sessions import Caller
-from karvan.database import acquire_advisory_lock
 from karvan.errors import InvalidInputError, NotFoundError
 from karvan.idempotency import insert_once
 from karvan.outlets.scope import get_current_or_former_outlet
+from karvan.sql import acquire_advisory_lock
 from karvan.visits.schemas import StopSkipCreate, VisitRead, VisitWrite
 from karvan.visits.stops import Stop, format_stop_id, get_stop_positions, parse_stop_id
 from karvan.visits.tables import StopSkip, Visit, VisitFlag

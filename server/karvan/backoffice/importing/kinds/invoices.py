@@ -7,6 +7,7 @@ from typing import get_args
 
 from karvan.backoffice.importing.aliases import save_product_aliases
 from karvan.backoffice.importing.kinds import invoice_sql
+from karvan.backoffice.importing.ledger import save_ledger_entries
 from karvan.backoffice.importing.parsers import (
     ChoiceParser,
     NumberParser,
@@ -23,7 +24,7 @@ from karvan.backoffice.importing.references import ReferenceParser
 from karvan.backoffice.importing.results import Counts
 from karvan.backoffice.importing.run import ImportRun
 from karvan.backoffice.importing.source import Column, Row, Source, Values
-from karvan.backoffice.importing.staging import copy_rows, create_table_as, run_checks, save_ledger_entries
+from karvan.backoffice.importing.staging import copy_rows, create_table_as, run_checks
 from karvan.invoices.tables import InvoiceType
 from karvan.money import AMOUNT_LIMIT, ZERO, round_amount
 from karvan.search import fold_search_text

@@ -4,6 +4,7 @@ from pathlib import Path
 from typing import get_args
 
 from karvan.backoffice.importing.kinds import payment_sql
+from karvan.backoffice.importing.ledger import save_ledger_entries
 from karvan.backoffice.importing.parsers import (
     ChoiceParser,
     parse_amount,
@@ -16,7 +17,7 @@ from karvan.backoffice.importing.references import ReferenceParser
 from karvan.backoffice.importing.results import Counts
 from karvan.backoffice.importing.run import ImportRun
 from karvan.backoffice.importing.source import Column, Source, Values
-from karvan.backoffice.importing.staging import copy_rows, create_table_as, run_checks, save_ledger_entries
+from karvan.backoffice.importing.staging import copy_rows, create_table_as, run_checks
 from karvan.payments.receipts import lock_payment_matching, normalize_reference, parse_receipt_number
 from karvan.payments.tables import PaymentType
 
