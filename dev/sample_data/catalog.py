@@ -6,12 +6,10 @@ from datetime import date, timedelta
 from decimal import Decimal
 from pathlib import Path
 from random import Random
-from typing import get_args
 
 from dev.sample_data.profiles import CompanyProfile, Row
-from karvan.schemas import Language
+from karvan.schemas import LANGUAGES, Language
 
-LANGUAGES: tuple[Language, ...] = get_args(Language)
 MEASURE_SYMBOLS = {
     "az": {"g": "q", "kg": "kq"},
     "tr": {"l": "L"},

@@ -9,6 +9,7 @@ from zoneinfo import ZoneInfo
 
 from dev.logins import LOGINS
 from karvan.companies.tables import TIME_ZONES
+from karvan.reports.periods import shift_month
 
 Record = dict[str, Any]
 
@@ -24,10 +25,9 @@ def get_today() -> date:
 def _resolve_placeholder(match: re.Match[str]) -> str:
     today = get_today()
     offset = int(match["offset"] or 0)
-    year, month_index = divmod(today.year * 12 + today.month - 1 + offset, 12)
     return {
         "today": (today + timedelta(offset)).isoformat(),
-        "month": f"{year}-{month_index + 1:02}",
+        "month": f"{shift_month(today, offset):%Y-%m}",
         "companyId": STUB_LOGINS.company_id,
         "ownerTaxId": STUB_LOGINS.owner.login,
         "repLogin": STUB_LOGINS.rep.login,

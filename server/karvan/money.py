@@ -1,4 +1,4 @@
-"""Rounding and VAT. The app's counterpart is src/domain/money.js."""
+"""Rounding. The app's counterpart is src/domain/money.js."""
 
 from decimal import ROUND_HALF_UP, Decimal
 
@@ -12,7 +12,3 @@ _HUNDREDTH = Decimal("0.01")
 def round_amount(value: Decimal, currency: str) -> Decimal:
     """Round half-up to 2 decimals, or to 0 for IQD."""
     return value.quantize(_WHOLE_UNIT if currency == "IQD" else _HUNDREDTH, ROUND_HALF_UP)
-
-
-def compute_included_vat(total: Decimal, vat_rate: Decimal, currency: str) -> Decimal:
-    return round_amount(total * vat_rate / (100 + vat_rate), currency)

@@ -3,7 +3,7 @@
 import re
 from datetime import UTC, date, datetime
 from decimal import Decimal
-from typing import Annotated, Generic, Literal, TypeVar
+from typing import Annotated, Generic, Literal, TypeVar, get_args
 
 from pydantic import (
     AfterValidator,
@@ -81,6 +81,7 @@ InputTimestamp = Annotated[
 ]
 
 Language = Literal["az", "en", "tr", "ru", "ka", "ar", "ckb"]
+LANGUAGES: tuple[Language, ...] = get_args(Language)
 # Keyed by language. "default" holds the back office's own name and is always present.
 LocalizedName = dict[str, str]
 

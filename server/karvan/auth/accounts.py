@@ -13,8 +13,9 @@ from karvan.auth.holders import AccountHolder, build_rep_holder, list_owners, no
 from karvan.auth.passwords import check_password_length, generate_password, hash_password
 from karvan.auth.sessions import end_account_sessions
 from karvan.auth.tables import Account, Role
-from karvan.companies.tables import Company, Representative
-from karvan.errors import InvalidInputError, NotFoundError
+from karvan.companies.service import get_company
+from karvan.companies.tables import Representative
+from karvan.errors import InvalidInputError
 
 _HOLDER_COLUMN_NAMES = {"owner": ["owner_tax_id", "company_id"], "rep": ["rep_id"]}
 
@@ -77,7 +78,7 @@ def issue_missing_accounts(
 
 
 def revoke_account(session: Session, *, company_id: str, role: Role, login: str) -> None:
-    _check_company_exists(session, company_id)
+    get_company(session, company_id=company_id)
     statement = select_accounts(role=role, login=login).where(Account.company_id == company_id)
     account = session.exec(statement).first()
     if account is None:
@@ -93,13 +94,8 @@ def replace_password_hash(session: Session, *, account: Account, password_hash: 
     end_account_sessions(session, account_id=account.id)
 
 
-def _check_company_exists(session: Session, company_id: str) -> None:
-    if session.get(Company, company_id) is None:
-        raise NotFoundError("company", company_id)
-
-
 def _get_holder(session: Session, company_id: str, role: Role, login: str) -> AccountHolder:
-    _check_company_exists(session, company_id)
+    get_company(session, company_id=company_id)
     if role == "owner":
         holders = list_owners(session, company_id=company_id, tax_id=login)
         description = f"outlet with owner_tax_id={login}"
@@ -117,7 +113,7 @@ def _list_active_reps(session: Session, company_id: str) -> list[AccountHolder]:
 
 
 def _list_holders_without_account(session: Session, company_id: str) -> list[AccountHolder]:
-    _check_company_exists(session, company_id)
+    get_company(session, company_id=company_id)
     accounts = session.exec(
         select(Account.owner_tax_id, Account.rep_id).filter_by(company_id=company_id)
     ).all()

@@ -3,7 +3,6 @@
 from collections.abc import Sequence
 from concurrent.futures import ThreadPoolExecutor
 
-from sqlalchemy import or_
 from sqlmodel import Session, col, select
 
 from karvan.auth.accounts import replace_password_hash, select_accounts
@@ -11,10 +10,10 @@ from karvan.auth.holders import normalize_login
 from karvan.auth.passwords import check_password_length, hash_password, verify_password
 from karvan.auth.profiles import get_profile
 from karvan.auth.schemas import LoginRequest, PasswordChange, SessionRead
-from karvan.auth.sessions import Caller, start_session
+from karvan.auth.sessions import IS_HOLDER_ACTIVE, Caller, start_session
 from karvan.auth.tables import Account
 from karvan.auth.throttle import ThrottleKey, check_failure_limit, record_attempt
-from karvan.companies.tables import Company, Representative
+from karvan.companies.tables import Company
 from karvan.errors import ConflictError, InvalidInputError, UnauthorizedError
 
 
@@ -26,9 +25,7 @@ class InvalidCredentialsError(UnauthorizedError):
 def sign_in(
     session: Session, *, credentials: LoginRequest, client_address: str, jwt_secret: str
 ) -> SessionRead:
-    statement = select_accounts(role=credentials.role, login=credentials.login).where(
-        or_(col(Account.role) == "owner", col(Representative.active))
-    )
+    statement = select_accounts(role=credentials.role, login=credentials.login).where(IS_HOLDER_ACTIVE)
     if credentials.company_id is not None:
         statement = statement.where(Account.company_id == credentials.company_id)
     key = ThrottleKey(normalize_login(credentials.login), client_address)

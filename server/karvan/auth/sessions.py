@@ -16,6 +16,9 @@ SESSION_IDLE_TIMEOUT = timedelta(days=30)
 LAST_USED_RESOLUTION = timedelta(hours=1)
 JWT_ALGORITHM = "HS256"
 
+# For a query that outer-joins each account to its representative.
+IS_HOLDER_ACTIVE = or_(col(Account.role) == "owner", col(Representative.active))
+
 _SELECT_ACTIVE_SESSION = (
     select(AuthSession.last_used_at, Account, Company)
     .join(Account, col(Account.id) == AuthSession.account_id)
@@ -23,7 +26,7 @@ _SELECT_ACTIVE_SESSION = (
     .outerjoin(Representative, col(Representative.id) == Account.rep_id)
     .where(
         col(AuthSession.id) == bindparam("session_id"),
-        or_(col(Account.role) == "owner", col(Representative.active)),
+        IS_HOLDER_ACTIVE,
     )
 )
 

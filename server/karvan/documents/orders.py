@@ -58,8 +58,9 @@ def _load_promotions(
     session: Session, company: Company, product_ids: Collection[int], today: date
 ) -> defaultdict[int, list[Promotion]]:
     parameters = {"company_id": company.id, "today": today, "product_ids": list(product_ids)}
+    ordered_ids = set(product_ids)
     promotions = defaultdict(list)
     for promotion in session.exec(_SELECT_CURRENT_PROMOTIONS, params=parameters):
-        for product_id in set(product_ids).intersection(promotion.product_ids):
+        for product_id in ordered_ids.intersection(promotion.product_ids):
             promotions[product_id].append(promotion)
     return promotions

@@ -5,20 +5,11 @@ from collections.abc import Iterable, Iterator
 from contextlib import contextmanager, suppress
 from typing import get_args
 
-from pydantic import BaseModel
-
 from karvan.auth.tables import Account
-from karvan.events.publishing import Topic
+from karvan.events.publishing import Notification, Topic
 
 # A company id, the kind of audience, and the owner's tax ID or the representative's id.
 Audience = tuple[str, str, str | int | None]
-
-
-class Notification(BaseModel):
-    topic: Topic
-    company_id: str
-    owner_tax_id: str | None = None
-    rep_id: int | None = None
 
 
 class Subscription:

@@ -8,8 +8,8 @@ import psycopg
 import structlog
 
 from karvan.database import CONNECT_TIMEOUT_SECONDS
-from karvan.events.hub import EventHub, Notification
-from karvan.events.publishing import CHANNEL
+from karvan.events.hub import EventHub
+from karvan.events.publishing import CHANNEL, Notification
 
 RECONNECT_DELAY_SECONDS = 1.0
 # The connection never sends, so only TCP keepalives reveal that its peer is gone.

@@ -1,15 +1,25 @@
 """Announces changes. PostgreSQL delivers a notification at commit, and drops it on rollback."""
 
-import json
 from collections.abc import Collection
 from typing import Literal
 
-from sqlalchemy import func, text
-from sqlmodel import Session, select
+from pydantic import BaseModel
+from sqlalchemy import text
+from sqlmodel import Session
 
 CHANNEL = "karvan_events"
 
 Topic = Literal["ledger", "documents", "outlets", "catalog", "route"]
+
+
+class Notification(BaseModel):
+    """A NOTIFY payload. Without an owner and a representative, it is for every representative."""
+
+    topic: Topic
+    company_id: str
+    owner_tax_id: str | None = None
+    rep_id: int | None = None
+
 
 # Rows are locked in outlet_id order to prevent deadlocks.
 _RECORD_OUTLET_CHANGE = text("""
@@ -28,6 +38,14 @@ _RECORD_OUTLET_CHANGE = text("""
     ) AS audience
 """)
 
+_LOCK_REVISIONS = text("""
+    INSERT INTO outlet_revision (outlet_id, revision)
+    SELECT id, 0 FROM unnest(CAST(:outlet_ids AS bigint[])) AS id ORDER BY id
+    ON CONFLICT (outlet_id) DO UPDATE SET revision = outlet_revision.revision
+""")
+
+_NOTIFY = text("SELECT pg_notify(:channel, payload) FROM unnest(CAST(:payloads AS text[])) AS payload")
+
 
 def record_outlet_change(session: Session, *, outlet_ids: Collection[int], topic: Topic) -> None:
     """Increment the outlets' sync revisions and notify their owners and representatives.
@@ -38,6 +56,27 @@ def record_outlet_change(session: Session, *, outlet_ids: Collection[int], topic
     session.connection().execute(_RECORD_OUTLET_CHANGE, parameters)
 
 
+def lock_outlet_revisions(session: Session, *, outlet_ids: Collection[int]) -> None:
+    """Take the locks of several `record_outlet_change` calls in one ordered pass."""
+    session.connection().execute(_LOCK_REVISIONS, {"outlet_ids": list(outlet_ids)})
+
+
 def notify_representatives(session: Session, *, company_id: str, topic: Topic) -> None:
     """Notify every representative of the company."""
-    session.exec(select(func.pg_notify(CHANNEL, json.dumps({"topic": topic, "company_id": company_id}))))
+    _send_notifications(session, [Notification(topic=topic, company_id=company_id)])
+
+
+def notify_audiences(
+    session: Session, *, company_id: str, audiences: Collection[tuple[str, int]], topic: Topic
+) -> None:
+    """Notify each (owner_tax_id, rep_id) pair in `audiences`."""
+    notifications = [
+        Notification(topic=topic, company_id=company_id, owner_tax_id=owner_tax_id, rep_id=rep_id)
+        for owner_tax_id, rep_id in audiences
+    ]
+    _send_notifications(session, notifications)
+
+
+def _send_notifications(session: Session, notifications: Collection[Notification]) -> None:
+    payloads = [notification.model_dump_json(exclude_none=True) for notification in notifications]
+    session.connection().execute(_NOTIFY, {"channel": CHANNEL, "payloads": payloads})

@@ -16,8 +16,8 @@ from websockets.sync.client import connect
 from karvan.app import create_app
 from karvan.auth.tables import Account, AuthSession
 from karvan.events import listening, routes
-from karvan.events.hub import EventHub, Notification
-from karvan.events.publishing import Topic, notify_representatives, record_outlet_change
+from karvan.events.hub import EventHub
+from karvan.events.publishing import Notification, Topic, notify_representatives, record_outlet_change
 from karvan.settings import ServerSettings
 from tests.fixtures.factories import OWNER_TAX_ID
 from tests.fixtures.field import build_payment_body

@@ -72,6 +72,24 @@ def test_dinar_lines_are_rounded_to_whole_units(run_import, query_rows):
     assert query_rows("SELECT total, vat FROM invoice") == [(263, 40)]
 
 
+@pytest.mark.parametrize(
+    ("total", "vat_rate", "currency", "expected"),
+    [
+        ("118.00", 18, "AZN", "18.00"),
+        ("10.00", 18, "GEL", "1.53"),
+        ("0.03", 20, "TRY", "0.01"),
+        ("1000", 10, "IQD", "91"),
+        ("50.00", 0, "AZN", "0.00"),
+    ],
+)
+def test_vat_is_included_in_the_total(run_import, query_values, total, vat_rate, currency, expected):
+    company = BASE_FILES["company"].replace("AZN", currency)
+
+    run_import(company=company, invoices=build_invoices({"qty": 1, "price": total, "vat_rate": vat_rate}))
+
+    assert query_values("SELECT vat FROM invoice") == [Decimal(expected)]
+
+
 def test_vat_rate_comes_from_the_row_then_the_product_then_the_company(run_import, query_values):
     line = {"qty": 1, "price": "118.00"}
     invoices = build_invoices(line | {"vat_rate": 0}, line, line | {"sku": "SUGAR"})

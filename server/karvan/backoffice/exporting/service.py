@@ -17,6 +17,7 @@ from karvan.backoffice.exporting.files import format_directory_name, write_batch
 from karvan.backoffice.exporting.spreadsheets import FileFormat
 from karvan.backoffice.locking import lock_back_office
 from karvan.backoffice.tables import ExportBatch
+from karvan.companies.service import get_company
 from karvan.companies.tables import Company
 from karvan.errors import ConflictError, NotFoundError
 
@@ -69,9 +70,7 @@ def _export_next_batch(engine: Engine, options: ExportOptions, *, allow_empty: b
 def _open_locked_session(engine: Engine, options: ExportOptions) -> Iterator[tuple[Session, Company]]:
     with Session(engine) as session, session.begin():
         lock_back_office(session, company_id=options.company_id)
-        company = session.get(Company, options.company_id)
-        if company is None:
-            raise NotFoundError("company", options.company_id)
+        company = get_company(session, company_id=options.company_id)
         options.output_directory.mkdir(parents=True, exist_ok=True)
         yield session, company
 

@@ -1,12 +1,15 @@
 """The last writes of an import. They lock rows that the field needs, in the order that the field uses."""
 
-import json
-
 from karvan.backoffice.importing.kinds.outlets import check_owner_changes
 from karvan.backoffice.importing.results import Counts
 from karvan.backoffice.importing.run import ImportRun
 from karvan.documents.stock import lock_stock
-from karvan.events.publishing import CHANNEL, notify_representatives, record_outlet_change
+from karvan.events.publishing import (
+    lock_outlet_revisions,
+    notify_audiences,
+    notify_representatives,
+    record_outlet_change,
+)
 
 _SAVE_STOCK = """
     INSERT INTO stock (product_id, qty)
@@ -20,12 +23,6 @@ _SAVE_STOCK = """
     ) AS unexported USING (product_id)
     ON CONFLICT (product_id) DO UPDATE SET qty = excluded.qty WHERE stock.qty <> excluded.qty
 """
-_LOCK_REVISIONS = """
-    INSERT INTO outlet_revision (outlet_id, revision)
-    SELECT id, 0 FROM unnest(CAST(:outlet_ids AS bigint[])) AS id ORDER BY id
-    ON CONFLICT (outlet_id) DO UPDATE SET revision = outlet_revision.revision
-"""
-_NOTIFY = "SELECT pg_notify(:channel, payload) FROM unnest(CAST(:payloads AS text[])) AS payload"
 
 
 def finish_import(run: ImportRun) -> None:
@@ -52,15 +49,9 @@ def _save_stock(run: ImportRun) -> Counts:
 
 def _announce_changes(run: ImportRun) -> None:
     # Every topic's outlets are locked together, since locking topic by topic would break the id order.
-    run.execute_sql(_LOCK_REVISIONS, outlet_ids=list(set[int]().union(*run.changed_outlet_ids.values())))
+    lock_outlet_revisions(run.session, outlet_ids=set[int]().union(*run.changed_outlet_ids.values()))
     for topic, outlet_ids in run.changed_outlet_ids.items():
         record_outlet_change(run.session, outlet_ids=outlet_ids, topic=topic)
     for topic in sorted(run.company_topics):
         notify_representatives(run.session, company_id=run.company_id, topic=topic)
-    payloads = [
-        json.dumps(
-            {"topic": "outlets", "company_id": run.company_id, "owner_tax_id": tax_id, "rep_id": rep_id}
-        )
-        for tax_id, rep_id in run.former_audiences
-    ]
-    run.execute_sql(_NOTIFY, channel=CHANNEL, payloads=payloads)
+    notify_audiences(run.session, company_id=run.company_id, audiences=run.former_audiences, topic="outlets")

@@ -1,5 +1,4 @@
 from pathlib import Path
-from typing import get_args
 
 from karvan.backoffice.importing.aliases import save_product_aliases
 from karvan.backoffice.importing.parsers import (
@@ -17,10 +16,9 @@ from karvan.backoffice.importing.results import Counts
 from karvan.backoffice.importing.run import ImportRun
 from karvan.backoffice.importing.source import Column, Source, Values
 from karvan.catalog.tables import Product
-from karvan.schemas import Language
+from karvan.schemas import LANGUAGES
 from karvan.search import fold_search_text
 
-LANGUAGES: tuple[str, ...] = get_args(Language)
 COLUMNS = (
     Column("sku", parse_id, required=True),
     Column("name", parse_text, required=True),
