@@ -1,7 +1,16 @@
 import pytest
+import time_machine
 from dev.stub_server.app import create_stub_app
 from dev.stub_server.auth import TOKENS
 from fastapi.testclient import TestClient
+from server.tests.fixtures.clock import START_TIME
+
+
+@pytest.fixture(scope="session", autouse=True)
+def _start_clock():
+    """The sample data and the stand-in's fixtures are dated from today, which must not change in a run."""
+    with time_machine.travel(START_TIME):
+        yield
 
 
 @pytest.fixture

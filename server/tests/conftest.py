@@ -1,6 +1,7 @@
 from hypothesis import HealthCheck, settings
 
 pytest_plugins = [
+    "tests.fixtures.clock",
     "tests.fixtures.database",
     "tests.fixtures.factories",
     "tests.fixtures.clients",

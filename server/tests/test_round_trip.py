@@ -54,8 +54,7 @@ def run_successfully(run_command):
 
 
 @pytest.fixture
-def initial_directory(run_successfully, tmp_path_factory, time_machine):
-    time_machine.move_to("2027-03-15T12:00:00+04:00")
+def initial_directory(run_successfully, tmp_path_factory):
     directory = tmp_path_factory.mktemp("initial")
     for stem, content in INITIAL_FILES.items():
         (directory / f"{stem}.csv").write_text(content, encoding="utf-8")

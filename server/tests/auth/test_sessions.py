@@ -1,17 +1,10 @@
 from datetime import UTC, datetime, timedelta
 
 import pytest
-import time_machine
 from sqlmodel import select
 
 from karvan.auth.cleanup import delete_expired_auth_rows
 from karvan.auth.tables import AuthSession, SignInFailure
-
-
-@pytest.fixture
-def clock():
-    with time_machine.travel(datetime(2027, 3, 1, tzinfo=UTC), tick=False) as clock:
-        yield clock
 
 
 @pytest.mark.usefixtures("_owner_account")
@@ -53,24 +46,24 @@ def test_deactivating_a_rep_ends_the_token(rep, rep_client, insert_row):
     assert rep_client.get("/auth/me").status_code == 401
 
 
-def test_unused_token_expires_after_30_days(clock, owner_client):
-    clock.shift(timedelta(days=30, seconds=1))
+def test_unused_token_expires_after_30_days(time_machine, owner_client):
+    time_machine.shift(timedelta(days=30, seconds=1))
 
     assert owner_client.get("/auth/me").status_code == 401
 
 
-def test_token_in_use_does_not_expire(clock, owner_client):
-    clock.shift(timedelta(days=29))
+def test_token_in_use_does_not_expire(time_machine, owner_client):
+    time_machine.shift(timedelta(days=29))
     owner_client.get("/auth/me")
-    clock.shift(timedelta(days=29))
+    time_machine.shift(timedelta(days=29))
 
     assert owner_client.get("/auth/me").status_code == 200
 
 
-@pytest.mark.usefixtures("_owner_account")
-def test_cleanup_deletes_only_expired_rows(session, clock, sign_in):
+@pytest.mark.usefixtures("_owner_account", "_freeze_clock")
+def test_cleanup_deletes_only_expired_rows(session, time_machine, sign_in):
     for _ in range(2):
-        clock.shift(timedelta(days=31))
+        time_machine.shift(timedelta(days=31))
         sign_in()
         sign_in(password="wrong")
 

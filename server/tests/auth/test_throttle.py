@@ -1,9 +1,8 @@
 from collections import Counter
 from concurrent.futures import ThreadPoolExecutor
-from datetime import UTC, datetime, timedelta
+from datetime import timedelta
 
 import pytest
-import time_machine
 from fastapi.testclient import TestClient
 
 from karvan.app import create_app
@@ -52,14 +51,15 @@ def test_unknown_login_is_limited_in_any_letter_case(fail_sign_in, sign_in):
     assert sign_in(role="rep", login="NOBODY").status_code == 429
 
 
-def test_limit_ends_after_fifteen_minutes(fail_sign_in, sign_in):
-    with time_machine.travel(datetime(2027, 3, 1, tzinfo=UTC), tick=False) as clock:
-        fail_sign_in(10)
-        clock.shift(timedelta(minutes=14))
-        assert sign_in().json()["retryAfterSeconds"] == 60
+@pytest.mark.usefixtures("_freeze_clock")
+def test_limit_ends_after_fifteen_minutes(fail_sign_in, sign_in, time_machine):
+    fail_sign_in(10)
 
-        clock.shift(timedelta(minutes=1))
-        assert sign_in().status_code == 200
+    time_machine.shift(timedelta(minutes=14))
+    assert sign_in().json()["retryAfterSeconds"] == 60
+
+    time_machine.shift(timedelta(minutes=1))
+    assert sign_in().status_code == 200
 
 
 def test_failures_of_another_login_do_not_count(fail_sign_in, sign_in):

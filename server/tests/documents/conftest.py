@@ -41,8 +41,3 @@ def run_expiry(engine):
             return expire_documents(session)
 
     return run
-
-
-@pytest.fixture(autouse=True)
-def _start_at_noon(time_machine):
-    time_machine.move_to("2027-03-15T12:00:00+04:00", tick=True)

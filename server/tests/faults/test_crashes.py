@@ -10,6 +10,7 @@ from contextlib import closing, suppress
 from http.client import HTTPConnection, HTTPException
 from threading import Event
 
+import pytest
 from sqlalchemy import text
 from sqlmodel import select
 
@@ -20,6 +21,8 @@ from tests.fixtures.documents import build_document, build_line
 from tests.fixtures.field import build_payment_body
 from tests.fixtures.polling import wait_until
 from tests.fixtures.processes import HOST, find_free_port, run_server
+
+pytestmark = pytest.mark.real_clock
 
 PHONE_COUNT = 10
 WRITE_COUNT = 10_000

@@ -7,6 +7,8 @@ import pytest
 from tests.fixtures.field import build_check_fields, build_payment_body, encode_image, get_error, post_check
 from tests.fixtures.processes import find_free_port, run_server
 
+pytestmark = pytest.mark.real_clock
+
 MAX_FILE_BYTES = 256 * 1024
 PHOTO = encode_image().ljust(2 * MAX_FILE_BYTES)
 

@@ -16,6 +16,8 @@ from tests.fixtures.documents import build_document, build_line
 from tests.fixtures.field import build_check_fields, build_payment_body, encode_image, get_error, post_check
 from tests.fixtures.processes import HOST, build_command, find_free_port, run_server
 
+pytestmark = pytest.mark.real_clock
+
 MEMORY_LIMITS = {resource.RLIMIT_AS: 600 * 1024**2}
 # glibc would reserve 64 MB of address space for each thread.
 MALLOC_ENVIRONMENT = {"MALLOC_ARENA_MAX": "1"}

@@ -9,8 +9,7 @@ HEADER = "rep_id,date,weekday,outlet_id,order"
 
 
 @pytest.fixture
-def today(company, time_machine):
-    time_machine.move_to("2027-03-15T12:00:00+04:00", tick=True)
+def today(company):
     return company.get_today()
 
 

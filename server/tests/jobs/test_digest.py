@@ -8,8 +8,6 @@ import time_machine
 from karvan.jobs.digest import send_due_digests
 from tests.fixtures.field import build_check_fields, build_payment_body, build_visit_body
 
-pytestmark = pytest.mark.usefixtures("midday")
-
 OFFICE = "office@example.com"
 
 
@@ -54,7 +52,7 @@ def test_digest_is_addressed_to_the_company(send_digests, smtp_server, company):
     send_digests()
 
     [message] = smtp_server.messages
-    assert (message["To"], message["Subject"]) == (OFFICE, "Şəki Qida: field report for 2024-03-14")
+    assert (message["To"], message["Subject"]) == (OFFICE, "Şəki Qida: field report for 2027-03-14")
 
 
 def test_company_without_an_address_gets_no_digest(send_digests, smtp_server, create_company):
@@ -75,11 +73,11 @@ def test_digest_is_sent_once_by_concurrent_and_later_runs(send_digests, smtp_ser
 def test_next_digest_is_due_at_the_companys_midnight(send_digests, smtp_server, company):
     dates_by_run = []
     for hour in (19, 20):
-        with time_machine.travel(datetime(2024, 3, 15, hour, tzinfo=UTC)):
+        with time_machine.travel(datetime(2027, 3, 15, hour, tzinfo=UTC)):
             send_digests()
         dates_by_run.append(list_digest_dates(smtp_server))
 
-    assert dates_by_run == [["2024-03-14"], ["2024-03-14", "2024-03-15"]]
+    assert dates_by_run == [["2027-03-14"], ["2027-03-14", "2027-03-15"]]
 
 
 def test_refused_digest_is_retried_also_on_the_next_day(send_digests, get_digest_lines, smtp_server, company):
@@ -90,7 +88,7 @@ def test_refused_digest_is_retried_also_on_the_next_day(send_digests, get_digest
 
     get_digest_lines()
 
-    assert list_digest_dates(smtp_server) == ["2024-03-14", "2024-03-15"]
+    assert list_digest_dates(smtp_server) == ["2027-03-14", "2027-03-15"]
 
 
 def test_days_without_a_running_server_are_sent_later(send_digests, get_digest_lines, smtp_server, company):
@@ -98,7 +96,7 @@ def test_days_without_a_running_server_are_sent_later(send_digests, get_digest_l
 
     get_digest_lines(day_count=2)
 
-    assert list_digest_dates(smtp_server) == ["2024-03-14", "2024-03-15", "2024-03-16"]
+    assert list_digest_dates(smtp_server) == ["2027-03-14", "2027-03-15", "2027-03-16"]
 
 
 def test_failure_of_one_company_does_not_stop_the_next(send_digests, smtp_server, company, create_company):
@@ -116,7 +114,7 @@ def test_digest_totals_approved_orders(rep_client, outlet, create_product, get_d
         "type": "order",
         "outletId": str(outlet.id),
         "lines": [line],
-        "updatedAt": "2024-03-15T08:00:00Z",
+        "updatedAt": "2027-03-15T08:00:00Z",
     }
     approved_id = str(uuid4())
     for document_id in (approved_id, str(uuid4())):
@@ -128,7 +126,7 @@ def test_digest_totals_approved_orders(rep_client, outlet, create_product, get_d
 
 def test_digest_totals_cash_that_arrived_that_day(rep_client, outlet, get_digest_lines):
     rep_client.post("/payments", json=build_payment_body(outlet, amount=1200.5))
-    rep_client.post("/payments", json=build_payment_body(outlet, createdAt="2024-03-01T08:00:00Z"))
+    rep_client.post("/payments", json=build_payment_body(outlet, createdAt="2027-03-01T08:00:00Z"))
 
     assert "Rəşad (R1): 2 payments, 1,250.50 AZN" in get_digest_lines()
 
@@ -140,12 +138,12 @@ def test_digest_leaves_out_other_days(rep_client, outlet, get_digest_lines):
 
 
 def test_digest_lists_only_flagged_visits(rep_client, outlet, get_digest_lines):
-    times = {"startedAt": "2024-03-15T06:00:00Z", "endedAt": "2024-03-15T06:10:00Z"}
+    times = {"startedAt": "2027-03-15T06:00:00Z", "endedAt": "2027-03-15T06:10:00Z"}
     for position in ({}, {"startLat": None}):
         rep_client.post("/visits", json=build_visit_body(outletId=str(outlet.id), **times, **position))
 
     lines = [line for line in get_digest_lines() if "Bağ Market" in line]
-    assert lines == ["Rəşad at Bağ Market (007), 2024-03-15 10:00: no location"]
+    assert lines == ["Rəşad at Bağ Market (007), 2027-03-15 10:00: no location"]
 
 
 def test_digest_lists_missing_equipment(rep_client, outlet, create_equipment, get_digest_lines):

@@ -36,7 +36,7 @@ def test_scheduler_deletes_old_sign_in_failures(engine, server_settings, session
     assert session.exec(select(SignInFailure.login)).all() == ["recent"]
 
 
-def test_two_schedulers_send_one_digest(engine, server_settings, create_company, smtp_server, midday):
+def test_two_schedulers_send_one_digest(engine, server_settings, create_company, smtp_server):
     create_company(digest_email="office@example.com")
     settings = ServerSettings(**server_settings.model_dump() | {"smtp_url": f"smtp://{smtp_server.address}"})
 

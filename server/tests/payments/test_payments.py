@@ -1,10 +1,9 @@
 from concurrent.futures import ThreadPoolExecutor
-from datetime import UTC, date, datetime
+from datetime import date
 from decimal import Decimal
 from uuid import uuid4
 
 import pytest
-import time_machine
 from sqlmodel import select
 
 from karvan.ledger.tables import LedgerEntry
@@ -35,10 +34,10 @@ def post_concurrently(client, bodies):
 
 
 def test_payment_is_returned_with_its_receipt_number(rep_client, outlet):
-    body = build_payment_body(outlet, id=PAYMENT_ID, note="Nağd", createdAt="2024-03-10T12:00:00+04:00")
+    body = build_payment_body(outlet, id=PAYMENT_ID, note="Nağd", createdAt="2027-03-10T12:00:00+04:00")
 
     assert rep_client.post("/payments", json=body).json() == body | {
-        "createdAt": "2024-03-10T08:00:00Z",
+        "createdAt": "2027-03-10T08:00:00Z",
         "visitId": None,
         "receiptNumber": RECEIPT_NUMBER,
         "flagged": False,
@@ -147,12 +146,11 @@ def test_outlet_that_was_never_assigned_is_not_found(rep_client, create_outlet, 
 @pytest.mark.parametrize(
     ("created_at", "expected_date"),
     [
-        ("2024-03-10T19:59:59Z", date(2024, 3, 10)),
-        ("2024-03-10T20:00:00Z", date(2024, 3, 11)),
-        ("2030-01-01T00:00:00Z", date(2024, 3, 15)),
+        ("2027-03-10T19:59:59Z", date(2027, 3, 10)),
+        ("2027-03-10T20:00:00Z", date(2027, 3, 11)),
+        ("2030-01-01T00:00:00Z", date(2027, 3, 15)),
     ],
 )
-@time_machine.travel(datetime(2024, 3, 15, 9, tzinfo=UTC))
 def test_ledger_date_is_company_day_and_never_in_the_future(
     rep_client, create_outlet, session, created_at, expected_date
 ):

@@ -1,15 +1,13 @@
 from datetime import UTC, date, datetime, timedelta
 
 import pytest
-import time_machine
 
 TODAY = date(2027, 3, 31)
 
 
 @pytest.fixture(autouse=True)
-def clock():
-    with time_machine.travel(datetime(2027, 3, 31, 12, tzinfo=UTC), tick=False) as clock:
-        yield clock
+def _start_on_last_day_of_march(time_machine):
+    time_machine.move_to("2027-03-31T12:00:00Z", tick=False)
 
 
 @pytest.fixture
@@ -110,13 +108,13 @@ def test_only_the_top_ten_are_listed(create_product, create_purchases, list_remi
 
 
 def test_last_year_moves_at_midnight_in_the_company_zone(
-    clock, create_product, create_purchases, list_reminders
+    time_machine, create_product, create_purchases, list_reminders
 ):
     create_purchases(create_product(sku="older"), [364, 2, 1], price="9.00")
     create_purchases(create_product(sku="newer"), [3, 2, 1])
 
-    clock.move_to(datetime(2027, 3, 31, 19, 59, tzinfo=UTC))
+    time_machine.move_to(datetime(2027, 3, 31, 19, 59, tzinfo=UTC))
     assert list_reminders("sku") == ["older", "newer"]
 
-    clock.move_to(datetime(2027, 3, 31, 20, 0, tzinfo=UTC))
+    time_machine.move_to(datetime(2027, 3, 31, 20, 0, tzinfo=UTC))
     assert list_reminders("sku") == ["newer", "older"]

@@ -3,20 +3,13 @@ from decimal import Decimal
 from uuid import uuid4
 
 import pytest
-import time_machine
 
 from karvan.documents.tables import Document
 from karvan.reports.periods import get_compared_periods
 from karvan.visits.tables import Visit
+from tests.fixtures.clock import START_TIME
 
-NOW = datetime(2027, 3, 15, 12, tzinfo=UTC)
 MARCH_START_IN_BAKU = datetime(2027, 2, 28, 20, tzinfo=UTC)
-
-
-@pytest.fixture(autouse=True)
-def clock():
-    with time_machine.travel(NOW, tick=False) as clock:
-        yield clock
 
 
 @pytest.fixture
@@ -40,16 +33,16 @@ def insert_field_row(insert_row, outlet):
 
 @pytest.fixture
 def create_visit(insert_field_row):
-    def create(started_at=NOW, *, ended_at=NOW, **columns):
-        insert_field_row(Visit, started_at=started_at, ended_at=ended_at, received_at=NOW, **columns)
+    def create(started_at=START_TIME, *, ended_at=START_TIME, **columns):
+        insert_field_row(Visit, started_at=started_at, ended_at=ended_at, received_at=START_TIME, **columns)
 
     return create
 
 
 @pytest.fixture
 def create_document(insert_field_row):
-    def create(total, *, type="order", approved_at=NOW, **columns):
-        sent_at = (approved_at or NOW) - timedelta(hours=1)
+    def create(total, *, type="order", approved_at=START_TIME, **columns):
+        sent_at = (approved_at or START_TIME) - timedelta(hours=1)
         columns |= {"subtotal": Decimal(total), "discount_total": 0, "total": Decimal(total), "line_count": 1}
         columns |= {"sent_at": sent_at, "updated_at": sent_at, "approved_at": approved_at}
         insert_field_row(Document, type=type, status="approved" if approved_at else "confirmed", **columns)
@@ -73,8 +66,8 @@ def test_only_the_current_month_is_compared_by_same_days(month_start, today, exp
 
 
 @pytest.mark.parametrize(("hour", "expected_date"), [(19, "2027-03-31"), (20, "2027-04-01")])
-def test_today_is_the_day_in_the_company_zone(clock, get_report, hour, expected_date):
-    clock.move_to(datetime(2027, 3, 31, hour, tzinfo=UTC))
+def test_today_is_the_day_in_the_company_zone(time_machine, get_report, hour, expected_date):
+    time_machine.move_to(datetime(2027, 3, 31, hour, tzinfo=UTC))
 
     assert get_report()["current"]["to"] == expected_date
 

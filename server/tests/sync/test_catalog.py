@@ -1,10 +1,6 @@
 from datetime import timedelta
 
-import pytest
-
 from karvan.catalog.tables import ListPrice, Promotion
-
-pytestmark = pytest.mark.usefixtures("midday")
 
 
 def test_product_has_its_names_price_and_stock(get_sync_data, create_product):
@@ -65,4 +61,4 @@ def test_ended_promotion_is_left_out(get_sync_data, company, insert_row):
         terms = {"type": "percent", "value": 10, "starts_at": day, "ends_at": day}
         insert_row(Promotion(company_id=company.id, code=str(offset), product_ids=[], **terms))
 
-    assert [item["endsAt"] for item in get_sync_data()["promotions"]] == ["2024-03-15", "2024-03-16"]
+    assert [item["endsAt"] for item in get_sync_data()["promotions"]] == ["2027-03-15", "2027-03-16"]

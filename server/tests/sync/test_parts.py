@@ -12,8 +12,6 @@ from karvan.sync.schemas import SyncData, SyncPart
 from karvan.sync.service import SHARDED_KINDS
 from tests.fixtures.field import build_check_fields, build_payment_body, build_visit_body, post_check
 
-pytestmark = pytest.mark.usefixtures("midday")
-
 
 @pytest.fixture
 def small_shards(monkeypatch):

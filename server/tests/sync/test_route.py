@@ -6,10 +6,8 @@ from sqlmodel import delete
 from karvan.visits.tables import RouteEntry
 from tests.fixtures.field import build_payment_body, build_skip_body, build_visit_body
 
-pytestmark = pytest.mark.usefixtures("midday")
-
-TODAY = date(2024, 3, 15)
-FRIDAY = 5
+TODAY = date(2027, 3, 15)
+MONDAY = 1
 
 
 @pytest.fixture
@@ -24,17 +22,17 @@ def stop_id(outlet, create_route_entry, get_sync_data):
 
 
 def test_weekly_route_covers_today_and_the_next_7_days(outlet, create_route_entry, list_stops):
-    create_route_entry(outlet, weekday=FRIDAY)
+    create_route_entry(outlet, weekday=MONDAY)
 
-    assert list_stops("date", "status") == [("2024-03-15", "planned"), ("2024-03-22", "planned")]
+    assert list_stops("date", "status") == [("2027-03-15", "planned"), ("2027-03-22", "planned")]
 
 
 def test_dated_route_overrides_the_weekday(outlet, create_outlet, create_route_entry, list_stops):
     dated = create_outlet()
-    create_route_entry(outlet, weekday=FRIDAY)
+    create_route_entry(outlet, weekday=MONDAY)
     create_route_entry(dated, date=TODAY)
 
-    assert list_stops("date", "outletId") == [("2024-03-15", str(dated.id)), ("2024-03-22", str(outlet.id))]
+    assert list_stops("date", "outletId") == [("2027-03-15", str(dated.id)), ("2027-03-22", str(outlet.id))]
 
 
 def test_stops_are_in_route_order(create_outlet, create_route_entry, list_stops):
@@ -69,7 +67,7 @@ def test_skipped_stop_has_its_reason(rep_client, stop_id, list_stops):
 
 
 def test_closed_visit_overrides_a_skip(rep_client, stop_id, list_stops):
-    rep_client.post("/visits", json=build_visit_body(stopId=stop_id, endedAt="2024-03-15T09:00:00Z"))
+    rep_client.post("/visits", json=build_visit_body(stopId=stop_id, endedAt="2027-03-15T09:00:00Z"))
     rep_client.post("/stop-skips", json=build_skip_body(stop_id))
 
     assert list_stops("status", "skipReason") == [("done", None)]
@@ -87,20 +85,20 @@ def test_stop_keeps_id_and_status_when_the_route_is_replaced(
 
 def test_activity_has_todays_visits_and_an_older_open_one(rep_client, outlet, get_sync_data):
     times = [
-        {"startedAt": "2024-03-13T08:00:00Z"},
-        {"startedAt": "2024-03-14T19:59:00Z", "endedAt": "2024-03-14T20:00:00Z"},
-        {"startedAt": "2024-03-14T20:00:00Z", "endedAt": "2024-03-14T20:10:00Z"},
+        {"startedAt": "2027-03-13T08:00:00Z"},
+        {"startedAt": "2027-03-14T19:59:00Z", "endedAt": "2027-03-14T20:00:00Z"},
+        {"startedAt": "2027-03-14T20:00:00Z", "endedAt": "2027-03-14T20:10:00Z"},
     ]
     for fields in times:
         rep_client.post("/visits", json=build_visit_body(outletId=str(outlet.id), **fields))
 
-    expected = ["2024-03-13T08:00:00Z", "2024-03-14T20:00:00Z"]
+    expected = ["2027-03-13T08:00:00Z", "2027-03-14T20:00:00Z"]
     assert [visit["startedAt"] for visit in get_sync_data()["visits"]] == expected
 
 
 def test_activity_has_only_todays_field_cash(rep_client, outlet, create_payment, get_sync_data):
     create_payment(outlet, "1.00")
-    rep_client.post("/payments", json=build_payment_body(outlet, createdAt="2024-03-14T08:00:00Z"))
+    rep_client.post("/payments", json=build_payment_body(outlet, createdAt="2027-03-14T08:00:00Z"))
     todays_payment = rep_client.post("/payments", json=build_payment_body(outlet)).json()
 
     assert get_sync_data()["payments"] == [todays_payment]
