@@ -21,7 +21,7 @@ MEASURE_SYMBOLS = {
 }
 DECIMAL_COMMA_LANGUAGES = ("az", "tr", "ru", "ka")
 
-SCARCE_STOCK = {"1043": 0, "5023": 0, "6083": 0, "1053": 6, "3043": 8, "7043": 3, "8023": 5}
+LOW_STOCK = {"1043": 0, "5023": 0, "6083": 0, "1053": 6, "3043": 8, "7043": 3, "8023": 5}
 PRICE_LIST_RATIO = Decimal("0.95")
 PRICE_LIST_SKU_PREFIXES = ("4", "6")
 
@@ -67,7 +67,7 @@ def build_products(profile: CompanyProfile, random: Random) -> list[SampleProduc
                     units_per_case=int(item["units_per_case"]),
                     price=price,
                     list_price=profile.round_price(price * PRICE_LIST_RATIO) if is_listed else None,
-                    stock=SCARCE_STOCK.get(sku, random.randrange(900, 4800, 6)),
+                    stock=LOW_STOCK.get(sku, random.randrange(900, 4800, 6)),
                 )
             )
     return products

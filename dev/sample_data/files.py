@@ -29,7 +29,7 @@ def build_tables(country: Country) -> dict[str, list[Row]]:
         products,
         random,
         chain_tax_id=logins.owner.login,
-        chain_habits=outlets.build_chain_habits(today, build_company_read(company).first_weekday),
+        chain_patterns=outlets.build_chain_patterns(today, build_company_read(company).first_weekday),
     )
     route_rows = outlets.build_route_rows(sample_outlets, random)
     equipment_rows = outlets.build_equipment_rows(profile, sample_outlets, random)

@@ -74,9 +74,9 @@ def build_history(
     today: date,
     random: Random,
 ) -> tuple[list[SampleInvoice], list[SamplePayment]]:
-    habits = outlet.habits
+    pattern = outlet.pattern
     invoices, payments = [], []
-    for index, age_days in enumerate(range(habits.days_since_invoice, HISTORY_DAYS, habits.interval_days)):
+    for index, age_days in enumerate(range(pattern.days_since_invoice, HISTORY_DAYS, pattern.interval_days)):
         lines = choose_lines(outlet, products, profile.currency, random)
         invoice = SampleInvoice("invoice", outlet.id, today - timedelta(age_days), lines)
         invoices.append(invoice)
@@ -89,8 +89,8 @@ def build_history(
             invoices.append(credit_note)
             payable_amount -= credit_note.total
 
-        due_date = invoice.date + timedelta(habits.term_days)
-        payment_date = due_date + timedelta(habits.payment_delay_days)
+        due_date = invoice.date + timedelta(pattern.term_days)
+        payment_date = due_date + timedelta(pattern.payment_delay_days)
         if payment_date < today:
             payments.append(SamplePayment(payment_date, outlet.id, payable_amount))
         elif due_date < today and outlet.is_chain:

@@ -1,11 +1,11 @@
-"""Outlets with their buying habits, routes and equipment."""
+"""Outlets with their billing patterns, routes and equipment."""
 
 from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
 from random import Random
 
-from dev.sample_data.catalog import SCARCE_STOCK, SampleProduct
+from dev.sample_data.catalog import LOW_STOCK, SampleProduct
 from dev.sample_data.profiles import CompanyProfile, Row
 
 MAIN_REP_ID = "R1"
@@ -18,7 +18,7 @@ COORDINATE_SPREAD_DEGREES = 0.0015
 
 
 @dataclass(frozen=True)
-class Habits:
+class BillingPattern:
     interval_days: int
     term_days: int
     payment_delay_days: int  # After the due date.
@@ -37,26 +37,26 @@ class SampleOutlet:
     lng: float
     rep_id: str
     is_chain: bool
-    habits: Habits
+    pattern: BillingPattern
     basket: list[tuple[SampleProduct, int]]
 
     def get_price(self, product: SampleProduct) -> Decimal:
         return (self.is_chain and product.list_price) or product.price
 
 
-def build_chain_habits(today: date, first_weekday: int) -> list[Habits]:
+def build_chain_patterns(today: date, first_weekday: int) -> list[BillingPattern]:
     """The first outlet is 5 days overdue, the second has an item due this week, the third pays on 30 days."""
     days_to_week_end = (first_weekday - 1 - today.isoweekday()) % 7
     return [
-        Habits(interval_days=7, term_days=14, payment_delay_days=7, days_since_invoice=5),
-        Habits(7, 21, payment_delay_days=0, days_since_invoice=-min(days_to_week_end, 3) % 7),
-        Habits(14, 30, payment_delay_days=0, days_since_invoice=1),
+        BillingPattern(interval_days=7, term_days=14, payment_delay_days=7, days_since_invoice=5),
+        BillingPattern(7, 21, payment_delay_days=0, days_since_invoice=-min(days_to_week_end, 3) % 7),
+        BillingPattern(14, 30, payment_delay_days=0, days_since_invoice=1),
     ]
 
 
-def choose_habits(random: Random) -> Habits:
+def choose_pattern(random: Random) -> BillingPattern:
     interval_days = random.choice((10, 14, 14, 21))
-    return Habits(
+    return BillingPattern(
         interval_days=interval_days,
         term_days=random.choice((7, 14, 14, 30)),
         payment_delay_days=random.choice((-2, 0, 0, 0, 3, 18)),
@@ -65,8 +65,8 @@ def choose_habits(random: Random) -> Habits:
 
 
 def choose_basket(products: list[SampleProduct], random: Random) -> list[tuple[SampleProduct, int]]:
-    # Scarce products are left out so that a usual order is confirmed without adjustments.
-    candidates = [product for product in products if product.sku not in SCARCE_STOCK]
+    # Low-stock products are excluded so that a usual order is confirmed without adjustments.
+    candidates = [product for product in products if product.sku not in LOW_STOCK]
     return [
         (product, max(product.units_per_case, 4) * random.choice((1, 1, 2, 2, 3)))
         for product in random.sample(candidates, BASKET_SIZE)
@@ -79,7 +79,7 @@ def build_outlets(
     random: Random,
     *,
     chain_tax_id: str,
-    chain_habits: list[Habits],
+    chain_patterns: list[BillingPattern],
 ) -> list[SampleOutlet]:
     """Build the main owner's chain, then an outlet for each shop name."""
     chain_names = [
@@ -107,7 +107,7 @@ def build_outlets(
                 lng=round(street.lng + random.uniform(-1, 1) * COORDINATE_SPREAD_DEGREES, 5),
                 rep_id=OTHER_REP_ID if has_other_rep else MAIN_REP_ID,
                 is_chain=is_chain,
-                habits=chain_habits[index] if is_chain else choose_habits(random),
+                pattern=chain_patterns[index] if is_chain else choose_pattern(random),
                 basket=choose_basket(products, random),
             )
         )
@@ -117,7 +117,7 @@ def build_outlets(
 def compute_credit_limit(profile: CompanyProfile, outlet: SampleOutlet) -> Decimal:
     """Cover the invoices of one payment term and three more, in round figures."""
     basket_total = sum(outlet.get_price(product) * qty for product, qty in outlet.basket)
-    invoice_count = outlet.habits.term_days // outlet.habits.interval_days + 3
+    invoice_count = outlet.pattern.term_days // outlet.pattern.interval_days + 3
     step = profile.price_step * 2000
     return round(basket_total * invoice_count / step) * step
 
@@ -135,7 +135,7 @@ def build_outlet_rows(profile: CompanyProfile, outlets: list[SampleOutlet]) -> l
             "lng": outlet.lng,
             "rep_id": outlet.rep_id,
             "credit_limit": compute_credit_limit(profile, outlet),
-            "payment_term_days": outlet.habits.term_days,
+            "payment_term_days": outlet.pattern.term_days,
             "price_list": profile.price_list_name if outlet.is_chain else "",
         }
         for outlet in outlets

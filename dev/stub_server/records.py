@@ -1,4 +1,4 @@
-"""Look-ups over the fixtures, and the memory of the writes since start-up."""
+"""Look-ups over the fixtures, and the log of the writes since start-up."""
 
 from collections.abc import Iterable
 from dataclasses import dataclass, field

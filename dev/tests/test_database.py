@@ -39,7 +39,7 @@ def test_sample_data_is_not_loaded_beside_another_application(connection):
     assert list_company_names(connection) == []
 
 
-def test_unreachable_server_gets_one_line_of_advice(monkeypatch, tmp_path, capsys):
+def test_unreachable_server_gives_a_one_line_error(monkeypatch, tmp_path, capsys):
     monkeypatch.setenv("DATABASE_URL", f"postgresql:///karvan_dev?host={tmp_path}")
 
     with pytest.raises(typer.Exit):

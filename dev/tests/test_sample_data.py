@@ -6,7 +6,7 @@ from datetime import date, timedelta
 import pytest
 from dev.database import prepare_database
 from dev.logins import LOGINS
-from dev.sample_data.outlets import build_chain_habits
+from dev.sample_data.outlets import build_chain_patterns
 from fastapi.testclient import TestClient
 from server.tests.fixtures.database import JWT_SECRET, create_temporary_database
 from sqlmodel import Session
@@ -41,10 +41,10 @@ def today(client, logins):
 
 @pytest.fixture(scope="module")
 def sync_data(client, logins):
-    return read_as(client, logins.rep, "/sync")
+    return get_json_as(client, logins.rep, "/sync")
 
 
-def read_as(client, credentials, path):
+def get_json_as(client, credentials, path):
     token = client.post("/auth/login", json=credentials.model_dump()).json()["token"]
     return client.get(path, headers={"Authorization": f"Bearer {token}"}).raise_for_status().json()
 
@@ -54,24 +54,24 @@ def get_first_outlet(sync_data):
 
 
 def test_owner_has_three_outlets_served_by_two_representatives(client, logins):
-    outlets = read_as(client, logins.owner, "/outlets")["items"]
+    outlets = get_json_as(client, logins.owner, "/outlets")["items"]
 
     assert sorted(Counter(outlet["repId"] for outlet in outlets).values()) == [1, 2]
 
 
 def test_owner_has_one_overdue_item_that_is_partly_paid(client, logins, today):
-    due_items = read_as(client, logins.owner, "/due-items?paid=false")["items"]
+    due_items = get_json_as(client, logins.owner, "/due-items?paid=false")["items"]
 
     [overdue_item] = [item for item in due_items if item["dueDate"] < today]
     assert 0 < overdue_item["remainingAmount"] < overdue_item["amount"]
 
 
 def test_owner_has_ten_reminders(client, logins):
-    assert len(read_as(client, logins.owner, "/reminders")["items"]) == 10
+    assert len(get_json_as(client, logins.owner, "/reminders")["items"]) == 10
 
 
 def test_other_representative_has_a_route(client, logins):
-    assert read_as(client, logins.other_rep, "/sync")["route"] != []
+    assert get_json_as(client, logins.other_rep, "/sync")["route"] != []
 
 
 def test_catalog_has_150_products_named_in_every_language(sync_data):
@@ -106,7 +106,7 @@ def test_first_outlet_has_a_usual_order_of_ten_lines_or_more(sync_data):
 def test_previous_month_has_collections_visits_and_orders(client, logins, today):
     month = date.fromisoformat(today).replace(day=1) - timedelta(1)
 
-    results = read_as(client, logins.rep, f"/reports/monthly?month={month:%Y-%m}")["current"]
+    results = get_json_as(client, logins.rep, f"/reports/monthly?month={month:%Y-%m}")["current"]
 
     assert min(results["collections"], results["visitCount"], results["orderCount"]) > 0
 
@@ -116,7 +116,7 @@ def test_today_has_no_visits_or_cash(sync_data):
 
 
 def test_owner_has_recent_orders_that_are_all_invoiced(client, logins):
-    orders = read_as(client, logins.owner, "/documents")["items"]
+    orders = get_json_as(client, logins.owner, "/documents")["items"]
 
     assert {len(order["invoiceNumbers"]) for order in orders} == {1}
 
@@ -130,10 +130,10 @@ def test_second_run_keeps_the_sample_data(client, capsys):
 @pytest.mark.parametrize("first_weekday", [1, 6])
 @pytest.mark.parametrize("today", [date(2027, 3, day) for day in range(1, 8)])
 def test_second_outlet_has_an_item_due_this_week_on_any_day(today, first_weekday):
-    habits = build_chain_habits(today, first_weekday)[1]
+    pattern = build_chain_patterns(today, first_weekday)[1]
     next_week_start = today + timedelta((first_weekday - today.isoweekday()) % 7 or 7)
 
-    ages_in_days = range(habits.days_since_invoice, 60, habits.interval_days)
-    due_dates = [today + timedelta(habits.term_days - age) for age in ages_in_days]
+    ages_in_days = range(pattern.days_since_invoice, 60, pattern.interval_days)
+    due_dates = [today + timedelta(pattern.term_days - age) for age in ages_in_days]
 
     assert any(today <= due_date < next_week_start for due_date in due_dates)

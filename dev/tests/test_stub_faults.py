@@ -49,7 +49,7 @@ def test_cleared_fault_affects_no_call(stub_client):
     assert stub_client.get("/sync").status_code == 200
 
 
-def test_delayed_call_is_answered_after_delay_seconds(stub_client, monkeypatch):
+def test_delayed_call_responds_after_delay_seconds(stub_client, monkeypatch):
     delays = []
 
     async def record_delay(seconds):

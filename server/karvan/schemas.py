@@ -35,7 +35,7 @@ class ApiModel(BaseModel):
 
 
 def parse_record_id(value: object) -> object:
-    """IDs are opaque to clients, so a string that is no key of ours names a missing record (404)."""
+    """IDs are opaque to clients, so a string that is not an integer identifies a missing record (404)."""
     if isinstance(value, str):
         return int(value) if re.fullmatch(r"[0-9]{1,18}", value) else UNKNOWN_RECORD_ID
     return value
@@ -67,7 +67,7 @@ RecordId = Annotated[
     WithJsonSchema({"type": "string"}),
 ]
 
-# An exact decimal that travels as a JSON number. Below 10^12, a double holds 2 decimals without loss.
+# An exact decimal that is serialized as a JSON number. Below 10^12, a double holds 2 decimals without loss.
 Number = Annotated[Decimal, PlainSerializer(float, when_used="json"), WithJsonSchema({"type": "number"})]
 InputAmount = Annotated[Number, Field(ge=0, lt=AMOUNT_LIMIT), limit_decimals(2)]
 InputPrice = Annotated[Number, Field(ge=0, lt=AMOUNT_LIMIT), limit_decimals(4)]

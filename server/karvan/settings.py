@@ -10,7 +10,7 @@ MIN_JWT_SECRET_BYTES = 32
 
 
 class StorageSettings(BaseSettings):
-    """What every command needs."""
+    """The settings of every command."""
 
     model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
 
@@ -26,7 +26,7 @@ class StorageSettings(BaseSettings):
 
 
 class ServerSettings(StorageSettings):
-    """What `karvan serve` needs in addition."""
+    """The additional settings of `karvan serve`."""
 
     jwt_secret: SecretStr
     smtp_url: SecretStr | None = None

@@ -1,2 +1,2 @@
-def test_health_reports_ok_when_database_answers(client):
+def test_health_reports_ok_when_database_responds(client):
     assert client.get("/health").json() == {"status": "ok"}

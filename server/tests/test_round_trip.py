@@ -24,10 +24,10 @@ INITIAL_FILES = {
     "promotions": "id,skus,type,value,starts_at,ends_at\nP1,00123,percent,10,2027-03-01,2027-03-31",
     "invoices": "number,outlet_id,date,sku,qty,price,discount\nA-1,0042,2027-03-01,123,11,5.00,10.00",
 }
-INITIAL_DEBT = Decimal("45.00")
+INITIAL_BALANCE = Decimal("45.00")
 ORDER_TOTAL = Decimal("12.42")  # 3 x 3.35 less 10%, and 3 x 1.125.
 RETURN_TOTAL = Decimal("28.64")  # 7 of the 11 units that were invoiced for 45.00.
-CASH = Decimal("20.00")
+CASH_AMOUNT = Decimal("20.00")
 
 
 def fill_csv_numbers(path):
@@ -70,7 +70,7 @@ def field_client(initial_directory, session, create_rep_client):
     tea, sugar = session.exec(select(Product).order_by(Product.sku)).all()
     send_and_approve(client, build_document(outlet, build_line(tea, 3), build_line(sugar, 3)))
     send_and_approve(client, build_document(outlet, build_line(sugar, 7), type="return"))
-    client.post("/payments", json=build_payment_body(outlet, amount=float(CASH), note="=1+1"))
+    client.post("/payments", json=build_payment_body(outlet, amount=float(CASH_AMOUNT), note="=1+1"))
     return client
 
 
@@ -84,20 +84,20 @@ def exported_paths(request, field_client, run_successfully, tmp_path):
 
 
 @pytest.fixture
-def get_debt(field_client, create_owner_client):
+def get_owner_balance(field_client, create_owner_client):
     client = create_owner_client(OWNER_TAX_ID, COMPANY_ID)
     return lambda: client.get("/outlets").json(parse_float=Decimal)["items"][0]["balance"]
 
 
-def test_only_cash_changes_debt_before_import(exported_paths, get_debt):
-    assert get_debt() == INITIAL_DEBT - CASH
+def test_only_cash_changes_debt_before_import(exported_paths, get_owner_balance):
+    assert get_owner_balance() == INITIAL_BALANCE - CASH_AMOUNT
 
 
-def test_order_return_and_cash_each_change_debt_once(exported_paths, run_successfully, get_debt):
+def test_order_return_and_cash_each_change_debt_once(exported_paths, run_successfully, get_owner_balance):
     for _ in range(2):
         run_successfully("import", exported_paths["documents"], exported_paths["payments"])
 
-        assert get_debt() == INITIAL_DEBT + ORDER_TOTAL - RETURN_TOTAL - CASH
+        assert get_owner_balance() == INITIAL_BALANCE + ORDER_TOTAL - RETURN_TOTAL - CASH_AMOUNT
 
 
 def test_documents_show_their_imported_numbers(exported_paths, run_successfully, field_client):

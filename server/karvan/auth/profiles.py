@@ -9,7 +9,7 @@ from karvan.companies.tables import Company, Representative
 
 def get_profile(session: Session, *, account: Account) -> ProfileRead:
     holder = _find_holder(session, account)
-    # An owner's account outlives their last outlet. The tax ID then stands in for the name.
+    # An owner's account remains after their last outlet has moved. The name then defaults to the tax ID.
     login = holder.login if holder else str(account.owner_tax_id)
     user = UserRead(
         id=account.id,

@@ -29,7 +29,7 @@ def sign_in(
     if credentials.company_id is not None:
         statement = statement.where(Account.company_id == credentials.company_id)
     key = ThrottleKey(normalize_login(credentials.login), client_address)
-    accounts = _attempt_password(session, session.exec(statement).all(), credentials.password, key)
+    accounts = _verify_throttled_password(session, session.exec(statement).all(), credentials.password, key)
     if not accounts:
         raise InvalidCredentialsError
     if len(accounts) > 1:
@@ -51,7 +51,7 @@ def change_password(
     check_password_length(change.new_password)
     account = caller.account
     key = ThrottleKey(get_profile(session, account=account).user.login, client_address)
-    if not _attempt_password(session, [account], change.current_password, key):
+    if not _verify_throttled_password(session, [account], change.current_password, key):
         raise InvalidInputError("wrong_password", "currentPassword is wrong")
 
     password_hash = hash_password(change.new_password)
@@ -60,7 +60,7 @@ def change_password(
     return _create_session_read(session, account, jwt_secret)
 
 
-def _attempt_password(
+def _verify_throttled_password(
     session: Session, accounts: Sequence[Account], password: str, key: ThrottleKey
 ) -> list[Account]:
     """Return the accounts that `password` matches, and count the attempt against `key`."""

@@ -27,10 +27,10 @@ def run_import(
     dry_run: Annotated[bool, typer.Option("--dry-run", help="Report the result and store nothing.")] = False,
     encoding: Annotated[str, typer.Option(metavar="NAME", help="The encoding of the CSV files.")] = "utf-8",
     decimal_separator: Annotated[
-        str | None, typer.Option(metavar="C", help="'.' or ','. Settles numbers such as 1,250.")
+        str | None, typer.Option(metavar="C", help="'.' or ','. Resolves numbers such as 1,250.")
     ] = None,
     date_format: Annotated[
-        str | None, typer.Option(metavar="F", help="Such as DD/MM/YYYY or %m/%d/%Y. Settles 03/04/2027.")
+        str | None, typer.Option(metavar="F", help="Such as DD/MM/YYYY or %m/%d/%Y. Resolves 03/04/2027.")
     ] = None,
     allow_owner_change: Annotated[
         bool,
@@ -40,18 +40,18 @@ def run_import(
     ] = False,
 ) -> None:
     """Load the back office's files. Any error loads nothing."""
-    with open_database() as engine, show_progress() as report_progress:
+    with open_database() as engine, _show_progress() as report_progress:
         options = ImportOptions(dry_run, encoding, decimal_separator, date_format, allow_owner_change)
         result = import_files(
             engine, company_id=company_id, paths=paths, options=options, report_progress=report_progress
         )
-    print_result(result)
+    _print_result(result)
     if dry_run:
         typer.echo("Dry run: nothing was stored.")
 
 
 @contextmanager
-def show_progress() -> Iterator[Callable[[str], None]]:
+def _show_progress() -> Iterator[Callable[[str], None]]:
     """Show a live line on a terminal, and occasional log lines elsewhere."""
     console = Console(stderr=True)
     columns = (SpinnerColumn(), TimeElapsedColumn(), TextColumn("{task.description}", markup=False))
@@ -69,7 +69,7 @@ def show_progress() -> Iterator[Callable[[str], None]]:
         yield report_progress
 
 
-def print_result(result: ImportResult) -> None:
+def _print_result(result: ImportResult) -> None:
     for warning in result.warnings:
         typer.echo(f"warning: {warning}", err=True)
     for kind, counts in result.counts.items():

@@ -1,4 +1,4 @@
-"""Tells the representative how the server's lines differ from the phone's."""
+"""Lists the differences between the lines that the phone sent and the lines that the server priced."""
 
 from collections.abc import Mapping, Sequence
 
@@ -18,7 +18,7 @@ _REJECTION_NOTES: dict[RejectionReason, str] = {
     "withdrawn": "Withdrawn by the representative.",
 }
 
-_CAUSES: dict[AdjustmentReason, str] = {
+_ADJUSTMENT_NOTES: dict[AdjustmentReason, str] = {
     "inactive": "no longer sold",
     "stock": "not enough stock",
     "return_limit": "above the returnable quantity",
@@ -99,4 +99,4 @@ def _format_adjustment(adjustment: Adjustment) -> str:
         change = f"quantity {old.qty} to {new.qty}"
     else:
         change = f"line total {old.line_total:.2f} to {new.line_total:.2f}"
-    return f"{adjustment.name['default']}: {change} ({_CAUSES[adjustment.reason]})."
+    return f"{adjustment.name['default']}: {change} ({_ADJUSTMENT_NOTES[adjustment.reason]})."

@@ -9,13 +9,13 @@ from karvan.money import ZERO, round_amount
 
 RETURN_WINDOW = timedelta(days=90)
 
-# The quantity and value taken from each lot, by Lot.key.
+# The quantity and value deducted from each lot, by Lot.key.
 Allocations = dict[str, tuple[Decimal, Decimal]]
 
 
 @dataclass
 class Lot:
-    """An invoice line. `qty` and `value` are what no return has taken yet."""
+    """An invoice line. `qty` and `value` are the parts not yet allocated to a return."""
 
     key: str
     date: date
@@ -40,24 +40,26 @@ def apply_past_returns(lots: Sequence[Lot], past_returns: Iterable[PastReturn], 
         remaining_qty = past_return.qty
         for lot in lots:
             if lot.key in past_return.credited:
-                remaining_qty -= _take_credited(lot, remaining_qty, past_return.credited[lot.key], currency)
+                remaining_qty -= _deduct_credited_units(
+                    lot, remaining_qty, past_return.credited[lot.key], currency
+                )
         allocate_return(lots, qty=remaining_qty, return_date=past_return.date, currency=currency)
 
 
 def count_returnable_units(lots: Iterable[Lot], today: date) -> int:
-    return int(sum(lot.qty for lot in _filter_window(lots, today)))
+    return int(sum(lot.qty for lot in _filter_by_return_window(lots, today)))
 
 
 def allocate_return(lots: Iterable[Lot], *, qty: Decimal, return_date: date, currency: str) -> Allocations:
     """Deduct up to `qty` units from the lots of the 90 days before `return_date`, oldest first."""
     allocations = {}
-    for lot in _filter_window(lots, return_date):
-        if taken_qty := min(qty, lot.qty):
-            value = _compute_value(lot, taken_qty, currency)
-            lot.qty -= taken_qty
+    for lot in _filter_by_return_window(lots, return_date):
+        if allocated_qty := min(qty, lot.qty):
+            value = _compute_value(lot, allocated_qty, currency)
+            lot.qty -= allocated_qty
             lot.value -= value
-            qty -= taken_qty
-            allocations[lot.key] = (taken_qty, value)
+            qty -= allocated_qty
+            allocations[lot.key] = (allocated_qty, value)
     return allocations
 
 
@@ -65,7 +67,9 @@ def sum_credit(allocations: Allocations) -> Decimal:
     return sum((value for _, value in allocations.values()), ZERO)
 
 
-def _take_credited(lot: Lot, max_qty: Decimal, credited: tuple[Decimal, Decimal], currency: str) -> Decimal:
+def _deduct_credited_units(
+    lot: Lot, max_qty: Decimal, credited: tuple[Decimal, Decimal], currency: str
+) -> Decimal:
     credited_qty, credited_value = credited
     qty = min(max_qty, credited_qty, lot.qty)
     lot.value -= min(credited_value, lot.value) if qty == credited_qty else _compute_value(lot, qty, currency)
@@ -79,6 +83,6 @@ def _compute_value(lot: Lot, qty: Decimal, currency: str) -> Decimal:
     return min(round_amount(lot.value * qty / lot.qty, currency), lot.value)
 
 
-def _filter_window(lots: Iterable[Lot], last_date: date) -> list[Lot]:
+def _filter_by_return_window(lots: Iterable[Lot], last_date: date) -> list[Lot]:
     first_date = last_date - RETURN_WINDOW
     return [lot for lot in lots if first_date <= lot.date <= last_date]

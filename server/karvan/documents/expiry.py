@@ -1,4 +1,4 @@
-"""Rejects unapproved documents and releases what they hold."""
+"""Rejects unapproved documents and releases their reservations."""
 
 from collections.abc import Sequence
 from datetime import UTC, datetime, timedelta
@@ -10,7 +10,7 @@ from karvan.documents.tables import PENDING_STATUSES, Document, RejectionReason
 from karvan.events.publishing import record_outlet_change
 
 APPROVAL_TIMEOUT = timedelta(hours=24)
-# Keeps a backlog from locking every stock row in one transaction, and below the limit on bound values.
+# Limits the stock rows that one transaction locks, and the parameters that one statement binds.
 MAX_EXPIRED_PER_CALL = 10_000
 
 

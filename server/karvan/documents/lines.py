@@ -1,4 +1,4 @@
-"""Document lines on their way from the request to the table."""
+"""Merges and stores a document's lines."""
 
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass, replace

@@ -34,7 +34,7 @@ class _LotScope:
 
 
 # A credit note that names a return replaces that return's lines and inherits its date, because the
-# goods came back on that day, whenever the back office booked them.
+# goods were returned on that date, regardless of the credit note's own.
 _SELECT_PAST_RETURNS = text("""
     SELECT scope.outlet_id, product_id, date, qty, allocations
     FROM unnest(CAST(:outlet_ids AS bigint[])) AS scope (outlet_id), LATERAL (
@@ -92,7 +92,7 @@ def load_past_returns(
     past_returns: defaultdict[OutletProduct, list[PastReturn]] = defaultdict(list)
     for outlet_id, product_id, return_date, qty, allocations in rows:
         series = past_returns[outlet_id, product_id]
-        # Returns more than a window apart compete for no invoice line, so the earlier ones are irrelevant.
+        # Returns more than a window apart share no invoice line, so the earlier ones are irrelevant.
         if series and return_date - series[-1].date > RETURN_WINDOW:
             series.clear()
         credited = {key: (Decimal(item[0]), Decimal(item[1])) for key, item in (allocations or {}).items()}

@@ -1,4 +1,4 @@
-"""What an outlet can still return, and what a return credits."""
+"""Computes returnable quantities, and prices the lines of a return."""
 
 from collections.abc import Collection, Sequence
 from datetime import date

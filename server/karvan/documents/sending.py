@@ -27,8 +27,8 @@ from karvan.money import AMOUNT_LIMIT, ZERO
 from karvan.outlets.scope import get_readable_outlet
 from karvan.outlets.tables import Outlet
 
-# Locks the stored row, or inserts an empty one that holds nothing, so that concurrent first sends of
-# one id run one after the other.
+# Locks the stored row, or inserts an empty placeholder, so that concurrent first sends of one id
+# are serialized.
 _INSERT_OR_LOCK_DOCUMENT = select(Document).from_statement(
     text("""
         INSERT INTO document (
@@ -52,7 +52,7 @@ def send_document(session: Session, *, rep: Caller, version: DocumentCreate) -> 
 
     if document.status == "approved":
         approved = load_document(session, document_id=document.id)
-        # The phone holds either the lines that it sent or the lines that it was answered.
+        # The phone has either the lines of its request or the lines of the response.
         if content_hash not in (document.content_hash, _hash_content(approved)):
             raise DocumentLockedError(document.id)
         return approved
@@ -126,7 +126,7 @@ def _replace_version(
         session, document_type=version.type, products=products, sent_lines=sent_lines, priced_lines=lines
     )
 
-    _set_outcome(document, lines, adjustments)
+    _set_totals_and_status(document, lines, adjustments)
     is_credit_checked = version.type == "order" and bool(lines) and outlet.credit_limit > 0
     document.over_credit_limit = is_credit_checked and balance + document.total > outlet.credit_limit
     document.type = version.type
@@ -144,7 +144,9 @@ def _delete_lines(session: Session, document: Document, new_product_ids: Iterabl
         session.exec(delete(DocumentLine).where(col(DocumentLine.document_id) == document.id))
 
 
-def _set_outcome(document: Document, lines: Sequence[Line], adjustments: Sequence[Adjustment]) -> None:
+def _set_totals_and_status(
+    document: Document, lines: Sequence[Line], adjustments: Sequence[Adjustment]
+) -> None:
     total = sum((line.line_total for line in lines), ZERO)
     subtotal = total + sum(line.discount for line in lines)
     if subtotal >= AMOUNT_LIMIT:

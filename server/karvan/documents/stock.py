@@ -37,7 +37,7 @@ def add_to_stock(session: Session, *, quantities: Mapping[int, int]) -> None:
 def release_stock(
     session: Session, *, order_ids: Collection[UUID], extra_product_ids: Collection[int] = ()
 ) -> None:
-    """Give the orders' units back.
+    """Add the reserved units of `order_ids` back to the stock.
 
     `extra_product_ids` are locked in the same ordered pass, for a caller that goes on to reserve them.
     """

@@ -27,7 +27,7 @@ async def record_check(
         photo = await check.photo.read()
         await run_in_threadpool(check_photo, photo)
 
-    # The uncommitted row holds back concurrent copies of this check, and is rolled back if the write fails.
+    # The uncommitted row blocks concurrent requests with this id, and is rolled back if the write fails.
     stored, is_new = await run_in_threadpool(_insert_check, session, rep=rep, check=check)
     if is_new:
         if stored.photo_path is not None:

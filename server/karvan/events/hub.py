@@ -1,4 +1,4 @@
-"""Passes each notification to the entitled sockets of this worker."""
+"""Passes each notification to the authorized sockets of this worker."""
 
 import asyncio
 from collections.abc import Iterable, Iterator
@@ -23,7 +23,7 @@ class Subscription:
         self._topics.update(topics)
         self._has_topics.set()
 
-    async def take_topics(self, *, timeout_seconds: float) -> list[Topic]:
+    async def wait_for_topics(self, *, timeout_seconds: float) -> list[Topic]:
         """Wait for a topic. The result is empty after `timeout_seconds` without one."""
         with suppress(TimeoutError):
             async with asyncio.timeout(timeout_seconds):

@@ -1,4 +1,4 @@
-"""The worker's LISTEN connection, which feeds its hub."""
+"""The worker's LISTEN connection, which forwards notifications to its hub."""
 
 import asyncio
 from collections.abc import AsyncIterator
@@ -12,7 +12,7 @@ from karvan.events.hub import EventHub
 from karvan.events.publishing import CHANNEL, Notification
 
 RECONNECT_DELAY_SECONDS = 1.0
-# The connection never sends, so only TCP keepalives reveal that its peer is gone.
+# The connection never sends, so only TCP keepalives detect a dead peer.
 KEEPALIVE_IDLE_SECONDS = 30
 
 logger = structlog.get_logger()

@@ -1,4 +1,4 @@
-"""Announces changes. PostgreSQL delivers a notification at commit, and drops it on rollback."""
+"""Publishes changes. PostgreSQL delivers a notification at commit, and drops it on rollback."""
 
 from collections.abc import Collection
 from typing import Literal

@@ -60,7 +60,7 @@ async def _send_events_until_disconnect(websocket: WebSocket, token: str) -> Non
         try:
             await websocket.send_json({"type": "ready"})
             while True:
-                topics = await subscription.take_topics(timeout_seconds=IDLE_TOKEN_CHECK_SECONDS)
+                topics = await subscription.wait_for_topics(timeout_seconds=IDLE_TOKEN_CHECK_SECONDS)
                 if disconnect.done():
                     return
                 # Checked before every event, since a sign-out or revocation may have ended the token.

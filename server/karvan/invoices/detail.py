@@ -25,9 +25,8 @@ def get_invoice(session: Session, *, caller: Caller, invoice_id: int) -> Invoice
     invoice, outlet = row
     lines = _list_lines(session, invoice_id)
     discount_total = sum((line.discount for line in lines), ZERO)
-    remaining_amount = get_remaining_amounts(session, invoice_ids=[invoice_id], outlet_ids=[outlet.id])[
-        invoice_id
-    ]
+    remaining_amounts = get_remaining_amounts(session, invoice_ids=[invoice_id], outlet_ids=[outlet.id])
+    remaining_amount = remaining_amounts[invoice_id]
     return InvoiceRead(
         **invoice.model_dump(),
         outlet_name=outlet.name,

@@ -1,4 +1,4 @@
-"""What remains to be paid on invoices, and the status that follows from it."""
+"""The remaining amount and status of invoices."""
 
 from collections.abc import Collection
 from decimal import Decimal

@@ -51,7 +51,7 @@ def _queue_digests(session: Session, *, company: Company) -> None:
 
 def _send_next_digest(session: Session, *, company: Company, smtp_url: str, mail_from: str) -> bool:
     """Send the oldest unsent digest, and return whether there was one."""
-    # The row lock is this worker's claim. It ends with the transaction, also if the worker dies.
+    # The row lock excludes other workers. It is released with the transaction, also after a crash.
     delivery = session.exec(
         select(DigestDelivery)
         .where(

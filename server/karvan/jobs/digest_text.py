@@ -47,7 +47,7 @@ _SELECT_FLAGGED_VISITS = text("""
     ORDER BY rep.name, started_at
 """)
 
-_SELECT_EQUIPMENT_FAULTS = text("""
+_SELECT_FAILED_EQUIPMENT_CHECKS = text("""
     SELECT outlet.name, outlet.code, equipment.name, equipment.code, condition
     FROM equipment_check
     JOIN equipment ON equipment.id = equipment_id JOIN outlet ON outlet.id = equipment_check.outlet_id
@@ -60,13 +60,13 @@ _SELECT_EQUIPMENT_FAULTS = text("""
 def build_digest_text(session: Session, *, company: Company, day: date) -> str:
     start, end = company.get_day_start(day), company.get_day_start(day + timedelta(days=1))
     parameters = {"company_id": company.id, "start": start, "end": end}
-    orders, cash, visits, faults = (
+    orders, cash, visits, failed_checks = (
         session.connection().execute(statement, parameters).tuples().all()
         for statement in (
             _SELECT_ORDER_TOTALS,
             _SELECT_CASH_TOTALS,
             _SELECT_FLAGGED_VISITS,
-            _SELECT_EQUIPMENT_FAULTS,
+            _SELECT_FAILED_EQUIPMENT_CHECKS,
         )
     )
     sections = {
@@ -80,7 +80,7 @@ def build_digest_text(session: Session, *, company: Company, day: date) -> str:
         ],
         "Damaged or missing equipment": [
             f"{name} ({code}) at {outlet_name} ({outlet_code}): {condition}"
-            for outlet_name, outlet_code, name, code, condition in faults
+            for outlet_name, outlet_code, name, code, condition in failed_checks
         ],
     }
     paragraphs = [f"What the representatives of {company.name} sent in on {day}."]

@@ -24,7 +24,7 @@ def send_mail(message: EmailMessage, *, smtp_url: str) -> None:
     with closing(connection):
         if url.username:
             if url.scheme == "smtp":
-                # Raises if the server offers no STARTTLS, so the password never travels in clear text.
+                # Raises if the server offers no STARTTLS, so the password is never sent in clear text.
                 connection.starttls(context=tls_context)
             connection.login(unquote(url.username), unquote(url.password or ""))
         connection.send_message(message)

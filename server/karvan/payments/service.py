@@ -59,16 +59,16 @@ _LOAD_INSERTED_PAYMENT = select(Payment).from_statement(_INSERT_PAYMENT_WITH_ENT
 def record_payment(session: Session, *, rep: Caller, payment: PaymentCreate) -> PaymentRead:
     outlet = get_current_or_former_outlet(session, rep=rep, outlet_id=payment.outlet_id)
     lock_payment_matching(session, company_id=rep.company.id, exclusive=False)
-    key = {
+    match_key = {
         "field_id": payment.id,
         "company_id": rep.company.id,
         "receipt_number": format_receipt_number(payment.id),
     }
-    matches = session.exec(_LOCK_MATCHING_PAYMENTS, params=key).all()
+    matches = session.exec(_LOCK_MATCHING_PAYMENTS, params=match_key).all()
     stored = next((match for match in matches if match.field_id == payment.id), None)
 
     if stored is None:
-        field_values = key | {
+        field_values = match_key | {
             "outlet_id": outlet.id,
             "rep_id": rep.rep_id,
             "visit_id": payment.visit_id,

@@ -10,7 +10,7 @@ from karvan.catalog.tables import ListPrice, Product, Promotion, Stock
 from karvan.outlets.scope import IS_READABLE_BY
 from karvan.outlets.tables import Outlet
 from karvan.sync.encoding import EncodedFields, select_json_array
-from karvan.sync.shards import ALL_ROWS, RowHashes, Shard, filter_shard, get_parameters
+from karvan.sync.shards import ALL_ROWS, RowHashes, Shard, build_statement_parameters, filter_shard
 
 # Also 0 for a product whose stock row is absent, since greatest() ignores NULL.
 _AVAILABLE_QTY = func.greatest(Stock.qty, 0)
@@ -99,5 +99,7 @@ def encode_promotions(session: Session, rep: Caller) -> EncodedFields:
 
 
 def _load_json(session: Session, statement: Select[Any], rep: Caller, shard: Shard) -> bytes:
-    content: str = session.connection().execute(statement, get_parameters(rep, shard)).scalar_one()
+    content: str = (
+        session.connection().execute(statement, build_statement_parameters(rep, shard)).scalar_one()
+    )
     return content.encode()

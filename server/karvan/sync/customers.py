@@ -19,21 +19,21 @@ from karvan.sync.catalog import IS_COMPANY_PRODUCT
 from karvan.sync.encoding import EncodedFields
 from karvan.sync.purchases import get_monthly_purchases, get_usual_orders
 from karvan.sync.schemas import CustomerRead
-from karvan.sync.shards import RowHashes, Shard, filter_shard, get_parameters
+from karvan.sync.shards import RowHashes, Shard, build_statement_parameters, filter_shard
 
 # Besides its own data, a card depends on the date (its periods end today) and on which products
 # are inactive (its usual order leaves them out).
-_INACTIVE_PRODUCTS = select(func.sum(func.hashint8(Product.id))).where(
+_INACTIVE_PRODUCTS_CHECKSUM = select(func.sum(func.hashint8(Product.id))).where(
     IS_COMPANY_PRODUCT, ~col(Product.active)
 )
-_CONTENT = func.concat(
+_CARD_INPUTS = func.concat(
     cast(literal_column("outlet"), Text),
     bindparam("today", type_=Date),
     ":",
-    _INACTIVE_PRODUCTS.scalar_subquery(),
+    _INACTIVE_PRODUCTS_CHECKSUM.scalar_subquery(),
 )
 CUSTOMER_HASHES = RowHashes(
-    select(Outlet.id, func.hashtextextended(_CONTENT, func.coalesce(OutletRevision.revision, 0)))
+    select(Outlet.id, func.hashtextextended(_CARD_INPUTS, func.coalesce(OutletRevision.revision, 0)))
     .outerjoin(OutletRevision)
     .where(IS_READABLE_BY["rep"])
 )
@@ -44,7 +44,7 @@ _SELECT_OUTLETS = (
 
 
 def encode_customers(session: Session, rep: Caller, shard: Shard) -> EncodedFields:
-    outlets = session.connection().execute(_SELECT_OUTLETS, get_parameters(rep, shard)).all()
+    outlets = session.connection().execute(_SELECT_OUTLETS, build_statement_parameters(rep, shard)).all()
     outlet_ids = [outlet.id for outlet in outlets]
     today = rep.company.get_today()
 

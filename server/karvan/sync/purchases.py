@@ -1,4 +1,4 @@
-"""What each outlet has bought: monthly totals and its usual order."""
+"""Each outlet's monthly purchase totals and usual order."""
 
 from collections import defaultdict
 from collections.abc import Collection

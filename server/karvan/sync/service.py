@@ -81,7 +81,7 @@ def encode_part(session: Session, *, rep: Caller, key: str) -> bytes:
 
 
 def _parse_sharded_key(key: str) -> tuple[ShardedKind, Shard]:
-    """Accept any shard count, so that a download survives a change of the manifest's count."""
+    """Accept any shard count, since the manifest's count can change during a download."""
     match = _PART_KEY.fullmatch(key)
     if match and match["kind"] in SHARDED_KINDS:
         shard = Shard(int(match["index"] or 0), int(match["count"] or 1))

@@ -25,7 +25,7 @@ class Shard:
 ALL_ROWS = Shard()
 
 
-def get_parameters(rep: Caller, shard: Shard = ALL_ROWS) -> dict[str, Any]:
+def build_statement_parameters(rep: Caller, shard: Shard = ALL_ROWS) -> dict[str, Any]:
     """Return the values that the statements of this package can bind."""
     width = HASH_COUNT // shard.count
     min_hash = MIN_HASH + shard.index * width
@@ -51,11 +51,11 @@ class RowHashes:
         self._select_buckets = buckets.group_by(bucket_index)
 
     def compute_checksum(self, session: Session, *, rep: Caller, shard: Shard) -> int:
-        return int(session.connection().scalar(self._select_sum, get_parameters(rep, shard)) or 0)
+        return int(session.connection().scalar(self._select_sum, build_statement_parameters(rep, shard)) or 0)
 
     def compute_checksums(self, session: Session, *, rep: Caller, rows_per_shard: int) -> dict[Shard, int]:
         """Choose the shard count, and return what `compute_checksum` would for each shard."""
-        buckets = session.connection().execute(self._select_buckets, get_parameters(rep)).all()
+        buckets = session.connection().execute(self._select_buckets, build_statement_parameters(rep)).all()
         row_count = sum(bucket_row_count for _, bucket_row_count, _ in buckets)
         shard_count = 1
         while shard_count * rows_per_shard < row_count and shard_count < MAX_SHARD_COUNT:

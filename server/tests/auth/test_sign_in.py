@@ -52,7 +52,7 @@ def test_rep_login_ignores_case_and_surrounding_spaces(create_rep, create_accoun
 
 
 @pytest.mark.usefixtures("_owner_account")
-def test_unknown_login_and_wrong_password_get_the_same_answer(sign_in):
+def test_unknown_login_and_wrong_password_get_the_same_response(sign_in):
     unknown_login = sign_in(login="0999999999")
     wrong_password = sign_in(password="wrong")
 
@@ -60,7 +60,7 @@ def test_unknown_login_and_wrong_password_get_the_same_answer(sign_in):
     assert unknown_login.json() == wrong_password.json()
 
 
-def test_unknown_login_costs_one_hash(sign_in, monkeypatch):
+def test_unknown_login_computes_one_hash(sign_in, monkeypatch):
     monkeypatch.setattr(bcrypt, "hashpw", Mock(wraps=bcrypt.hashpw))
 
     sign_in()
@@ -130,7 +130,7 @@ class TestTaxIdAtTwoSuppliers:
 
         assert sign_in(password="another password").json()["company"]["id"] == supplier.id
 
-    def test_password_does_not_open_the_other_account(self, create_second_supplier_account, sign_in):
+    def test_password_is_refused_for_the_other_account(self, create_second_supplier_account, sign_in):
         supplier = create_second_supplier_account("another password")
 
         assert sign_in(companyId=supplier.id).status_code == 401

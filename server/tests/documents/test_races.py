@@ -57,9 +57,9 @@ def test_concurrent_returns_take_each_unit_once(rep_client, outlet, product, cre
 
 
 def test_concurrent_first_sends_of_one_id_reserve_once(rep_client, order, product, get_stock):
-    answers = send_concurrently(rep_client, [order] * 10)
+    responses = send_concurrently(rep_client, [order] * 10)
 
-    assert (answers, get_stock(product)) == ([answers[0]] * 10, 90)
+    assert (responses, get_stock(product)) == ([responses[0]] * 10, 90)
 
 
 def test_newest_of_concurrent_versions_is_stored(rep_client, order, product, get_stock):
@@ -75,15 +75,15 @@ def test_either_approval_or_second_send_succeeds(rep_client, outlet, product, ge
     for _ in range(ROUND_COUNT):
         body = build_document(outlet, build_line(product, 1))
         send_document(rep_client, body)
-        path = f"/documents/{body['id']}"
+        document_path = f"/documents/{body['id']}"
 
         responses = run_concurrently(
-            partial(rep_client.post, f"{path}/approve", json={"updatedAt": body["updatedAt"]}),
+            partial(rep_client.post, f"{document_path}/approve", json={"updatedAt": body["updatedAt"]}),
             partial(rep_client.post, "/documents", json=build_version(body, build_line(product, 2))),
         )
 
         assert sorted(response.status_code for response in responses) == [200, 409]
-        documents.append(rep_client.get(path).json())
+        documents.append(rep_client.get(document_path).json())
     assert get_stock(product) == 100 - sum_qty(documents)
 
 
@@ -100,7 +100,7 @@ def test_concurrent_jobs_and_late_approval_release_stock_once(
         assert (get_error(response), get_stock(product)) == ((409, "document_rejected"), 100)
 
 
-def test_approval_in_time_loses_to_expiry_that_holds_the_lock(
+def test_approval_within_timeout_fails_if_expiry_holds_the_lock(
     rep_client, order, product, get_stock, engine, time_machine
 ):
     send_document(rep_client, order)

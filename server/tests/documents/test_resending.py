@@ -19,11 +19,11 @@ def test_resend_reserves_once(rep_client, order, product, get_stock):
     assert get_stock(product) == 90
 
 
-def test_resend_gets_first_answer_after_price_change(rep_client, order, session):
-    first_answer = send_document(rep_client, order)
+def test_resend_gets_first_response_after_price_change(rep_client, order, session):
+    first_response = send_document(rep_client, order)
     session.exec(update(Product).values(price=9))
 
-    assert send_document(rep_client, order) == first_answer
+    assert send_document(rep_client, order) == first_response
 
 
 def test_newer_version_replaces_lines_and_reservation(rep_client, order, product, create_product, get_stock):
@@ -45,9 +45,9 @@ def test_newer_version_can_use_its_own_reserved_units(rep_client, order, product
 def test_older_version_changes_nothing(rep_client, order, product, get_stock):
     stored = send_document(rep_client, order)
 
-    answer = send_document(rep_client, build_version(order, build_line(product, 1), seconds_later=-1))
+    response = send_document(rep_client, build_version(order, build_line(product, 1), seconds_later=-1))
 
-    assert (answer, get_stock(product)) == (stored, 90)
+    assert (response, get_stock(product)) == (stored, 90)
 
 
 def test_refused_version_keeps_stored_one(rep_client, order, product, create_product, get_stock):
@@ -59,14 +59,14 @@ def test_refused_version_keeps_stored_one(rep_client, order, product, create_pro
     assert (rep_client.get(f"/documents/{order['id']}").json(), get_stock(product)) == (stored, 90)
 
 
-def test_resend_does_not_revive_withdrawn_document(rep_client, order):
+def test_resend_leaves_withdrawn_document_rejected(rep_client, order):
     send_document(rep_client, order)
     rep_client.delete(f"/documents/{order['id']}")
 
     assert send_document(rep_client, order)["status"] == "rejected"
 
 
-def test_newer_version_of_rejected_document_is_priced_afresh(rep_client, order, product, get_stock):
+def test_newer_version_of_rejected_document_is_repriced(rep_client, order, product, get_stock):
     send_document(rep_client, order)
     rep_client.delete(f"/documents/{order['id']}")
 
@@ -99,7 +99,7 @@ def test_unchanged_send_after_approval_returns_approved_document(rep_client, out
     assert send_document(rep_client, build_version(body, *approved["lines"])) == approved
 
 
-def test_resend_is_answered_after_outlet_is_deactivated(rep_client, order, session):
+def test_resend_succeeds_after_outlet_is_deactivated(rep_client, order, session):
     stored = send_document(rep_client, order)
     session.exec(update(Outlet).values(active=False))
 

@@ -132,9 +132,12 @@ def test_check_of_moved_equipment_is_flagged(rep_client, fields, equipment, crea
 def test_equipment_of_another_company_is_not_found(
     rep_client, fields, create_company, create_rep, create_outlet, create_equipment
 ):
-    foreign = create_equipment(create_outlet(rep=create_rep(company_id=create_company().id)))
+    other_equipment = create_equipment(create_outlet(rep=create_rep(company_id=create_company().id)))
 
-    assert get_error(post_check(rep_client, fields | {"equipmentId": str(foreign.id)})) == (404, "not_found")
+    assert get_error(post_check(rep_client, fields | {"equipmentId": str(other_equipment.id)})) == (
+        404,
+        "not_found",
+    )
 
 
 def test_id_of_another_representative_is_not_found(

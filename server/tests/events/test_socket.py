@@ -71,8 +71,8 @@ def owner_socket(subscribe):
 
 
 @pytest.fixture
-def cut_connections(session, monkeypatch):
-    def cut():
+def terminate_connections(session, monkeypatch):
+    def terminate():
         statement = text("""
             SELECT pg_terminate_backend(pid) FROM pg_stat_activity
             WHERE datname = current_database() AND application_name = :name
@@ -80,7 +80,7 @@ def cut_connections(session, monkeypatch):
         assert session.connection().execute(statement, {"name": APPLICATION_NAME}).all()
 
     monkeypatch.setattr(listening, "RECONNECT_DELAY_SECONDS", 0.01)
-    return cut
+    return terminate
 
 
 def receive_message(websocket):
@@ -113,10 +113,10 @@ def test_outlet_change_reaches_no_other_user(
         subscribe(role="owner", owner_tax_id="0999999999"),
         subscribe(role="owner", owner_tax_id=OWNER_TAX_ID, company_id=foreign_rep.company_id),
     ]
-    their_outlets = [create_outlet(rep=other_rep, owner_tax_id="0999999999"), create_outlet(rep=foreign_rep)]
+    other_outlets = [create_outlet(rep=other_rep, owner_tax_id="0999999999"), create_outlet(rep=foreign_rep)]
 
     record_outlet_change(session, outlet_ids=[outlet.id], topic="ledger")
-    record_outlet_change(session, outlet_ids=[item.id for item in their_outlets], topic="outlets")
+    record_outlet_change(session, outlet_ids=[item.id for item in other_outlets], topic="outlets")
 
     assert [receive_message(websocket)["topic"] for websocket in websockets] == ["outlets"] * 3
 
@@ -131,7 +131,7 @@ def test_company_change_reaches_only_representatives(session, company, outlet, r
     ]
 
 
-def test_rolled_back_change_is_not_announced(engine, session, outlet, rep_socket):
+def test_rolled_back_change_is_not_published(engine, session, outlet, rep_socket):
     with Session(engine) as uncommitted_session:
         record_outlet_change(uncommitted_session, outlet_ids=[outlet.id], topic="ledger")
     record_outlet_change(session, outlet_ids=[outlet.id], topic="outlets")
@@ -150,7 +150,7 @@ def test_first_message_without_a_valid_token_closes_with_4401(open_socket, messa
     assert receive_close_code(websocket) == 4401
 
 
-def test_silent_client_is_closed_with_4401(open_socket, monkeypatch):
+def test_token_timeout_closes_with_4401(open_socket, monkeypatch):
     monkeypatch.setattr(routes, "TOKEN_TIMEOUT_SECONDS", 0.01)
 
     assert receive_close_code(open_socket()) == 4401
@@ -173,16 +173,16 @@ def test_idle_socket_is_closed_after_its_token_ends(subscribe, session, rep, mon
     assert receive_close_code(websocket) == 4401
 
 
-def test_reconnected_listener_announces_every_topic(rep_socket, cut_connections):
-    cut_connections()
+def test_reconnected_listener_publishes_every_topic(rep_socket, terminate_connections):
+    terminate_connections()
 
     assert receive_topics(rep_socket, len(get_args(Topic))) == set(get_args(Topic))
 
 
-def test_server_works_again_after_its_connections_are_cut(
-    server_address, session, outlet, rep_socket, cut_connections
+def test_server_recovers_after_its_connections_are_terminated(
+    server_address, session, outlet, rep_socket, terminate_connections
 ):
-    cut_connections()
+    terminate_connections()
 
     assert httpx2.get(f"http://{server_address}/health", trust_env=False).status_code == 200
     receive_topics(rep_socket, len(get_args(Topic)))
@@ -196,4 +196,4 @@ def test_unsent_events_of_a_slow_client_merge():
         for _ in range(1000):
             hub.publish(Notification(topic="ledger", company_id="acme", rep_id=1))
 
-        assert asyncio.run(subscription.take_topics(timeout_seconds=1)) == ["ledger"]
+        assert asyncio.run(subscription.wait_for_topics(timeout_seconds=1)) == ["ledger"]

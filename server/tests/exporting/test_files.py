@@ -132,7 +132,7 @@ def test_equipment_check_names_its_copied_photo(
     assert (get_batch_directory() / row["photo"]).read_bytes() == encode_image()
 
 
-def test_lost_photo_is_reported_and_batch_is_written(
+def test_missing_photo_is_reported_and_batch_is_written(
     run_export, read_rows, rep_client, outlet, create_equipment, server_settings
 ):
     fields = build_check_fields(create_equipment(outlet))

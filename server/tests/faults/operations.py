@@ -14,7 +14,7 @@ OPERATIONS = {
 PASSWORD = "correct horse"
 # Part of the name of the outlet and of the product that the valid requests concern.
 PRIVATE_TEXT = "Confidential"
-# A lone surrogate travels as the invalid UTF-8 that a faulty client would send.
+# A lone surrogate is sent as the invalid UTF-8 that a faulty client would send.
 ENCODING_ERRORS = "surrogatepass"
 
 
@@ -27,7 +27,7 @@ class Request:
     form: dict = field(default_factory=dict)  # A bytes value is sent as a file.
 
     @property
-    def names_record(self):
+    def has_record_id(self):
         keys = {*self.path, *self.query, *(self.body or ()), *self.form}
         return bool(keys & {"id", "document_id", "outletId"})
 

@@ -1,4 +1,4 @@
-"""Every operation of openapi.json, called by those who are not entitled to its records."""
+"""Every operation of openapi.json, called by users who are not authorized for its records."""
 
 from dataclasses import replace
 
@@ -19,7 +19,7 @@ def protected_requests(valid_requests):
 
 
 @pytest.fixture(params=["another user", "another company", "former user"])
-def create_outsider_client(
+def create_unauthorized_client(
     request,
     valid_requests,
     company,
@@ -34,17 +34,17 @@ def create_outsider_client(
 ):
     if request.param == "former user":
         update_row(outlet, rep_id=create_rep().id, owner_tax_id=OTHER_TAX_ID)
-        outsider_rep, tax_id = rep, OWNER_TAX_ID
+        unauthorized_rep, tax_id = rep, OWNER_TAX_ID
     else:
         is_same_company = request.param == "another user"
-        outsider_rep = create_rep(company_id=company.id if is_same_company else create_company().id)
+        unauthorized_rep = create_rep(company_id=company.id if is_same_company else create_company().id)
         tax_id = OTHER_TAX_ID if is_same_company else OWNER_TAX_ID
-        create_outlet(rep=outsider_rep, owner_tax_id=tax_id)
+        create_outlet(rep=unauthorized_rep, owner_tax_id=tax_id)
 
     def create(role):
         if role == "rep":
-            return create_rep_client(outsider_rep)
-        return create_owner_client(tax_id, outsider_rep.company_id)
+            return create_rep_client(unauthorized_rep)
+        return create_owner_client(tax_id, unauthorized_rep.company_id)
 
     return create
 
@@ -63,7 +63,7 @@ def test_every_operation_has_a_request(valid_requests):
     assert valid_requests.keys() == OPERATIONS.keys()
 
 
-def test_entitled_user_succeeds(valid_requests, create_role_client):
+def test_authorized_user_succeeds(valid_requests, create_role_client):
     statuses = {
         name: send_request(create_role_client(request.roles[0]), name, request).status_code
         for name, request in valid_requests.items()
@@ -92,23 +92,23 @@ def test_wrong_role_is_forbidden(protected_requests, create_role_client, role):
 
 
 @pytest.mark.parametrize("role", ROLES)
-def test_record_of_another_outlet_is_not_found(protected_requests, create_outsider_client, role):
+def test_record_of_another_outlet_is_not_found(protected_requests, create_unauthorized_client, role):
     requests = {
         name: request
         for name, request in filter_by_role(protected_requests, role).items()
-        if request.names_record
+        if request.has_record_id
     }
 
-    assert get_statuses(requests, lambda: create_outsider_client(role)) == dict.fromkeys(requests, 404)
+    assert get_statuses(requests, lambda: create_unauthorized_client(role)) == dict.fromkeys(requests, 404)
 
 
 @pytest.mark.parametrize("role", ROLES)
-def test_unfiltered_read_leaves_out_another_outlet(protected_requests, create_outsider_client, role):
+def test_unfiltered_read_leaves_out_another_outlet(protected_requests, create_unauthorized_client, role):
     # The catalog is the company's, so a representative may read the product's name.
     private_texts = (
         [f"{PRIVATE_TEXT} Market", INVOICE_TOTAL] if role == "rep" else [PRIVATE_TEXT, INVOICE_TOTAL]
     )
-    client = create_outsider_client(role)
+    client = create_unauthorized_client(role)
 
     # A former representative keeps the credit for their sales, so the report has a test of its own.
     responses = {

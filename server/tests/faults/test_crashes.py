@@ -1,4 +1,4 @@
-"""Phones retry their writes while the server is killed and its database connections are cut."""
+"""Phones retry their writes while the server is killed and its database connections are terminated."""
 
 import json
 import os
@@ -39,7 +39,7 @@ TERMINATE_SERVER_CONNECTIONS = text("""
 """).bindparams(application_name=APPLICATION_NAME)
 
 
-class Phone:
+class RetryingClient:
     """Sends its writes in order, each until it is acknowledged and never afterwards."""
 
     def __init__(self, outlet, product, token):
@@ -84,16 +84,16 @@ def kill_worker_and_wait_for_replacement(log_path):
     wait_until(lambda: len(list_worker_pids(log_path)) > WORKER_COUNT)
 
 
-def send_through_faults(phones, session, environment, log_path):
+def send_with_injected_faults(clients, session, environment, log_path):
     port, stop_event = find_free_port(), Event()
     writes_per_step = WRITE_COUNT // (SERVER_RUN_COUNT * (DISCONNECTS_PER_RUN + 1))
 
     def wait_for_acknowledgements(count):
-        wait_until(lambda: sum(phone.statuses[200] for phone in phones) >= count)
+        wait_until(lambda: sum(client.statuses[200] for client in clients) >= count)
 
     with ThreadPoolExecutor(PHONE_COUNT) as executor:
         try:
-            futures = [executor.submit(phone.send_writes, port, stop_event) for phone in phones]
+            futures = [executor.submit(client.send_writes, port, stop_event) for client in clients]
             expected_count = 0
             for run_number in range(1, SERVER_RUN_COUNT + 1):
                 # Each run ends with SIGKILL.
@@ -124,21 +124,21 @@ def test_every_acknowledged_write_is_stored_once(
     get_balance,
     tmp_path,
 ):
-    product, phones = create_product(stock=WRITE_COUNT), []
+    product, clients = create_product(stock=WRITE_COUNT), []
     for _ in range(PHONE_COUNT):
         rep = create_rep()
         token = create_token(role="rep", company_id=rep.company_id, rep_id=rep.id)
-        phones.append(Phone(create_outlet(rep=rep), product, token))
+        clients.append(RetryingClient(create_outlet(rep=rep), product, token))
 
-    send_through_faults(
-        phones, session, server_environment | {"PGAPPNAME": APPLICATION_NAME}, tmp_path / "log"
+    send_with_injected_faults(
+        clients, session, server_environment | {"PGAPPNAME": APPLICATION_NAME}, tmp_path / "log"
     )
 
-    assert {status for phone in phones for status in phone.statuses} == {200, 503, "no response"}
+    assert {status for client in clients for status in client.statuses} == {200, 503, "no response"}
     for path, id_column in (("/payments", Payment.field_id), ("/documents", Document.id)):
-        sent_ids = [body["id"] for phone in phones for body in phone.list_bodies(path)]
+        sent_ids = [body["id"] for client in clients for body in client.list_bodies(path)]
         assert sorted(map(str, session.exec(select(id_column)))) == sorted(sent_ids)
-    assert [get_balance(phone.outlet) for phone in phones] == [
-        -sum(body["amount"] for body in phone.list_bodies("/payments")) for phone in phones
+    assert [get_balance(client.outlet) for client in clients] == [
+        -sum(body["amount"] for body in client.list_bodies("/payments")) for client in clients
     ]
     assert session.exec(select(Stock.qty)).one() == WRITE_COUNT - WRITE_COUNT // ORDER_INTERVAL

@@ -1,4 +1,4 @@
-"""Replaces each input of each operation, one at a time, with values that break careless code."""
+"""Replaces each input of each operation, one at a time, with malformed and extreme values."""
 
 import json
 from base64 import urlsafe_b64encode
@@ -62,8 +62,8 @@ def generate_templates(value):
         yield from ([template] for template in generate_templates(value[0]))
 
 
-def renew_id(fields):
-    """Give a write a new id, since a replay would be answered without storing its values."""
+def replace_id(fields):
+    """Give a write a new id, since a replay would return the stored record."""
     return fields | {"id": str(uuid4())} if "id" in fields and fields["id"] != PLACEHOLDER else fields
 
 
@@ -74,10 +74,10 @@ def generate_requests(operation, request):
             yield replace(request, **{location: getattr(request, location) | {name: text}})
     for name in request.form:
         for value in [*TEXTS, b"\xff\xd8"]:
-            yield replace(request, form=renew_id(request.form) | {name: value})
+            yield replace(request, form=replace_id(request.form) | {name: value})
     for template in generate_templates(request.body) if request.body else []:
         for value in JSON_VALUES:
-            body = json.dumps(renew_id(template) if isinstance(template, dict) else template)
+            body = json.dumps(replace_id(template) if isinstance(template, dict) else template)
             yield replace(request, body=body.replace(f'"{PLACEHOLDER}"', value))
 
 
@@ -120,7 +120,7 @@ def test_read_gives_no_server_error(send_generated_requests, name):
 
 
 @pytest.mark.parametrize("name", [name for name in OPERATIONS_WITH_INPUT if not name.startswith("GET")])
-def test_write_gives_no_server_error_then_or_later(send_generated_requests, list_failed_reads, name):
+def test_write_and_subsequent_reads_give_no_server_error(send_generated_requests, list_failed_reads, name):
     assert (send_generated_requests(name), list_failed_reads()) == ([], [])
 
 
@@ -144,7 +144,7 @@ def test_corrupted_photo_gives_no_server_error(valid_requests, rep_client):
     for _ in range(CORRUPTED_PHOTO_COUNT):
         photo = bytearray(encode_image())
         photo[random.randrange(200)] = random.choice([0, 1, 255])
-        form = renew_id(valid_requests[name].form) | {"photo": bytes(photo)}
+        form = replace_id(valid_requests[name].form) | {"photo": bytes(photo)}
         statuses.add(send_request(rep_client, name, replace(valid_requests[name], form=form)).status_code)
 
     assert statuses <= {200, 413, 422}

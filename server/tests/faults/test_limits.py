@@ -51,20 +51,20 @@ def post_json(remote_client, is_chunked):
     return post
 
 
-def post_until_answered(port, path, content_type, first_bytes, *, is_chunked):
-    """Offer OVERSIZED_BYTES, and return the problem document that interrupts them."""
+def post_until_response(port, path, content_type, first_bytes, *, is_chunked):
+    """Send up to OVERSIZED_BYTES, stop at the response, and return its problem document."""
 
-    def frame(content):
+    def encode_chunk(content):
         return b"%x\r\n%b\r\n" % (len(content), content) if is_chunked else content
 
     framing = "Transfer-Encoding: chunked" if is_chunked else f"Content-Length: {OVERSIZED_BYTES}"
     head = f"POST {path} HTTP/1.1\r\nHost: {HOST}\r\nContent-Type: {content_type}\r\n{framing}\r\n\r\n"
     with socket.create_connection((HOST, port), TIMEOUT_SECONDS) as connection:
-        connection.sendall(head.encode() + frame(first_bytes))
+        connection.sendall(head.encode() + encode_chunk(first_bytes))
         for _ in range(OVERSIZED_BYTES // len(CHUNK)):
             if select.select([connection], [], [], 0)[0]:
                 break
-            connection.sendall(frame(CHUNK))
+            connection.sendall(encode_chunk(CHUNK))
         with HTTPResponse(connection) as response:
             response.begin()
             return json.load(response)
@@ -84,7 +84,7 @@ def assert_limit_is_named(response, limit):
     ids=["json", "photo"],
 )
 def test_body_above_the_memory_limit_is_refused(port, path, content_type, first_bytes, limit, is_chunked):
-    problem = post_until_answered(port, path, content_type, first_bytes, is_chunked=is_chunked)
+    problem = post_until_response(port, path, content_type, first_bytes, is_chunked=is_chunked)
 
     assert problem["status"] == 413
     assert limit in problem["detail"]

@@ -37,7 +37,7 @@ def run_import(engine, session, create_directory):
 
 
 @pytest.fixture
-def get_errors(run_import):
+def get_import_errors(run_import):
     def get(**arguments):
         with pytest.raises(ImportFailedError) as failure:
             run_import(**arguments)
@@ -47,9 +47,9 @@ def get_errors(run_import):
 
 
 @pytest.fixture
-def get_error(get_errors):
+def get_import_error(get_import_errors):
     def get(**arguments):
-        [error] = get_errors(**arguments)
+        [error] = get_import_errors(**arguments)
         return error
 
     return get

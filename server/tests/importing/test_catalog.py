@@ -28,8 +28,8 @@ def test_skus_that_differ_in_leading_zeros_are_two_products(run_import):
     assert result.counts["products"] == Counts(created=2)
 
 
-def test_new_product_needs_stock(get_error):
-    assert get_error(products=build_products({"sku": "SALT"})).column == "stock"
+def test_new_product_needs_stock(get_import_error):
+    assert get_import_error(products=build_products({"sku": "SALT"})).column == "stock"
 
 
 def test_translations_from_several_imports_are_kept_and_searchable(run_import, query_rows):
@@ -42,7 +42,7 @@ def test_translations_from_several_imports_are_kept_and_searchable(run_import, q
     ]
 
 
-def test_revision_grows_only_when_the_product_changes(run_import, query_values):
+def test_revision_increments_only_when_the_product_changes(run_import, query_values):
     sugar = {"sku": "SUGAR", "name": "Sugar", "unit": "kg", "price": "2.00", "stock": 7}
 
     run_import(products=build_products({"price": "6.00"}, sugar))
@@ -65,9 +65,7 @@ def test_unexported_order_stays_deducted_from_the_count(run_import, rep_client, 
     assert get_stock() == 70
 
 
-def test_repeated_count_allows_for_an_exported_order(
-    run_import, session, rep_client, outlet, product, get_stock
-):
+def test_exported_order_is_not_deducted(run_import, session, rep_client, outlet, product, get_stock):
     send_and_approve(rep_client, build_document(outlet, build_line(product, 10)))
     session.exec(update(Document).values(export_batch=1))
 
@@ -123,8 +121,8 @@ def test_promotion_keeps_its_terms_when_their_columns_are_absent(run_import, que
 
 
 @pytest.mark.parametrize("free_qty", [5, 6])
-def test_promotion_that_makes_a_line_free_explains_five_plus_one(get_error, free_qty):
-    error = get_error(promotions=build_promotions(type="buyXgetY", buy_qty=5, free_qty=free_qty))
+def test_promotion_that_makes_a_line_free_explains_five_plus_one(get_import_error, free_qty):
+    error = get_import_error(promotions=build_promotions(type="buyXgetY", buy_qty=5, free_qty=free_qty))
 
     assert '"5+1" is buy_qty 6, free_qty 1' in error.cause
 
@@ -139,8 +137,8 @@ def test_promotion_that_makes_a_line_free_explains_five_plus_one(get_error, free
         ({"type": "buyXgetY", "buy_qty": 6}, "free_qty"),
     ],
 )
-def test_invalid_promotion_is_an_error(get_error, values, column):
-    assert get_error(promotions=build_promotions(**values)).column == column
+def test_invalid_promotion_is_an_error(get_import_error, values, column):
+    assert get_import_error(promotions=build_promotions(**values)).column == column
 
 
 def test_unchanged_count_keeps_a_reservation_and_reports_no_change(

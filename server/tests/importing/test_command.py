@@ -62,29 +62,29 @@ def test_error_names_file_row_column_value_and_cause(import_paths, create_direct
     assert "invoices.csv, row 3, column sku, value 'COFFEE': 'COFFEE' is not among" in result.stderr
 
 
-def test_error_in_the_last_file_loads_nothing(get_error, query_rows):
-    get_error(**ALL_FILES | {"payments": "reference,outlet_id,date,amount\nB-1,O1,2027-03-10,"})
+def test_error_in_the_last_file_loads_nothing(get_import_error, query_rows):
+    get_import_error(**ALL_FILES | {"payments": "reference,outlet_id,date,amount\nB-1,O1,2027-03-10,"})
 
     assert query_rows("SELECT id FROM company") == []
 
 
-@pytest.mark.parametrize("fault", [{"qty": "many"}, {"line_total": "1.00"}])
-def test_first_100_errors_are_listed_with_the_total(import_paths, create_directory, fault):
-    result = import_paths(create_directory(**BASE_FILES, invoices=build_invoices(*[fault] * 1200)))
+@pytest.mark.parametrize("invalid_values", [{"qty": "many"}, {"line_total": "1.00"}])
+def test_first_100_errors_are_listed_with_the_total(import_paths, create_directory, invalid_values):
+    result = import_paths(create_directory(**BASE_FILES, invoices=build_invoices(*[invalid_values] * 1200)))
 
     summary, *errors = result.stderr.splitlines()[-101:]
     assert "1200 errors" in summary
     assert [error.split(", ")[1] for error in errors] == [f"row {number}" for number in range(2, 102)]
 
 
-def test_errors_of_several_files_are_listed_together(get_errors):
-    errors = get_errors(**ALL_FILES | {"prices": "sku", "invoices": build_invoices({"qty": 0})})
+def test_errors_of_several_files_are_listed_together(get_import_errors):
+    errors = get_import_errors(**ALL_FILES | {"prices": "sku", "invoices": build_invoices({"qty": 0})})
 
     assert [error.path.name for error in errors] == ["prices.csv", "invoices.csv"]
 
 
-def test_rows_that_refer_to_a_faulty_record_are_not_reported(get_error):
-    error = get_error(**ALL_FILES | {"products": BASE_FILES["products"].replace("5.00", "free")})
+def test_rows_that_refer_to_an_invalid_record_are_not_reported(get_import_error):
+    error = get_import_error(**ALL_FILES | {"products": BASE_FILES["products"].replace("5.00", "free")})
 
     assert (error.path.name, error.column) == ("products.csv", "price")
 

@@ -177,12 +177,12 @@ def test_unchanged_import_notifies_nobody(collect_events):
     assert collect_events(**BASE_FILES) == []
 
 
-def test_first_payment_during_an_owner_change_fails_the_import(get_error, rep_client, outlet):
+def test_first_payment_during_an_owner_change_fails_the_import(get_import_error, rep_client, outlet):
     def pay_after_outlets(message):
         if message == "products.csv: reading":
             rep_client.post("/payments", json=build_payment_body(outlet)).raise_for_status()
 
-    error = get_error(
+    error = get_import_error(
         outlets=build_outlets({"owner_tax_id": "0300000003"}),
         products=build_products(),
         report_progress=pay_after_outlets,
@@ -217,7 +217,7 @@ def test_login_change_does_not_deadlock_with_a_resend(
 
 
 @pytest.mark.parametrize("is_receipt", [False, True], ids=["bank reference", "synced receipt"])
-def test_cash_does_not_wait_for_a_merge_that_cannot_hold_it(
+def test_cash_does_not_wait_for_an_import_without_unsynced_receipts(
     engine, run_import, rep_client, outlet, product, wait_until_blocked, is_receipt
 ):
     synced_payment = rep_client.post("/payments", json=build_payment_body(outlet)).json()

@@ -46,10 +46,10 @@ def test_rows_of_an_invoice_need_not_be_adjacent(run_import, query_rows):
     assert query_rows("SELECT number, total FROM invoice ORDER BY 1") == [("1", 15), ("2", 100)]
 
 
-def test_invoice_that_the_file_holds_twice_is_an_error(get_error):
+def test_invoice_that_the_file_holds_twice_is_an_error(get_import_error):
     lines = [{"qty": 1}, {"qty": 2}]
 
-    error = get_error(invoices=build_invoices(*lines, {"number": "2"}, *lines))
+    error = get_import_error(invoices=build_invoices(*lines, {"number": "2"}, *lines))
 
     assert error.row_number == 5
     assert "repeats the lines that start at row 2" in error.cause
@@ -64,7 +64,7 @@ def test_total_is_the_sum_of_the_rounded_lines(run_import, query_values):
     assert query_values("SELECT total FROM invoice") == [Decimal("91.02")]
 
 
-def test_dinar_lines_are_rounded_to_whole_units(run_import, query_rows):
+def test_iqd_lines_are_rounded_to_whole_units(run_import, query_rows):
     company = BASE_FILES["company"].replace("AZ,AZN", "IQ,IQD")
 
     run_import(company=company, invoices=build_invoices({"qty": "0.21", "price": 1250}))
@@ -120,8 +120,8 @@ def test_line_total_within_rounding_is_used_as_it_is(run_import, get_balance, ou
         ({"document_id": UUID(int=1)}, "document_id"),
     ],
 )
-def test_invalid_line_is_an_error(get_error, values, column):
-    assert get_error(invoices=build_invoices(values)).column == column
+def test_invalid_line_is_an_error(get_import_error, values, column):
+    assert get_import_error(invoices=build_invoices(values)).column == column
 
 
 @pytest.mark.parametrize(
@@ -133,8 +133,8 @@ def test_invalid_line_is_an_error(get_error, values, column):
         ("cancelled", "", "true"),
     ],
 )
-def test_rows_of_an_invoice_must_agree(get_error, column, first, second):
-    error = get_error(invoices=build_invoices({column: first}, {column: second}))
+def test_rows_of_an_invoice_must_agree(get_import_error, column, first, second):
+    error = get_import_error(invoices=build_invoices({column: first}, {column: second}))
 
     assert (error.row_number, error.column, error.value) == (3, column, second)
 
@@ -192,13 +192,15 @@ def test_absent_columns_delete_nothing(run_import):
     assert run_import(invoices=build_invoices()).counts["invoices"] == Counts(unchanged=1)
 
 
-def test_invoice_cannot_move_to_another_outlet(run_import, get_error):
+def test_invoice_cannot_move_to_another_outlet(run_import, get_import_error):
     run_import(invoices=build_invoices())
 
-    assert "cancel it" in get_error(invoices=build_invoices({"outlet_id": "O2"})).cause
+    assert "cancel it" in get_import_error(invoices=build_invoices({"outlet_id": "O2"})).cause
 
 
-def test_cancelled_invoice_leaves_the_balance_and_stays_on_file(run_import, query_rows, get_balance, outlet):
+def test_cancelled_invoice_is_stored_without_affecting_the_balance(
+    run_import, query_rows, get_balance, outlet
+):
     run_import(invoices=build_invoices())
 
     run_import(invoices=build_invoices({"cancelled": "true"}))
@@ -226,22 +228,24 @@ def test_document_id_links_the_invoice_to_its_order(run_import, rep_client, orde
 @pytest.mark.parametrize(
     ("values", "expected"), [({"outlet_id": "O2"}, "another outlet"), ({"type": "credit_note"}, "type=order")]
 )
-def test_document_must_fit_the_invoice(get_error, rep_client, order, values, expected):
+def test_document_must_fit_the_invoice(get_import_error, rep_client, order, values, expected):
     send_and_approve(rep_client, order)
 
-    assert expected in get_error(invoices=build_invoices(values | {"document_id": order["id"]})).cause
+    assert expected in get_import_error(invoices=build_invoices(values | {"document_id": order["id"]})).cause
 
 
-def test_document_must_be_approved(get_error, rep_client, order):
+def test_document_must_be_approved(get_import_error, rep_client, order):
     send_document(rep_client, order)
 
-    assert "not approved" in get_error(invoices=build_invoices({"document_id": order["id"]})).cause
+    assert "not approved" in get_import_error(invoices=build_invoices({"document_id": order["id"]})).cause
 
 
-def test_document_of_another_company_is_unknown(get_error, rep_client, order):
+def test_document_of_another_company_is_unknown(get_import_error, rep_client, order):
     send_and_approve(rep_client, order)
 
-    error = get_error(company_id="other", **BASE_FILES, invoices=build_invoices({"document_id": order["id"]}))
+    error = get_import_error(
+        company_id="other", **BASE_FILES, invoices=build_invoices({"document_id": order["id"]})
+    )
 
     assert error.cause == "is not among the company's documents"
 

@@ -12,26 +12,26 @@ def build_company(country="AZ", currency="AZN"):
     return f"name,country,currency,vat_rate\nXəzər,{country},{currency},18"
 
 
-def test_company_file_has_one_row(get_error):
-    assert "has 2" in get_error(company=BASE_FILES["company"] + "\nOther,TR,TRY,20").cause
+def test_company_file_has_one_row(get_import_error):
+    assert "has 2" in get_import_error(company=BASE_FILES["company"] + "\nOther,TR,TRY,20").cause
 
 
 def test_currency_can_change_while_the_ledger_is_empty(run_import):
     assert run_import(company=build_company(currency="usd")).counts["company"] == Counts(updated=1)
 
 
-def test_currency_cannot_change_once_the_ledger_has_entries(run_import, get_error):
+def test_currency_cannot_change_once_the_ledger_has_entries(run_import, get_import_error):
     run_import(invoices=build_invoices())
 
-    assert get_error(company=build_company(currency="USD")).column == "currency"
+    assert get_import_error(company=build_company(currency="USD")).column == "currency"
 
 
 def test_logins_are_stored_in_lower_case(query_values):
     assert query_values("SELECT login FROM representative ORDER BY code") == ["ali", "vali"]
 
 
-def test_login_of_another_representative_is_an_error(get_error):
-    assert "'R1'" in get_error(representatives="id,login,name,phone\nR3,ALI,Ali,1").cause
+def test_login_of_another_representative_is_an_error(get_import_error):
+    assert "'R1'" in get_import_error(representatives="id,login,name,phone\nR3,ALI,Ali,1").cause
 
 
 def test_two_representatives_can_swap_logins(run_import, query_values):
@@ -79,37 +79,37 @@ def test_empty_cell_clears_its_value(run_import, query_values):
         ({"owner_tax_id": "02004327AB"}, "owner_tax_id"),
     ],
 )
-def test_invalid_outlet_value_is_an_error(get_error, values, column):
-    assert get_error(outlets=build_outlets(values)).column == column
+def test_invalid_outlet_value_is_an_error(get_import_error, values, column):
+    assert get_import_error(outlets=build_outlets(values)).column == column
 
 
 @pytest.mark.parametrize(
     ("country", "expected"), [("AZ", {10}), ("TR", {10, 11}), ("GE", {9, 11}), ("IQ", {9, 10, 11, 12})]
 )
-def test_tax_id_length_depends_on_the_country(get_errors, country, expected):
+def test_tax_id_length_depends_on_the_country(get_import_errors, country, expected):
     lengths = range(8, 14)
     outlets = build_outlets(*({"id": length, "owner_tax_id": "1" * length} for length in lengths))
 
-    errors = get_errors(company=build_company(country), outlets=outlets)
+    errors = get_import_errors(company=build_company(country), outlets=outlets)
 
     assert set(lengths) - {len(error.value) for error in errors} == expected
 
 
-def test_short_tax_id_mentions_a_lost_leading_zero(get_error):
-    assert "leading zero" in get_error(outlets=build_outlets({"owner_tax_id": "200432771"})).cause
+def test_short_tax_id_mentions_a_lost_leading_zero(get_import_error):
+    assert "leading zero" in get_import_error(outlets=build_outlets({"owner_tax_id": "200432771"})).cause
 
 
 def test_owner_can_change_while_the_outlet_has_no_entries(run_import):
     assert run_import(outlets=NEW_OWNER).counts["outlets"] == Counts(updated=1)
 
 
-def test_owner_change_on_an_outlet_with_entries_names_the_option(run_import, get_error):
+def test_owner_change_on_an_outlet_with_entries_names_the_option(run_import, get_import_error):
     run_import(invoices=build_invoices())
 
-    assert "--allow-owner-change" in get_error(outlets=NEW_OWNER).cause
+    assert "--allow-owner-change" in get_import_error(outlets=NEW_OWNER).cause
 
 
-def test_allow_owner_change_permits_it(run_import, query_values):
+def test_allow_owner_change_accepts_an_outlet_with_entries(run_import, query_values):
     run_import(invoices=build_invoices())
 
     run_import(outlets=NEW_OWNER, allow_owner_change=True)
@@ -138,7 +138,7 @@ def test_equipment_can_move_to_another_outlet(run_import, query_rows):
     assert query_rows(statement) == [("O2", "00042")]
 
 
-def test_owner_change_can_bring_the_first_invoice(run_import):
+def test_owner_change_and_first_invoice_can_share_an_import(run_import):
     result = run_import(outlets=build_outlets({"owner_tax_id": "0300000003"}), invoices=build_invoices())
 
     assert result.counts["invoices"].created == 1

@@ -40,12 +40,12 @@ def test_payments_and_adjustments_become_signed_entries(run_import, query_rows):
 
 
 @pytest.mark.parametrize("values", [{"amount": 0}, {"amount": -1}, {"amount": 0, "type": "adjustment"}])
-def test_amount_must_fit_the_type(get_error, values):
-    assert get_error(payments=build_payments(values)).column == "amount"
+def test_amount_must_fit_the_type(get_import_error, values):
+    assert get_import_error(payments=build_payments(values)).column == "amount"
 
 
-def test_repeated_reference_is_an_error(get_error):
-    assert get_error(payments=build_payments({}, {})).cause == "repeats the key of row 2"
+def test_repeated_reference_is_an_error(get_import_error):
+    assert get_import_error(payments=build_payments({}, {})).cause == "repeats the key of row 2"
 
 
 def test_correction_keeps_the_ledger_entry(run_import, query_rows, query_values):
@@ -63,13 +63,15 @@ def test_absent_columns_delete_nothing(run_import):
     assert run_import(payments=build_payments()).counts["payments"] == Counts(unchanged=1)
 
 
-def test_payment_cannot_move_to_another_outlet(run_import, get_error):
+def test_payment_cannot_move_to_another_outlet(run_import, get_import_error):
     run_import(payments=build_payments())
 
-    assert "cancel it" in get_error(payments=build_payments({"outlet_id": "O2"})).cause
+    assert "cancel it" in get_import_error(payments=build_payments({"outlet_id": "O2"})).cause
 
 
-def test_cancelled_payment_leaves_the_balance_and_stays_on_file(run_import, query_rows, get_balance, outlet):
+def test_cancelled_payment_is_stored_without_affecting_the_balance(
+    run_import, query_rows, get_balance, outlet
+):
     run_import(payments=build_payments())
 
     run_import(payments=build_payments({"cancelled": "true"}))
@@ -110,17 +112,19 @@ def test_payment_named_both_ways_in_one_file_counts_once(run_import, get_balance
     assert get_balance(outlet) == -50
 
 
-def test_payment_named_both_ways_with_two_amounts_is_a_conflict(get_error):
+def test_payment_named_both_ways_with_two_amounts_is_a_conflict(get_import_error):
     payments = build_payments({"reference": PAYMENT_ID}, {"reference": RECEIPT_NUMBER, "amount": 60})
 
-    assert "conflict" in get_error(payments=payments).cause
+    assert "conflict" in get_import_error(payments=payments).cause
 
 
 @pytest.mark.parametrize("values", [{"amount": 60}, {"outlet_id": "O2"}, {"type": "adjustment"}])
-def test_row_that_differs_from_the_field_payment_is_a_conflict(get_error, send_payment, values):
+def test_row_that_differs_from_the_field_payment_is_a_conflict(get_import_error, send_payment, values):
     send_payment()
 
-    assert "conflict" in get_error(payments=build_payments({"reference": RECEIPT_NUMBER} | values)).cause
+    assert (
+        "conflict" in get_import_error(payments=build_payments({"reference": RECEIPT_NUMBER} | values)).cause
+    )
 
 
 def test_field_payment_keeps_its_date_and_note(run_import, send_payment, query_rows):
@@ -189,8 +193,8 @@ def test_repeated_cancellation_leaves_the_field_payment(run_import, replaced_rec
     assert get_balance(outlet) == -50
 
 
-def test_restoring_an_entry_that_a_field_payment_replaced_is_a_conflict(get_error, replaced_receipt):
-    error = get_error(
+def test_restoring_an_entry_that_a_field_payment_replaced_is_a_conflict(get_import_error, replaced_receipt):
+    error = get_import_error(
         payments=build_payments({"reference": replaced_receipt, "amount": 60, "cancelled": "false"})
     )
 

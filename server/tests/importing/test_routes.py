@@ -54,8 +54,8 @@ def test_stop_keeps_its_id_and_status_when_the_order_changes(run_import, get_tod
         ("R1,,1,O1,1\nR1,,1,O1,2", "repeats the key"),
     ],
 )
-def test_invalid_stop_is_an_error(get_error, rows, expected):
-    assert expected in get_error(routes=f"{HEADER}\n{rows}").cause
+def test_invalid_stop_is_an_error(get_import_error, rows, expected):
+    assert expected in get_import_error(routes=f"{HEADER}\n{rows}").cause
 
 
 def test_past_stop_at_a_reassigned_outlet_is_accepted(run_import):

@@ -16,7 +16,7 @@ def list_numbers(list_invoices):
 
 
 @pytest.fixture
-def invoice_products(outlet, create_product, create_invoice):
+def create_product_invoice(outlet, create_product, create_invoice):
     def create(number, *product_names):
         create_invoice(
             outlet, number=number, lines=[(create_product(name=name), 1, "1.00") for name in product_names]
@@ -52,23 +52,23 @@ def test_cancelled_invoice_is_hidden(outlet, create_invoice, list_numbers):
     assert list_numbers() == []
 
 
-def test_credit_notes_are_listed_apart(outlet, create_invoice, list_numbers):
+def test_credit_notes_are_listed_separately(outlet, create_invoice, list_numbers):
     create_invoice(outlet, "1.00", number="A")
     create_invoice(outlet, "1.00", number="C", type="credit_note")
 
     assert (list_numbers(), list_numbers(type="credit_note")) == (["A"], ["C"])
 
 
-def test_summary_counts_the_lines_and_names_the_first_two(invoice_products, list_invoices):
-    invoice_products("A", "Tea", "Sugar", "Salt")
+def test_summary_counts_the_lines_and_names_the_first_two(create_product_invoice, list_invoices):
+    create_product_invoice("A", "Tea", "Sugar", "Salt")
 
     [item] = list_invoices()
 
     assert (item["lineCount"], item["productNames"]) == (3, [{"default": "Tea"}, {"default": "Sugar"}])
 
 
-def test_summary_names_the_products_that_match(invoice_products, list_invoices):
-    invoice_products("A", "Tea", "Sugar", "Salt")
+def test_summary_names_the_products_that_match(create_product_invoice, list_invoices):
+    create_product_invoice("A", "Tea", "Sugar", "Salt")
 
     [item] = list_invoices(query="salt")
 
@@ -92,10 +92,10 @@ def test_summary_names_the_products_that_match(invoice_products, list_invoices):
         (" ", ["QA-C", "QA-B", "QA-A"]),
     ],
 )
-def test_search_needs_every_term_on_one_line(invoice_products, list_numbers, query, expected_numbers):
-    invoice_products("QA-A", "İÇİM SÜT 3%", "Şəkər")
-    invoice_products("QA-B", "Black tea")
-    invoice_products("QA-C", "Black pepper", "Green tea")
+def test_search_needs_every_term_on_one_line(create_product_invoice, list_numbers, query, expected_numbers):
+    create_product_invoice("QA-A", "İÇİM SÜT 3%", "Şəkər")
+    create_product_invoice("QA-B", "Black tea")
+    create_product_invoice("QA-C", "Black pepper", "Green tea")
 
     assert list_numbers(query=query) == expected_numbers
 
@@ -109,18 +109,18 @@ def test_search_covers_translations_and_sku(outlet, create_product, create_invoi
     assert list_numbers(query=query) == ["A"]
 
 
-def test_common_term_finds_the_same_invoices(invoice_products, list_numbers, monkeypatch):
+def test_common_term_finds_the_same_invoices(create_product_invoice, list_numbers, monkeypatch):
     monkeypatch.setattr(search, "MAX_RARE_TERM_PRODUCT_COUNT", 1)
-    invoice_products("A", "Black tea")
-    invoice_products("B", "Sugar")
-    invoice_products("C", "Green tea")
+    create_product_invoice("A", "Black tea")
+    create_product_invoice("B", "Sugar")
+    create_product_invoice("C", "Green tea")
 
     assert list_numbers(query="tea") == ["C", "A"]
 
 
-def test_search_continues_on_the_next_page(owner_client, invoice_products, list_numbers):
+def test_search_continues_on_the_next_page(owner_client, create_product_invoice, list_numbers):
     for number, product_name in [("A", "Tea"), ("B", "Sugar"), ("C", "Tea")]:
-        invoice_products(number, product_name)
+        create_product_invoice(number, product_name)
     cursor = owner_client.get("/invoices", params={"query": "tea", "limit": 1}).json()["nextCursor"]
 
     assert list_numbers(query="tea", cursor=cursor) == ["A"]

@@ -8,12 +8,12 @@ import time_machine
 from karvan.jobs.digest import send_due_digests
 from tests.fixtures.field import build_check_fields, build_payment_body, build_visit_body
 
-OFFICE = "office@example.com"
+DIGEST_EMAIL = "office@example.com"
 
 
 @pytest.fixture
 def company(create_company):
-    return create_company(name="Şəki\nQida", digest_email=OFFICE)
+    return create_company(name="Şəki\nQida", digest_email=DIGEST_EMAIL)
 
 
 @pytest.fixture
@@ -52,7 +52,7 @@ def test_digest_is_addressed_to_the_company(send_digests, smtp_server, company):
     send_digests()
 
     [message] = smtp_server.messages
-    assert (message["To"], message["Subject"]) == (OFFICE, "Şəki Qida: field report for 2027-03-14")
+    assert (message["To"], message["Subject"]) == (DIGEST_EMAIL, "Şəki Qida: field report for 2027-03-14")
 
 
 def test_company_without_an_address_gets_no_digest(send_digests, smtp_server, create_company):
@@ -81,7 +81,7 @@ def test_next_digest_is_due_at_the_companys_midnight(send_digests, smtp_server, 
 
 
 def test_refused_digest_is_retried_also_on_the_next_day(send_digests, get_digest_lines, smtp_server, company):
-    smtp_server.refused_recipients = [OFFICE]
+    smtp_server.refused_recipients = [DIGEST_EMAIL]
     send_digests()
     assert smtp_server.messages == []
     smtp_server.refused_recipients = []
@@ -101,7 +101,7 @@ def test_days_without_a_running_server_are_sent_later(send_digests, get_digest_l
 
 def test_failure_of_one_company_does_not_stop_the_next(send_digests, smtp_server, company, create_company):
     create_company(digest_email="other@example.com")
-    smtp_server.refused_recipients = [OFFICE]
+    smtp_server.refused_recipients = [DIGEST_EMAIL]
 
     send_digests()
 

@@ -6,7 +6,7 @@ from tests.fixtures.field import build_check_fields, build_payment_body, post_ch
 
 
 @pytest.fixture
-def buy(create_invoice, outlet, company):
+def create_purchase(create_invoice, outlet, company):
     def create(day_count, quantities, **columns):
         """Invoice `quantities`, (product, qty) pairs, `day_count` days ago."""
         lines = [(product, qty, "1.00") for product, qty in quantities]
@@ -16,7 +16,7 @@ def buy(create_invoice, outlet, company):
 
 
 @pytest.fixture
-def tea(create_product):
+def product(create_product):
     return create_product()
 
 
@@ -56,34 +56,34 @@ def test_monthly_purchases_cover_12_months(get_customer, outlet, create_invoice)
     assert get_customer(outlet)["monthlyPurchases"] == expected
 
 
-def test_returnables_have_quantity_and_value(get_customer, outlet, create_invoice, tea):
-    create_invoice(outlet, lines=[(tea, 11, "5.00", "10.00")])
+def test_returnables_have_quantity_and_value(get_customer, outlet, create_invoice, product):
+    create_invoice(outlet, lines=[(product, 11, "5.00", "10.00")])
 
-    assert get_customer(outlet)["returnables"] == {str(tea.id): [11, 45]}
+    assert get_customer(outlet)["returnables"] == {str(product.id): [11, 45]}
 
 
-def test_usual_order_has_the_median_quantity(buy, tea, get_usual_order):
+def test_usual_order_has_the_median_quantity(create_purchase, product, get_usual_order):
     for day_count, qty in enumerate([6, 100, 4]):
-        buy(day_count, [(tea, qty)])
+        create_purchase(day_count, [(product, qty)])
 
-    assert get_usual_order() == [(tea.id, 6)]
+    assert get_usual_order() == [(product.id, 6)]
 
 
-def test_usual_order_needs_half_of_the_last_6_days(buy, tea, create_product, get_usual_order):
+def test_usual_order_needs_half_of_the_last_6_days(create_purchase, product, create_product, get_usual_order):
     on_three_days, on_two_days = create_product(), create_product()
     for day_count in range(8):
-        buy(day_count, [(tea, 1)])
+        create_purchase(day_count, [(product, 1)])
     for day_count in (0, 1, 5):
-        buy(day_count, [(on_three_days, 2)])
+        create_purchase(day_count, [(on_three_days, 2)])
     for day_count in (0, 1, 6, 7):
-        buy(day_count, [(on_two_days, 3)])
+        create_purchase(day_count, [(on_two_days, 3)])
 
-    assert get_usual_order() == [(tea.id, 1), (on_three_days.id, 2)]
+    assert get_usual_order() == [(product.id, 1), (on_three_days.id, 2)]
 
 
-def test_two_invoices_of_one_day_are_one_purchase(buy, tea, get_usual_order):
-    buy(1, [(tea, 1)])
-    buy(1, [(tea, 1)])
+def test_two_invoices_of_one_day_are_one_purchase(create_purchase, product, get_usual_order):
+    create_purchase(1, [(product, 1)])
+    create_purchase(1, [(product, 1)])
 
     assert get_usual_order() == []
 
@@ -91,32 +91,34 @@ def test_two_invoices_of_one_day_are_one_purchase(buy, tea, get_usual_order):
 @pytest.mark.parametrize(
     ("day_count", "columns"), [(200, {}), (2, {"cancelled": True}), (2, {"type": "credit_note"})]
 )
-def test_usual_order_counts_only_recent_invoices(buy, tea, get_usual_order, day_count, columns):
-    buy(1, [(tea, 1)])
-    buy(day_count, [(tea, 1)], **columns)
+def test_usual_order_counts_only_recent_invoices(
+    create_purchase, product, get_usual_order, day_count, columns
+):
+    create_purchase(1, [(product, 1)])
+    create_purchase(day_count, [(product, 1)], **columns)
 
     assert get_usual_order() == []
 
 
-def test_usual_order_leaves_out_inactive_products(buy, create_product, get_usual_order):
+def test_usual_order_leaves_out_inactive_products(create_purchase, create_product, get_usual_order):
     product = create_product(active=False)
     for day_count in (1, 2):
-        buy(day_count, [(product, 1)])
+        create_purchase(day_count, [(product, 1)])
 
     assert get_usual_order() == []
 
 
-def test_fractional_usual_quantity_becomes_at_least_1(buy, tea, get_usual_order):
+def test_fractional_usual_quantity_becomes_at_least_1(create_purchase, product, get_usual_order):
     for day_count in (1, 2):
-        buy(day_count, [(tea, "0.25")])
+        create_purchase(day_count, [(product, "0.25")])
 
-    assert get_usual_order() == [(tea.id, 1)]
+    assert get_usual_order() == [(product.id, 1)]
 
 
-def test_usual_order_has_at_most_40_lines(buy, create_product, get_usual_order):
+def test_usual_order_has_at_most_40_lines(create_purchase, create_product, get_usual_order):
     quantities = [(create_product(), 1) for _ in range(41)]
     for day_count in (1, 2):
-        buy(day_count, quantities)
+        create_purchase(day_count, quantities)
 
     assert len(get_usual_order()) == 40
 

@@ -14,7 +14,7 @@ from tests.fixtures.field import build_check_fields, build_payment_body, build_v
 
 
 @pytest.fixture
-def small_shards(monkeypatch):
+def _small_shards(monkeypatch):
     for name, kind in SHARDED_KINDS.items():
         monkeypatch.setitem(SHARDED_KINDS, name, replace(kind, rows_per_shard=2))
 
@@ -30,7 +30,7 @@ def outlets(create_outlet):
 
 
 @pytest.fixture
-def every_kind(
+def _data_of_every_kind(
     rep_client, company, products, outlets, insert_row, create_invoice, create_equipment, create_route_entry
 ):
     today, outlet = company.get_today(), outlets[0]
@@ -53,37 +53,37 @@ def get_parts(rep_client, get_versions):
 
 
 @pytest.fixture
-def list_changed_kinds(small_shards, every_kind, get_versions):
+def list_changed_kinds(_small_shards, _data_of_every_kind, get_versions):
     """List the kind of each part whose version has changed since the test began."""
     initial = get_versions()
     return lambda: sorted(key.split("-")[0] for key, value in get_versions().items() if initial[key] != value)
 
 
-def test_whole_data_matches_the_response_model(every_kind, get_sync_data):
+def test_whole_data_matches_the_response_model(_data_of_every_kind, get_sync_data):
     data = get_sync_data()
 
     assert SyncData.model_validate(data).model_dump(mode="json", by_alias=True) == data
 
 
-def test_parts_match_the_response_model(small_shards, every_kind, get_parts):
+def test_parts_match_the_response_model(_small_shards, _data_of_every_kind, get_parts):
     parts = get_parts()
 
     assert [SyncPart.model_validate(part).model_dump(mode="json", by_alias=True) for part in parts] == parts
 
 
-def test_parts_have_the_versions_of_the_manifest(small_shards, every_kind, get_parts, get_versions):
+def test_parts_have_the_versions_of_the_manifest(_small_shards, _data_of_every_kind, get_parts, get_versions):
     assert {part["key"]: part["version"] for part in get_parts()} == get_versions()
 
 
 @pytest.mark.parametrize("field", ["catalog", "customers", "promotions", "route", "visits", "payments"])
-def test_parts_concatenate_to_the_whole(small_shards, every_kind, get_parts, get_sync_data, field):
+def test_parts_concatenate_to_the_whole(_small_shards, _data_of_every_kind, get_parts, get_sync_data, field):
     items = [item for part in get_parts() for item in part["data"][field]]
 
     assert items
     assert sorted(items, key=str) == sorted(get_sync_data()[field], key=str)
 
 
-def test_stock_and_prices_are_spread_over_parts(small_shards, every_kind, get_parts, products):
+def test_stock_and_prices_are_spread_over_parts(_small_shards, _data_of_every_kind, get_parts, products):
     data = [part["data"] for part in get_parts()]
 
     stock = [entry for item in data for entry in item["stock"].items()]

@@ -103,7 +103,7 @@ def test_earlier_of_two_open_visits_is_closed_and_flagged(post_visit, stop_id, a
     assert (later["endedAt"], later["flags"]) == (None, [])
 
 
-def test_real_close_replaces_the_automatic_end_time(post_visit, stop_id):
+def test_client_end_time_replaces_the_automatic_one(post_visit, stop_id):
     earlier = build_visit_body(stopId=stop_id, startedAt=EARLY)
     post_visit(earlier)
     post_visit(build_visit_body(stopId=stop_id, startedAt=LATE))

@@ -1,4 +1,4 @@
-"""Decides which records each batch holds."""
+"""Assigns records to export batches."""
 
 from datetime import UTC, datetime
 from typing import Any, NamedTuple

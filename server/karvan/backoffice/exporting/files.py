@@ -32,7 +32,7 @@ def write_batch_directory(
 ) -> list[Path]:
     """Write the batch to `directory`, and return the photos that `upload_directory` lacks."""
     staging_directory = directory.with_name(f".{directory.name}.partial")
-    shutil.rmtree(staging_directory, ignore_errors=True)  # Left by a killed run.
+    shutil.rmtree(staging_directory, ignore_errors=True)  # Remains after a killed run.
     staging_directory.mkdir()
     try:
         for stem, query in build_file_queries(company, batch).items():
@@ -50,7 +50,7 @@ def _copy_photos(session: Session, batch: ExportBatch, upload_directory: Path, d
     for upload_path, batch_path in session.connection().execute(select_photos(batch)):
         source, target = upload_directory / upload_path, directory / batch_path
         target.parent.mkdir(exist_ok=True)
-        # A lost photo must not hold back the batch's orders and cash.
+        # A missing photo must not block the export of the other records.
         if source.is_file():
             shutil.copyfile(source, target)
         else:

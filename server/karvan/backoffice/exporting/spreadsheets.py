@@ -1,4 +1,4 @@
-"""Writes rows as CSV or XLSX, so that text stays text and numbers read one way only."""
+"""Writes rows as CSV or XLSX, with no formulas and no ambiguous numbers."""
 
 import csv
 import re

@@ -9,7 +9,7 @@ from karvan.backoffice.importing.header import Header, find_header
 from karvan.backoffice.importing.results import UnreadableFileError
 
 DELIMITERS = ",;\t|"
-QUOTING_ADVICE = 'enclose the cell in quotation marks and write each " in it as ""'
+QUOTING_HINT = 'enclose the cell in quotation marks and write each " in it as ""'
 
 
 class CsvSheet:
@@ -24,17 +24,17 @@ class CsvSheet:
         """Yield the rows below the header, numbered as a spreadsheet shows them."""
         row_number = self.header.row_number
         with self._open_file() as file:
-            # A title may hold stray quotation marks, so only the rows below the header are read strictly.
+            # A title may contain unbalanced quotation marks, so only the rows below the header are read strictly.
             list(islice(self._create_reader(file, self._delimiter, strict=False), row_number))
             try:
                 for cells in self._create_reader(file, self._delimiter, strict=True):
                     row_number += 1
                     yield row_number, cells
             except csv.Error as error:
-                cause = f"a quotation mark is unbalanced ({error}); {QUOTING_ADVICE}"
+                cause = f"a quotation mark is unbalanced ({error}); {QUOTING_HINT}"
                 raise UnreadableFileError(cause, row_number + 1) from error
 
-    def find_row_fault(self, cells: list[str], *, is_last_column_required: bool) -> str | None:
+    def find_row_error(self, cells: list[str], *, is_last_column_required: bool) -> str | None:
         """Detect a row whose cells have shifted, or that has absorbed the rows below it."""
         width = len(self.header.cells)
         if len(cells) > width:
@@ -50,7 +50,7 @@ class CsvSheet:
         if "\n" in "".join(cells) and any(
             "\n" in cell and cell.count(self._delimiter) >= width - 1 for cell in cells
         ):
-            return f"a quoted cell spans what looks like several rows; {QUOTING_ADVICE}"
+            return f"a quoted cell spans what looks like several rows; {QUOTING_HINT}"
         return None
 
     def _find_header(self, delimiter: str, column_names: Sequence[str]) -> Header:

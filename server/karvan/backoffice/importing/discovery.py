@@ -23,7 +23,7 @@ def find_files(paths: Iterable[Path], kinds: Collection[str]) -> dict[str, Path]
             for path in _list_directory(argument) if argument.is_dir() else [argument]:
                 stem = fold_search_text(path.stem).strip()
                 kind = KIND_ALIASES.get(stem, stem)
-                if cause := _find_file_fault(path, kind, kinds):
+                if cause := _find_file_error(path, kind, kinds):
                     errors.add(RowError(path, cause))
                 elif not files.setdefault(kind, path).samefile(path):
                     errors.add(RowError(path, f"{files[kind]} holds {kind} too; import one at a time"))
@@ -45,7 +45,7 @@ def _list_directory(directory: Path) -> list[Path]:
     return paths
 
 
-def _find_file_fault(path: Path, kind: str, kinds: Collection[str]) -> str | None:
+def _find_file_error(path: Path, kind: str, kinds: Collection[str]) -> str | None:
     byte_count = path.stat().st_size
     if path.suffix.lower() not in SUFFIXES:
         return "the file type is not supported; save it as .csv or .xlsx"

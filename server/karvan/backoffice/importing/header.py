@@ -1,4 +1,4 @@
-"""Finds the header row, which may stand below a title."""
+"""Finds the header row, which may follow title rows."""
 
 import re
 from collections.abc import Iterable, Sequence
@@ -8,7 +8,7 @@ from itertools import islice
 from karvan.search import fold_search_text
 
 MAX_HEADER_ROW = 50
-# Every kind requires at least this many columns, and a title hardly names as many.
+# Every kind requires at least this many columns, and a title row rarely matches as many.
 MIN_HEADER_MATCHES = 3
 
 

@@ -4,7 +4,7 @@ from karvan.backoffice.importing.run import ImportRun
 
 
 def save_ledger_entries(run: ImportRun, source_column: str, entries_query: str) -> None:
-    """Make the ledger agree with changed invoices or payments. A corrected entry keeps its id.
+    """Insert, update or delete the entries of changed invoices or payments. An updated one keeps its id.
 
     `entries_query` selects row_number, source_id, outlet_id, date, type, balance_change, due_date, cancelled.
     """

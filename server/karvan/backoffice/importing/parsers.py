@@ -13,7 +13,7 @@ from karvan.backoffice.formulas import unescape_formula
 from karvan.backoffice.importing.cells import SCIENTIFIC_NOTATION, DateCell, NumberCell, normalize_token
 from karvan.backoffice.importing.conventions import FileConventions
 from karvan.backoffice.importing.header import fold_name
-from karvan.backoffice.importing.number_forms import list_number_readings
+from karvan.backoffice.importing.number_formats import list_number_candidates
 from karvan.money import AMOUNT_LIMIT
 from karvan.schemas import MAX_NOTE_LENGTH
 from karvan.search import fold_search_text
@@ -32,12 +32,12 @@ _BOOLEANS = {fold_search_text(word): word in _TRUE_WORDS for word in _TRUE_WORDS
 _CONTROL_CHARACTER = re.compile(r"[\x00-\x08\x0b\x0c\x0e-\x1f\ud800-\udfff\ufffe\uffff]")
 _GROUPED_INTEGER = re.compile(r"[1-9][0-9]{0,2}([ .,])[0-9]{3}(\1[0-9]{3})*")
 _INTEGER_AS_FLOAT = re.compile(r"([1-9][0-9]*|0)\.0")
-_RETYPE_ADVICE = "format the column as text and enter the value again"
+_RETYPE_HINT = "format the column as text and enter the value again"
 
 
 def parse_text(cell: str, _: FileConventions) -> str:
     if isinstance(cell, DateCell):
-        raise ValueError(f"was turned into a date by the spreadsheet; {_RETYPE_ADVICE}")
+        raise ValueError(f"was turned into a date by the spreadsheet; {_RETYPE_HINT}")
     if control := _CONTROL_CHARACTER.search(cell):
         raise ValueError(f"contains the control character U+{ord(control[0]):04X}")
     text = unicodedata.normalize("NFC", cell).replace("\u00a0", " ").strip()
@@ -51,7 +51,7 @@ def parse_id(cell: str, conventions: FileConventions) -> str:
     text = normalize_token(parse_text(cell, conventions))
     is_inexact = isinstance(cell, NumberCell) and (not text.isdigit() or len(text) > MAX_EXACT_EXCEL_DIGITS)
     if is_inexact or SCIENTIFIC_NOTATION.fullmatch(text):
-        raise ValueError(f"was turned into a number and may have lost digits; {_RETYPE_ADVICE}")
+        raise ValueError(f"was turned into a number and may have lost digits; {_RETYPE_HINT}")
     if not text or re.search(r"[\x00-\x1f]", text):
         raise ValueError("contains a line break or an invisible character")
     if len(text) > MAX_ID_LENGTH:
@@ -62,7 +62,7 @@ def parse_id(cell: str, conventions: FileConventions) -> str:
 
 
 def parse_document_number(cell: str, conventions: FileConventions) -> str:
-    """Parse an invoice number or payment reference. A second spelling would count its record twice."""
+    """Parse an invoice number or payment reference. Two formats of one key would create two records."""
     text = parse_id(cell, conventions)
     grouped = _GROUPED_INTEGER.fullmatch(text)
     if grouped and grouped[1] == " ":
@@ -101,7 +101,7 @@ def check_tax_id(tax_id: str, country: str) -> str:
         return tax_id
     cause = f"has {len(tax_id)} digits, but a tax ID in {country} has {' or '.join(map(str, lengths))}"
     if len(tax_id) < max(lengths):
-        cause += f"; it may have lost a leading zero, so {_RETYPE_ADVICE}"
+        cause += f"; it may have lost a leading zero, so {_RETYPE_HINT}"
     raise ValueError(cause)
 
 
@@ -140,12 +140,12 @@ class NumberParser:
 
 @dataclass(frozen=True)
 class CoordinateParser:
-    """A coordinate has no thousands, so its range settles the decimal separator."""
+    """A coordinate has no thousands, so its range determines the decimal separator."""
 
     limit: int
 
     def __call__(self, cell: str, _: FileConventions) -> float:
-        for value in list_number_readings(cell).values():
+        for value in list_number_candidates(cell).values():
             if abs(value) <= self.limit:
                 return float(value)
         raise ValueError(f"must be a number of degrees from -{self.limit} to {self.limit}")

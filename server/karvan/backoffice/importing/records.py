@@ -9,7 +9,7 @@ from sqlmodel import SQLModel
 
 from karvan.backoffice.importing.results import Counts
 from karvan.backoffice.importing.run import ImportRun
-from karvan.backoffice.importing.source import Values
+from karvan.backoffice.importing.source_file import Values
 
 
 def get_table(model: type[SQLModel]) -> Table:
@@ -36,7 +36,7 @@ class ChangeSet:
     unchanged_count: int = 0
 
     def add_record(self, stored: Values | None, values: Values, defaults: Values | None = None) -> None:
-        """Lay `values` over the stored record, or over `defaults` if there is none."""
+        """Merge `values` into `stored`, or into `defaults` if `stored` is None."""
         merged = (stored or defaults or {}) | values
         record = {name: value for name, value in merged.items() if name in self.table.c}
         if stored is None:
@@ -49,7 +49,7 @@ class ChangeSet:
     def replace_records(
         self, stored: Iterable[Values], records: Iterable[Values], key: Sequence[str]
     ) -> None:
-        """Make `records` take the place of `stored`. Records with an equal `key` keep their primary key."""
+        """Replace `stored` with `records`. Records with an equal `key` keep their primary key."""
         remaining = {tuple(record[name] for name in key): record for record in stored}
         for record in records:
             self.add_record(remaining.pop(tuple(record[name] for name in key), None), record)
@@ -57,12 +57,14 @@ class ChangeSet:
 
     def save(self, run: ImportRun) -> Counts:
         connection = run.session.connection()
-        is_record = [column == bindparam(f"key_{column.name}") for column in self.table.primary_key]
+        key_conditions = [column == bindparam(f"key_{column.name}") for column in self.table.primary_key]
         if self.removed:
-            connection.execute(self.table.delete().where(*is_record), list(map(self._bind_key, self.removed)))
+            connection.execute(
+                self.table.delete().where(*key_conditions), list(map(self._bind_key, self.removed))
+            )
         if self.updated:
             parameters = [self._bind_key(record) | self._omit_key(record) for _, record in self.updated]
-            connection.execute(self.table.update().where(*is_record), parameters)
+            connection.execute(self.table.update().where(*key_conditions), parameters)
         if self.created:
             connection.execute(self.table.insert(), self.created)
         return Counts(len(self.created), len(self.updated), self.unchanged_count, len(self.removed))

@@ -3,7 +3,7 @@
 from karvan.backoffice.importing.conventions import FileConventions
 from karvan.backoffice.importing.parsers import parse_id
 from karvan.backoffice.importing.run import ImportRun
-from karvan.backoffice.importing.source import RejectedReferenceError
+from karvan.backoffice.importing.source_file import RejectedReferenceError
 
 _SELECT_IDS = {
     "representatives": "SELECT code, id FROM representative WHERE company_id = :company_id",

@@ -46,7 +46,7 @@ class RowError:
 
 
 class UnreadableFileError(Exception):
-    """A fault that leaves the rest of a file unreadable."""
+    """An error that leaves the rest of a file unreadable."""
 
     def __init__(self, cause: str, row_number: int | None = None) -> None:
         super().__init__(cause)

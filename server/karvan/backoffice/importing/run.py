@@ -29,9 +29,9 @@ class ImportRun:
     rejected_keys: dict[str, set[str]] = field(default_factory=lambda: defaultdict(set))
     unreadable_kinds: set[str] = field(default_factory=set)
 
-    # By outlet id: the error to report if the field pays at the outlet before its new owner is committed.
+    # By outlet id: the error to report if a field payment commits before its new owner is committed.
     owner_change_errors: dict[int, RowError] = field(default_factory=dict)
-    # Writes that block the field's requests wait here until the end of the transaction.
+    # Writes that block API requests are deferred to the end of the transaction.
     stock_counts: dict[int, int] = field(default_factory=dict)
     changed_outlet_ids: dict[Topic, set[int]] = field(default_factory=lambda: defaultdict(set))
     former_audiences: set[tuple[str, int]] = field(default_factory=set)  # (owner_tax_id, rep_id)

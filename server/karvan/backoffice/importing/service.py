@@ -8,7 +8,7 @@ from sqlalchemy import Engine, text
 from sqlmodel import Session
 
 from karvan.backoffice.importing.discovery import find_files
-from karvan.backoffice.importing.finishing import finish_import
+from karvan.backoffice.importing.finalization import finalize_import
 from karvan.backoffice.importing.kinds.company import import_company
 from karvan.backoffice.importing.kinds.equipment import import_equipment
 from karvan.backoffice.importing.kinds.invoices import import_invoices
@@ -70,8 +70,8 @@ def import_files(
                 _import_file(run, kind, files[kind])
         run.errors.raise_if_any()
         if "outlets" in files:
-            _warn_of_empty_price_lists(run)
-        finish_import(run)
+            _add_empty_price_list_warnings(run)
+        finalize_import(run)
         if run.options.dry_run:
             return run.result
         session.commit()
@@ -86,7 +86,7 @@ def _import_file(run: ImportRun, kind: str, path: Path) -> None:
         run.get_company()
     import_kind, _ = KINDS[kind]
     try:
-        # The savepoint keeps the transaction usable when a fault interrupts COPY.
+        # The savepoint keeps the transaction usable when an error interrupts COPY.
         with run.session.begin_nested():
             run.result.counts[kind] = import_kind(run, path)
     except UnreadableFileError as error:
@@ -94,7 +94,7 @@ def _import_file(run: ImportRun, kind: str, path: Path) -> None:
         run.unreadable_kinds.add(kind)
 
 
-def _warn_of_empty_price_lists(run: ImportRun) -> None:
+def _add_empty_price_list_warnings(run: ImportRun) -> None:
     for name in run.execute_sql(_SELECT_EMPTY_PRICE_LISTS).scalars():
         run.result.warnings.append(
             f"price list {name!r} has no prices, so its outlets pay the products' prices"

@@ -8,7 +8,7 @@ import psycopg
 
 from karvan.backoffice.importing.results import MAX_LISTED_ERRORS, RowError
 from karvan.backoffice.importing.run import ImportRun
-from karvan.backoffice.importing.source import Source, Values
+from karvan.backoffice.importing.source_file import SourceFile, Values
 
 LARGE_ROW_COUNT = 1000
 
@@ -36,20 +36,26 @@ def create_table_as(run: ImportRun, table_name: str, query: str, **parameters: A
     run.execute_sql(f"ANALYZE {table_name}")
 
 
-def run_checks(run: ImportRun, source: Source, queries: Iterable[str], **parameters: Any) -> None:
+def run_checks(run: ImportRun, source: SourceFile, queries: Iterable[str], **parameters: Any) -> None:
     """Report the rows of `queries` as errors. Each selects the row number, column, value and cause."""
     for query in queries:
-        faults = run.execute_sql(
+        violations = run.execute_sql(
             f"""
             SELECT *, count(*) OVER () AS total
-            FROM ({query}) AS fault (row_number, column_name, value, cause)
+            FROM ({query}) AS violation (row_number, column_name, value, cause)
             ORDER BY row_number LIMIT {MAX_LISTED_ERRORS}
             """,
             **parameters,
         ).all()
-        for fault in faults:
+        for violation in violations:
             run.errors.add(
-                RowError(source.path, fault.cause, fault.row_number, fault.column_name, str(fault.value))
+                RowError(
+                    source.path,
+                    violation.cause,
+                    violation.row_number,
+                    violation.column_name,
+                    str(violation.value),
+                )
             )
-        if faults:
-            run.errors.count += faults[0].total - len(faults)
+        if violations:
+            run.errors.count += violations[0].total - len(violations)

@@ -34,7 +34,7 @@ class XlsxSheet:
 
     def _read_cells(self) -> Iterator[list[str]]:
         # openpyxl gives either formulas or their results, and a missing result looks like an empty cell.
-        # The second pass starts only when the first meets a formula.
+        # The second pass starts only when the first finds a formula.
         result_rows = enumerate(self._read_worksheet(data_only=True))
         for index, row in enumerate(self._read_worksheet(data_only=False)):
             if any(cell.data_type == "f" for cell in row):
@@ -46,16 +46,16 @@ class XlsxSheet:
     def _read_worksheet(self, *, data_only: bool) -> Iterator[Sequence[Any]]:
         try:
             with closing(load_workbook(self._path, read_only=True, data_only=data_only)) as workbook:
-                yield from self._choose_worksheet(workbook).iter_rows()
+                yield from self._select_worksheet(workbook).iter_rows()
         except UnreadableFileError:
             raise
-        # A damaged workbook raises whatever the ZIP, XML or openpyxl layer happens to meet.
+        # A corrupt workbook can raise any exception of the ZIP, XML or openpyxl layer.
         except Exception as error:
             raise UnreadableFileError(f"the file is not a readable XLSX workbook ({error})") from error
 
-    def _choose_worksheet(self, workbook: Any) -> Any:
+    def _select_worksheet(self, workbook: Any) -> Any:
         for sheet in workbook.worksheets:
-            # Some programs store a wrong size, which would cut rows off.
+            # Some programs store a wrong size, which would truncate the rows.
             sheet.reset_dimensions()
         sheets = [
             sheet for sheet in workbook.worksheets if sheet.sheet_state == "visible" and _has_data(sheet)
@@ -91,7 +91,7 @@ def _convert_cell(cell: Any) -> str:
         return TextCell(str(value).replace("_x000D_", ""))
     if isinstance(value, date | time | timedelta):
         return DateCell(value)
-    # Digits beyond Excel's precision are binary noise, as in 0.1 + 0.2.
+    # Digits beyond Excel's precision are floating-point error, as in 0.1 + 0.2.
     number = Decimal(f"{value:.{EXCEL_SIGNIFICANT_DIGITS}g}")
     number_format = cell.number_format
     if "%" in number_format and "%" in _FORMAT_LITERALS.sub("", number_format):

@@ -13,7 +13,7 @@ from karvan.backoffice.importing.parsers import (
 from karvan.backoffice.importing.records import ChangeSet, get_table, load_records
 from karvan.backoffice.importing.results import Counts, UnreadableFileError
 from karvan.backoffice.importing.run import ImportRun
-from karvan.backoffice.importing.source import Column, Source
+from karvan.backoffice.importing.source_file import Column, SourceFile
 from karvan.companies.tables import Company, Country
 
 _HAS_LEDGER_ENTRIES = """
@@ -49,7 +49,7 @@ COLUMNS = (
 
 
 def import_company(run: ImportRun, path: Path) -> Counts:
-    source = Source(run, path, COLUMNS)
+    source = SourceFile(run, path, COLUMNS)
     rows = list(source.read_rows())
     if len(rows) != 1:
         if run.errors.count:

@@ -6,7 +6,7 @@ from karvan.backoffice.importing.records import ChangeSet, build_coded_values, g
 from karvan.backoffice.importing.references import ReferenceParser
 from karvan.backoffice.importing.results import Counts
 from karvan.backoffice.importing.run import ImportRun
-from karvan.backoffice.importing.source import Column, Source
+from karvan.backoffice.importing.source_file import Column, SourceFile
 from karvan.equipment.tables import Equipment
 
 
@@ -18,7 +18,7 @@ def import_equipment(run: ImportRun, path: Path) -> Counts:
         Column("serial_number", parse_id),
         Column("active", parse_boolean, default=True),
     )
-    source = Source(run, path, columns)
+    source = SourceFile(run, path, columns)
     stored_equipment = load_company_records(run, Equipment)
     defaults = build_coded_values(run, source.defaults)
     changes = ChangeSet(get_table(Equipment))

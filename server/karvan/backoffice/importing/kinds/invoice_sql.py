@@ -1,4 +1,4 @@
-"""The statements that take invoice lines from `file_line` to the invoice tables.
+"""The statements that merge invoice lines from `file_line` into the invoice tables.
 
 An invoice is identified by `first_row`, the number of its first row in the file, until it has an id.
 """
@@ -76,7 +76,7 @@ PRICE_LINES = """
         LEFT JOIN stored ON (stored.invoice_id, stored.product_id, stored.occurrence)
             = (line.invoice_id, line.product_id, line.occurrence)
     ),
-    totalled AS (
+    with_total AS (
         SELECT *,
             CASE WHEN NOT :has_line_total
                     AND (qty, price, discount) = (stored_qty, stored_price, stored_discount)
@@ -90,7 +90,7 @@ PRICE_LINES = """
             stored_position, stored_name, stored_unit, stored_qty, stored_price, stored_discount,
             stored_total, stored_vat_rate
         ) AS is_changed
-    FROM totalled
+    FROM with_total
 """
 
 FIND_CHANGED_INVOICES = """
@@ -166,7 +166,7 @@ _CHECK_DISCOUNT = """
     FROM priced_line WHERE line_total < 0
 """
 
-# Rounding explains half of the price's last decimal on each unit, and one minor unit on the line.
+# The tolerance is half of the price's last decimal for each unit, plus one minor unit for the line.
 _CHECK_LINE_TOTAL = """
     SELECT row_number, 'line_total', given_total, format(
         'differs from qty * price - discount = %s by more than rounding explains; price must include VAT',

@@ -23,7 +23,7 @@ from karvan.backoffice.importing.parsers import (
 from karvan.backoffice.importing.references import ReferenceParser
 from karvan.backoffice.importing.results import Counts
 from karvan.backoffice.importing.run import ImportRun
-from karvan.backoffice.importing.source import Column, Row, Source, Values
+from karvan.backoffice.importing.source_file import Column, Row, SourceFile, Values
 from karvan.backoffice.importing.staging import copy_rows, create_table_as, run_checks
 from karvan.invoices.tables import InvoiceType
 from karvan.money import AMOUNT_LIMIT, ZERO, round_amount
@@ -34,7 +34,7 @@ parse_quantity = NumberParser(decimals=4, minimum=Decimal("0.0001"), maximum=10*
 
 def import_invoices(run: ImportRun, path: Path) -> Counts:
     company = run.get_company()
-    source = Source(run, path, _declare_columns(run))
+    source = SourceFile(run, path, _declare_columns(run))
     copy_rows(run, "file_line", invoice_sql.FILE_LINE_COLUMNS, _read_lines(source))
 
     run.report_progress(f"{path.name}: checking invoices")
@@ -80,9 +80,9 @@ def _declare_columns(run: ImportRun) -> list[Column]:
     ]
 
 
-def _read_lines(source: Source) -> Iterator[Values]:
+def _read_lines(source: SourceFile) -> Iterator[Values]:
     fold_number = lru_cache(fold_search_text)
-    for row in _read_rows_checking_copies(source):
+    for row in _read_rows_reporting_duplicates(source):
         line = source.defaults | row.values
         if line["due_date"] is not None and line["due_date"] < line["date"]:
             source.add_error(row, "due_date", f"is before date={line['date']}")
@@ -93,7 +93,7 @@ def _read_lines(source: Source) -> Iterator[Values]:
         yield line
 
 
-def _read_rows_checking_copies(source: Source) -> Iterator[Row]:
+def _read_rows_reporting_duplicates(source: SourceFile) -> Iterator[Row]:
     """Report an invoice that the file holds twice, as after joining exports whose periods overlap."""
     first_row_numbers: dict[int, int] = {}
     for _, block in groupby(source.read_rows(), lambda row: (row.values["number"], row.values.get("type"))):

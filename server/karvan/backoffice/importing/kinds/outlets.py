@@ -13,7 +13,7 @@ from karvan.backoffice.importing.records import ChangeSet, build_coded_values, g
 from karvan.backoffice.importing.references import ReferenceParser
 from karvan.backoffice.importing.results import Counts
 from karvan.backoffice.importing.run import ImportRun
-from karvan.backoffice.importing.source import Column, Source, Values
+from karvan.backoffice.importing.source_file import Column, SourceFile, Values
 from karvan.outlets.tables import Outlet
 
 DEFAULT_PAYMENT_TERM_DAYS = 14
@@ -38,7 +38,7 @@ _SELECT_OUTLET_IDS = (
 
 
 def import_outlets(run: ImportRun, path: Path) -> Counts:
-    source = Source(run, path, _declare_columns(run))
+    source = SourceFile(run, path, _declare_columns(run))
     stored_outlets = load_company_records(run, Outlet)
     defaults = build_coded_values(run, source.defaults)
     changes = ChangeSet(get_table(Outlet))
@@ -79,7 +79,9 @@ def _declare_columns(run: ImportRun) -> list[Column]:
     return [
         Column("id", parse_id, required=True),
         Column(
-            "owner_tax_id", lambda cell, forms: check_tax_id(parse_id(cell, forms), country), required=True
+            "owner_tax_id",
+            lambda cell, conventions: check_tax_id(parse_id(cell, conventions), country),
+            required=True,
         ),
         Column("name", parse_text, required=True),
         Column("rep_id", ReferenceParser(run, "representatives"), required=True),

@@ -1,4 +1,4 @@
-"""The statements that take payments from `file_payment` to the payment table."""
+"""The statements that merge payments from `file_payment` into the payment table."""
 
 FILE_PAYMENT_COLUMNS = {
     "row_number": "integer",
@@ -25,8 +25,10 @@ HAS_UNSYNCED_RECEIPT = """
     )
 """
 
+# Each row is matched to its candidate of lowest rank: 0 has the same reference, 1 the same full id, 2 to 4
+# the same receipt number, and 5 is a cancelled entry with the same reference.
 # Receipt numbers are not unique, so two different full ids never match, and the same outlet is preferred.
-# A cancelled mistake does not block the correct entry, and is restored only if nothing has replaced it.
+# A cancelled entry does not block the correct entry, and is restored only if nothing has replaced it.
 # A field payment keeps its own date and note.
 MATCH_PAYMENTS = r"""
     WITH candidate AS (

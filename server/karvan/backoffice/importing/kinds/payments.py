@@ -16,7 +16,7 @@ from karvan.backoffice.importing.parsers import (
 from karvan.backoffice.importing.references import ReferenceParser
 from karvan.backoffice.importing.results import Counts
 from karvan.backoffice.importing.run import ImportRun
-from karvan.backoffice.importing.source import Column, Source, Values
+from karvan.backoffice.importing.source_file import Column, SourceFile, Values
 from karvan.backoffice.importing.staging import copy_rows, create_table_as, run_checks
 from karvan.payments.receipts import lock_payment_matching, normalize_reference, parse_receipt_number
 from karvan.payments.tables import PaymentType
@@ -36,7 +36,7 @@ def import_payments(run: ImportRun, path: Path) -> Counts:
         Column("note", parse_text, default=""),
         Column("cancelled", parse_boolean, default=False),
     )
-    source = Source(run, path, columns)
+    source = SourceFile(run, path, columns)
     copy_rows(run, "file_payment", payment_sql.FILE_PAYMENT_COLUMNS, _read_payments(source))
 
     run.report_progress(f"{path.name}: saving payments")
@@ -57,7 +57,7 @@ def import_payments(run: ImportRun, path: Path) -> Counts:
     return counts
 
 
-def _read_payments(source: Source) -> Iterator[Values]:
+def _read_payments(source: SourceFile) -> Iterator[Values]:
     for row in source.read_rows("reference"):
         reference = row.values["reference"]
         digits = normalize_reference(reference)

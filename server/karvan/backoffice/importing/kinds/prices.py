@@ -5,7 +5,7 @@ from karvan.backoffice.importing.records import ChangeSet, get_table, load_recor
 from karvan.backoffice.importing.references import ReferenceParser
 from karvan.backoffice.importing.results import Counts
 from karvan.backoffice.importing.run import ImportRun
-from karvan.backoffice.importing.source import Column, Source
+from karvan.backoffice.importing.source_file import Column, SourceFile
 from karvan.catalog.tables import ListPrice
 
 
@@ -17,7 +17,7 @@ def import_prices(run: ImportRun, path: Path) -> Counts:
     )
     records = [
         row.values | {"company_id": run.company_id, "product_id": row.values["sku"]}
-        for row in Source(run, path, columns).read_rows("price_list", "sku")
+        for row in SourceFile(run, path, columns).read_rows("price_list", "sku")
     ]
     table = get_table(ListPrice)
     is_listed = table.c.price_list.in_({record["price_list"] for record in records})

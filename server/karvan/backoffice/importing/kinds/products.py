@@ -14,7 +14,7 @@ from karvan.backoffice.importing.records import ChangeSet, get_table, load_compa
 from karvan.backoffice.importing.references import load_ids
 from karvan.backoffice.importing.results import Counts
 from karvan.backoffice.importing.run import ImportRun
-from karvan.backoffice.importing.source import Column, Source, Values
+from karvan.backoffice.importing.source_file import Column, SourceFile, Values
 from karvan.catalog.tables import Product
 from karvan.schemas import LANGUAGES
 from karvan.search import fold_search_text
@@ -34,7 +34,7 @@ COLUMNS = (
 
 
 def import_products(run: ImportRun, path: Path) -> Counts:
-    source = Source(run, path, COLUMNS)
+    source = SourceFile(run, path, COLUMNS)
     stored_products = load_company_records(run, Product, key="sku")
     defaults = source.defaults | {"company_id": run.company_id, "revision": 1}
     changes = ChangeSet(get_table(Product))

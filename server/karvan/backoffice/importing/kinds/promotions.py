@@ -14,7 +14,7 @@ from karvan.backoffice.importing.records import ChangeSet, build_coded_values, g
 from karvan.backoffice.importing.references import ReferenceParser
 from karvan.backoffice.importing.results import Counts
 from karvan.backoffice.importing.run import ImportRun
-from karvan.backoffice.importing.source import Column, Source, Values
+from karvan.backoffice.importing.source_file import Column, SourceFile, Values
 from karvan.catalog.tables import Promotion, PromotionType
 from karvan.money import ZERO
 
@@ -23,16 +23,16 @@ parse_unit_count = NumberParser(decimals=0, maximum=1_000_000)
 
 
 def import_promotions(run: ImportRun, path: Path) -> Counts:
-    source = Source(run, path, _declare_columns(run))
+    source = SourceFile(run, path, _declare_columns(run))
     stored_promotions = load_company_records(run, Promotion)
     changes = ChangeSet(get_table(Promotion))
     for row in source.read_rows("id"):
         stored = stored_promotions.get(row.values["id"])
         promotion = (stored or build_coded_values(run, source.defaults)) | build_coded_values(run, row.values)
-        faults = list(_find_faults(promotion))
-        for column, cause in faults:
+        violations = list(_find_violations(promotion))
+        for column, cause in violations:
             source.add_error(row, column, cause)
-        if not faults:
+        if not violations:
             unused = (
                 {"buy_qty": None, "free_qty": None} if promotion["type"] == "percent" else {"value": ZERO}
             )
@@ -62,7 +62,7 @@ def _declare_columns(run: ImportRun) -> list[Column]:
     ]
 
 
-def _find_faults(promotion: Values) -> Iterator[tuple[str, str]]:
+def _find_violations(promotion: Values) -> Iterator[tuple[str, str]]:
     """Yield (column, cause)."""
     if promotion["ends_at"] < promotion["starts_at"]:
         yield "ends_at", f"is before starts_at={promotion['starts_at']}"

@@ -7,7 +7,7 @@ from karvan.backoffice.importing.parsers import parse_boolean, parse_id, parse_t
 from karvan.backoffice.importing.records import ChangeSet, build_coded_values, get_table, load_company_records
 from karvan.backoffice.importing.results import Counts
 from karvan.backoffice.importing.run import ImportRun
-from karvan.backoffice.importing.source import Column, Source
+from karvan.backoffice.importing.source_file import Column, SourceFile
 from karvan.companies.tables import Representative
 
 # Otherwise the previous holder's phone would be signed in again when the id is reactivated for a successor.
@@ -31,7 +31,7 @@ COLUMNS = (
 
 
 def import_representatives(run: ImportRun, path: Path) -> Counts:
-    source = Source(run, path, COLUMNS)
+    source = SourceFile(run, path, COLUMNS)
     stored_reps = load_company_records(run, Representative)
     rows = list(source.read_rows("id"))
     logins = {code: rep["login"] for code, rep in stored_reps.items()}

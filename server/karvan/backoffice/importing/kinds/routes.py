@@ -6,7 +6,7 @@ from karvan.backoffice.importing.records import ChangeSet, get_table, load_recor
 from karvan.backoffice.importing.references import ReferenceParser
 from karvan.backoffice.importing.results import Counts
 from karvan.backoffice.importing.run import ImportRun
-from karvan.backoffice.importing.source import Column, Source
+from karvan.backoffice.importing.source_file import Column, SourceFile
 from karvan.visits.tables import RouteEntry
 
 ROUTE_DAY = ("rep_id", "date", "weekday")
@@ -23,7 +23,7 @@ def import_routes(run: ImportRun, path: Path) -> Counts:
         Column("outlet_id", ReferenceParser(run, "outlets"), required=True),
         Column("order", NumberParser(decimals=0, maximum=1_000_000), required=True),
     )
-    source = Source(run, path, columns)
+    source = SourceFile(run, path, columns)
     assignments = dict(run.execute_sql(_SELECT_ASSIGNMENTS).tuples().all())
     today = run.get_company().get_today()
     records = []

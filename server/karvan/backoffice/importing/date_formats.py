@@ -1,4 +1,4 @@
-"""Reads dates as clerks write them."""
+"""Parses dates with the year, the day or the month first."""
 
 import re
 import time
@@ -15,7 +15,7 @@ _YEAR_FIRST_DATE = re.compile(r"([0-9]{4})([-./])([0-9]{1,2})\2([0-9]{1,2})")
 _YEAR_LAST_DATE = re.compile(r"([0-9]{1,2})([-./])([0-9]{1,2})\2([0-9]{4})")
 
 
-def list_date_readings(cell: str, strptime_format: str | None = None) -> dict[str, date]:
+def list_date_candidates(cell: str, strptime_format: str | None = None) -> dict[str, date]:
     """Return the value of `cell` under each order of day and month with which it is a date."""
     token = normalize_token(cell)
     text = _TIME_OF_DAY.sub("", token)
@@ -38,8 +38,8 @@ def list_date_readings(cell: str, strptime_format: str | None = None) -> dict[st
     else:
         return {}
 
-    readings = {}
+    candidates = {}
     for order, (month, day) in orders.items():
         with suppress(ValueError):
-            readings[order] = date(int(year), int(month), int(day))
-    return readings
+            candidates[order] = date(int(year), int(month), int(day))
+    return candidates

@@ -7,7 +7,7 @@ from pathlib import Path
 from typing import Any
 
 from karvan.backoffice.importing.cells import CELL_CACHE_SIZE, UncalculatedCell
-from karvan.backoffice.importing.conventions import Evidence, FileConventions
+from karvan.backoffice.importing.conventions import FileConventions, ValueType
 from karvan.backoffice.importing.csv_sheet import CsvSheet
 from karvan.backoffice.importing.parsers import NumberParser, Parser, parse_date
 from karvan.backoffice.importing.results import RowError, UnreadableFileError
@@ -28,7 +28,7 @@ class Column:
     default: Any = None  # The value of an empty cell, and of an absent column in a new record.
 
     @property
-    def evidence(self) -> Evidence | None:
+    def value_type(self) -> ValueType | None:
         if isinstance(self.parse, NumberParser):
             return "number"
         return "date" if self.parse is parse_date else None
@@ -45,12 +45,12 @@ class RejectedReferenceError(Exception):
     """The cell names a record whose own row has been reported already."""
 
 
-class Source:
+class SourceFile:
     def __init__(self, run: ImportRun, path: Path, columns: Sequence[Column]) -> None:
         self.path = path
         self.defaults = {column.name: column.default for column in columns}
         self._run = run
-        self._conventions = FileConventions(run.options, self._read_evidence, self.add_warning)
+        self._conventions = FileConventions(run.options, self._read_cells_of_type, self.add_warning)
         self._sheet = (
             XlsxSheet(path, list(self.defaults))
             if path.suffix.lower() == ".xlsx"
@@ -133,7 +133,7 @@ class Source:
             if not "".join(cells).strip() or cells == sheet.header.cells:
                 continue
             if isinstance(sheet, CsvSheet) and (
-                cause := sheet.find_row_fault(cells, is_last_column_required=is_last_required)
+                cause := sheet.find_row_error(cells, is_last_column_required=is_last_required)
             ):
                 self._run.errors.add(RowError(self.path, cause, row_number))
                 self._run.unreadable_kinds.add(self._run.current_kind)
@@ -151,7 +151,7 @@ class Source:
             raise ValueError("is required")
         return column.default
 
-    def _read_evidence(self, evidence: Evidence) -> Iterator[str]:
-        indexes = [index for index, column in self._columns.items() if column.evidence == evidence]
+    def _read_cells_of_type(self, value_type: ValueType) -> Iterator[str]:
+        indexes = [index for index, column in self._columns.items() if column.value_type == value_type]
         for _, cells in self._sheet.read_rows():
             yield from (cells[index] for index in indexes if index < len(cells))

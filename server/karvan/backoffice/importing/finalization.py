@@ -1,4 +1,4 @@
-"""The last writes of an import. They lock rows that the field needs, in the order that the field uses."""
+"""The last writes of an import. They take the same locks as API requests, in the same order."""
 
 from karvan.backoffice.importing.kinds.outlets import check_owner_changes
 from karvan.backoffice.importing.results import Counts
@@ -25,11 +25,11 @@ _SAVE_STOCK = """
 """
 
 
-def finish_import(run: ImportRun) -> None:
+def finalize_import(run: ImportRun) -> None:
     run.execute_sql("SET LOCAL enable_nestloop = on")
     if run.stock_counts:
         run.result.counts["stock"] = _save_stock(run)
-    _announce_changes(run)
+    _publish_changes(run)
     # The outlets' revisions are locked by now, so no further payment can commit before this import does.
     check_owner_changes(run, field_payments_only=True)
     run.errors.raise_if_any()
@@ -47,7 +47,7 @@ def _save_stock(run: ImportRun) -> Counts:
     return Counts(created_count, saved_count - created_count, len(product_ids) - saved_count)
 
 
-def _announce_changes(run: ImportRun) -> None:
+def _publish_changes(run: ImportRun) -> None:
     # Every topic's outlets are locked together, since locking topic by topic would break the id order.
     lock_outlet_revisions(run.session, outlet_ids=set[int]().union(*run.changed_outlet_ids.values()))
     for topic, outlet_ids in run.changed_outlet_ids.items():

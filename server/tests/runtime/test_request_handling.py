@@ -20,7 +20,7 @@ CHUNK_BYTES = 64 * 1024
 
 
 def stream_large_body(app, path, content_type, first_chunk):
-    """Offer 64 MB in chunks, and return the response and the number of bytes that were read."""
+    """Send up to 64 MB in chunks, and return the response and the number of bytes that were read."""
     read_bytes = 0
 
     async def generate_chunks():
@@ -77,7 +77,7 @@ def test_full_disk_while_receiving_an_upload_can_be_retried(rep_client, monkeypa
 
 
 @pytest.mark.parametrize("amount", ["NaN", "1e999", '"1e-9999999"', f'"1.{"0" * 40}1"'])
-def test_amount_that_is_no_number_of_cents_is_refused(rep_client, outlet, amount):
+def test_non_finite_or_overprecise_amount_is_refused(rep_client, outlet, amount):
     content = json.dumps(build_payment_body(outlet, amount="VALUE")).replace('"VALUE"', amount)
 
     assert get_error(rep_client.post("/payments", content=content, headers=JSON_HEADERS)) == (
@@ -108,7 +108,7 @@ def test_cross_origin_reads_are_not_allowed(client):
     assert "Access-Control-Allow-Origin" not in response.headers
 
 
-def test_request_behind_a_long_import_gets_503(server_settings, engine, rep_client, outlet, monkeypatch):
+def test_lock_timeout_gives_503(server_settings, engine, rep_client, outlet, monkeypatch):
     monkeypatch.setattr(app_module, "LOCK_TIMEOUT_SECONDS", 0.05)
 
     with TestClient(create_app(server_settings)) as client, Session(engine) as import_session:

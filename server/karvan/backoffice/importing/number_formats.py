@@ -1,4 +1,4 @@
-"""Reads numbers as clerks write them."""
+"""Parses numbers with any common grouping, decimal separator and sign."""
 
 import re
 from decimal import Decimal
@@ -19,18 +19,18 @@ def _compile_number_pattern(decimal_separator: str, group_separator: str) -> re.
 _PATTERNS = {".": _compile_number_pattern(".", ","), ",": _compile_number_pattern(",", ".")}
 
 
-def list_number_readings(cell: str, *, allow_percent_sign: bool = False) -> dict[str, Decimal]:
+def list_number_candidates(cell: str, *, allow_percent_sign: bool = False) -> dict[str, Decimal]:
     """Return the value of `cell` under each decimal separator with which it is well formed."""
     text = normalize_token(cell).translate(_SIGNS)
     if allow_percent_sign and text.count("%") == 1:
         text = text.strip("% ")
     if negative := _ACCOUNTING_NEGATIVE.fullmatch(text):
         text = f"-{negative[1] or negative[2]}"
-    readings = {}
+    candidates = {}
     for separator, pattern in _PATTERNS.items():
         if text.strip("+-") and (match := pattern.fullmatch(text)):
             whole = re.sub("[ '.,]", "", match["whole"])
-            readings[separator] = Decimal(f"{whole}.{match['fraction'] or 0}")
-    if isinstance(cell, NumberCell) and "." in readings:
-        return dict.fromkeys(_PATTERNS, readings["."])
-    return readings
+            candidates[separator] = Decimal(f"{whole}.{match['fraction'] or 0}")
+    if isinstance(cell, NumberCell) and "." in candidates:
+        return dict.fromkeys(_PATTERNS, candidates["."])
+    return candidates

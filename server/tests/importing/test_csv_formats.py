@@ -39,7 +39,7 @@ def build_dated_payments(*dates):
         "sku,name,unit,price\nTEA,Tea,piece,5.00,",
     ],
 )
-def test_file_as_a_clerk_saves_it_equals_the_clean_file(run_import, content):
+def test_layout_variant_loads_the_same_record(run_import, content):
     assert run_import(products=content).counts["products"] == Counts(unchanged=1)
 
 
@@ -68,41 +68,42 @@ def test_number_is_read_as_written(run_import, query_values, text, expected):
 @pytest.mark.parametrize(
     "text", ["NaN", "1,2,3", "12 34", "$5", "5%", "-", "1.25E+03", "1.2345", "1" + "0" * 12]
 )
-def test_malformed_amount_is_an_error(get_error, text):
-    assert get_error(payments=build_adjustments(text)).value == text
+def test_malformed_amount_is_an_error(get_import_error, text):
+    assert get_import_error(payments=build_adjustments(text)).value == text
 
 
 @pytest.mark.parametrize("amounts", [["1,250"], ["1.250", "7"], ["1,250", "2.50", "2,50"]])
-def test_ambiguous_number_names_the_option(get_error, amounts):
-    error = get_error(payments=build_adjustments(*amounts))
+def test_ambiguous_number_names_the_option(get_import_error, amounts):
+    error = get_import_error(payments=build_adjustments(*amounts))
 
     assert error.cause == "is ambiguous (1.25 or 1250); pass --decimal-separator '.' or ','"
 
 
 @pytest.mark.parametrize(("separator", "expected"), [(",", "1.25"), (".", "1250")])
-def test_decimal_separator_option_settles_a_number(run_import, query_values, separator, expected):
+def test_decimal_separator_option_resolves_a_number(run_import, query_values, separator, expected):
     run_import(payments=build_adjustments("1,250"), decimal_separator=separator)
 
     assert query_values("SELECT amount FROM payment") == [Decimal(expected)]
 
 
-def test_number_that_contradicts_the_option_is_an_error(get_error):
+def test_number_that_contradicts_the_option_is_an_error(get_import_error):
     assert (
-        "--decimal-separator" in get_error(payments=build_adjustments("12,50"), decimal_separator=".").cause
+        "--decimal-separator"
+        in get_import_error(payments=build_adjustments("12,50"), decimal_separator=".").cause
     )
 
 
-def test_later_unambiguous_number_settles_the_file_with_a_warning(run_import, query_values):
+def test_separator_is_inferred_from_a_later_number_with_a_warning(run_import, query_values):
     [warning] = run_import(payments=build_adjustments("1.250", "2,50")).warnings
 
     assert query_values("SELECT amount FROM payment ORDER BY id") == [1250, Decimal("2.50")]
     assert "'2,50'" in warning
 
 
-def test_coordinates_do_not_settle_amounts(get_error):
+def test_separator_is_not_inferred_from_coordinates(get_import_error):
     outlets = build_outlets({"credit_limit": "1.250", "lat": "40.409", "lng": "49.8671"})
 
-    assert get_error(outlets=outlets).column == "credit_limit"
+    assert get_import_error(outlets=outlets).column == "credit_limit"
 
 
 @pytest.mark.parametrize(
@@ -118,8 +119,8 @@ def test_date_is_read_as_written(run_import, query_values, text):
     "dates",
     [["03/04/2027"], ["03/04/2027", "31/03/2027", "03/31/2027"], ["03/04/2027", "31.03.2027"], ["03.04.27"]],
 )
-def test_ambiguous_date_names_the_option(get_error, dates):
-    assert "--date-format" in get_error(payments=build_dated_payments(*dates)).cause
+def test_ambiguous_date_names_the_option(get_import_error, dates):
+    assert "--date-format" in get_import_error(payments=build_dated_payments(*dates)).cause
 
 
 @pytest.mark.parametrize(
@@ -132,14 +133,17 @@ def test_ambiguous_date_names_the_option(get_error, dates):
         (["04/03/2027"], "%m/%d/%Y"),
     ],
 )
-def test_file_or_option_settles_the_date_order(run_import, query_values, dates, date_format):
+def test_file_or_option_determines_the_date_order(run_import, query_values, dates, date_format):
     run_import(payments=build_dated_payments(*dates), date_format=date_format)
 
     assert query_values("SELECT date FROM payment WHERE reference = 'B-0'") == [date(2027, 4, 3)]
 
 
-def test_date_that_contradicts_the_option_is_an_error(get_error):
-    assert get_error(payments=build_dated_payments("31/03/2027"), date_format="MM/DD/YYYY").column == "date"
+def test_date_that_contradicts_the_option_is_an_error(get_import_error):
+    assert (
+        get_import_error(payments=build_dated_payments("31/03/2027"), date_format="MM/DD/YYYY").column
+        == "date"
+    )
 
 
 @pytest.mark.parametrize(
@@ -152,8 +156,10 @@ def test_id_is_stored_without_spreadsheet_artifacts(run_import, query_values, te
     assert expected in query_values("SELECT code FROM outlet")
 
 
-def test_id_in_scientific_notation_is_an_error(get_error):
-    assert "lost digits" in get_error(products=build_products({"sku": "4.76001E+12", "stock": 1})).cause
+def test_id_in_scientific_notation_is_an_error(get_import_error):
+    assert (
+        "lost digits" in get_import_error(products=build_products({"sku": "4.76001E+12", "stock": 1})).cause
+    )
 
 
 def test_invoice_number_grouped_with_spaces_is_the_same_invoice(run_import):
@@ -162,16 +168,16 @@ def test_invoice_number_grouped_with_spaces_is_the_same_invoice(run_import):
     assert run_import(invoices=build_invoices({"number": "1\u00a0001"})).counts["invoices"].unchanged == 1
 
 
-def test_invoice_number_grouped_with_a_dot_is_an_error(get_error):
-    assert "thousands separators" in get_error(invoices=build_invoices({"number": "1.001"})).cause
+def test_invoice_number_grouped_with_a_dot_is_an_error(get_import_error):
+    assert "thousands separators" in get_import_error(invoices=build_invoices({"number": "1.001"})).cause
 
 
-def test_decoding_error_names_the_option(get_error):
-    assert "--encoding" in get_error(products=build_products({"name": "Çay"}).encode("cp1254")).cause
+def test_decoding_error_names_the_option(get_import_error):
+    assert "--encoding" in get_import_error(products=build_products({"name": "Çay"}).encode("cp1254")).cause
 
 
-def test_decoding_error_far_into_a_streamed_file_is_reported(get_error):
-    assert "--encoding" in get_error(invoices=build_invoices(*[{}] * 1000).encode() + b"\xfe").cause
+def test_decoding_error_far_into_a_streamed_file_is_reported(get_import_error):
+    assert "--encoding" in get_import_error(invoices=build_invoices(*[{}] * 1000).encode() + b"\xfe").cause
 
 
 @pytest.mark.parametrize("encoding", ["cp1254", "utf-16"])
@@ -200,8 +206,8 @@ def test_encoding_option_decodes_the_file(run_import, query_values, encoding):
     ],
     ids=lambda value: str(value)[-30:],
 )
-def test_damaged_file_is_an_error_at_its_row(get_error, content, row_number, expected):
-    error = get_error(products=content)
+def test_malformed_file_is_an_error_at_its_row(get_import_error, content, row_number, expected):
+    error = get_import_error(products=content)
 
     assert error.row_number == row_number
     assert expected in error.cause

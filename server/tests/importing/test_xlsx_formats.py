@@ -36,7 +36,7 @@ def test_number_cell_ignores_the_decimal_separator_option(run_import, query_valu
     assert Decimal("1.125") in query_values("SELECT price FROM product")
 
 
-def test_binary_noise_in_a_number_cell_is_dropped(run_import, query_values):
+def test_floating_point_error_in_a_number_cell_is_dropped(run_import, query_values):
     run_import(products=build_workbook(HEADER, ["TEA", "Tea", "piece", 0.1 + 0.7]))
 
     assert Decimal("0.8") in query_values("SELECT price FROM product")
@@ -55,9 +55,10 @@ def test_id_in_a_number_cell_is_read_as_digits(run_import, query_values, value, 
 
 
 @pytest.mark.parametrize("value", [1.1, 12345678901234567, date(2027, 3, 1)])
-def test_id_that_excel_has_converted_is_an_error(get_error, value):
+def test_id_that_excel_has_converted_is_an_error(get_import_error, value):
     assert (
-        "format the column as text" in get_error(products=build_workbook(HEADER, [value, *TEA[1:], 1])).cause
+        "format the column as text"
+        in get_import_error(products=build_workbook(HEADER, [value, *TEA[1:], 1])).cause
     )
 
 
@@ -68,14 +69,14 @@ def test_percentage_is_read_as_shown(run_import, query_values, value, number_for
     assert 18 in query_values("SELECT vat_rate FROM product")
 
 
-def test_percentage_in_an_amount_column_is_an_error(get_error):
-    error = get_error(products=build_workbook(HEADER, TEA, number_formats={"D2": "0%"}))
+def test_percentage_in_an_amount_column_is_an_error(get_import_error):
+    error = get_import_error(products=build_workbook(HEADER, TEA, number_formats={"D2": "0%"}))
 
     assert (error.column, error.value) == ("price", "500%")
 
 
-def test_formula_without_a_result_is_an_error(get_error):
-    error = get_error(products=build_workbook(HEADER, [*TEA, 1, "=9*2"]))
+def test_formula_without_a_result_is_an_error(get_import_error):
+    error = get_import_error(products=build_workbook(HEADER, [*TEA, 1, "=9*2"]))
 
     assert (error.row_number, error.column, error.value) == (2, "vat_rate", "=9*2")
 
@@ -89,7 +90,7 @@ def test_formula_is_read_as_its_saved_result(run_command, create_directory, get_
     assert get_stock() == 42
 
 
-def test_wrong_stored_sheet_size_cuts_off_no_rows(run_command, create_directory, get_stock):
+def test_wrong_stored_sheet_size_truncates_no_rows(run_command, create_directory, get_stock):
     directory = create_directory(products=build_workbook(HEADER, [*TEA, 42]))
     replace_sheet_xml(directory / "products.xlsx", b'ref="A1:F2"', b'ref="A1:A1"')
 
@@ -98,11 +99,11 @@ def test_wrong_stored_sheet_size_cuts_off_no_rows(run_command, create_directory,
     assert get_stock() == 42
 
 
-def test_several_sheets_with_data_are_an_error(get_error):
+def test_several_sheets_with_data_are_an_error(get_import_error):
     workbook = build_workbook(HEADER, TEA)
     workbook.create_sheet("April").append(TEA)
 
-    assert "several sheets" in get_error(products=workbook).cause
+    assert "several sheets" in get_import_error(products=workbook).cause
 
 
 @pytest.mark.parametrize(("title", "first_rows"), [("Products", [["Notes"]]), ("Data", [])])
