@@ -94,14 +94,16 @@ def test_back_office_payment_is_not_exported(run_export, read_rows, create_payme
     assert read_rows("payments") == []
 
 
-def test_other_company_has_its_own_records_and_numbers(run_export, record_payment, create_company):
+def test_records_of_another_company_are_not_exported(run_export, record_payment, create_company):
     record_payment()
-    other_output = run_export(company_id=create_company().id).stdout
 
-    own_output = run_export().stdout
+    assert "payments: 0" in run_export(company_id=create_company().id).stdout
 
-    assert "payments: 0" in other_output
-    assert "Wrote batch 1" in own_output
+
+def test_each_company_numbers_its_own_batches(run_export, create_company):
+    run_export(company_id=create_company().id)
+
+    assert "Wrote batch 1" in run_export().stdout
 
 
 def test_earlier_batch_is_written_again_unchanged(

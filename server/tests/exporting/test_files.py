@@ -169,12 +169,16 @@ def test_csv_formula_gets_an_apostrophe(run_export, read_rows, record_payment, n
     assert read_rows("payments")[0]["note"] == f"'{note}"
 
 
-def test_xlsx_is_the_default_and_keeps_leading_zeros(
-    run_command, company, tmp_path, read_cells, approve_order
-):
+def test_xlsx_is_the_default_format(run_command, company, tmp_path):
+    run_command("export", "--company", company.id, "--output-directory", tmp_path)
+
+    assert {path.suffix for path in tmp_path.glob("*/*")} == {".xlsx"}
+
+
+def test_xlsx_keeps_leading_zeros(run_export, read_cells, approve_order):
     approve_order(sku="00123")
 
-    run_command("export", "--company", company.id, "--output-directory", tmp_path)
+    run_export(file_format="xlsx")
 
     assert read_cells("documents")["sku"].value == "00123"
 

@@ -44,12 +44,16 @@ def test_xlsx_files_load_the_same_records_as_csv_files(run_import):
     assert all(counts[kind].unchanged and not counts[kind].changed for kind in ALL_FILES)
 
 
-def test_dry_run_reports_the_same_counts_and_stores_nothing(import_paths, create_directory, query_rows):
+def test_dry_run_stores_nothing(import_paths, create_directory, query_rows):
+    assert import_paths(create_directory(**ALL_FILES), "--dry-run").exit_code == 0
+    assert query_rows("SELECT id FROM company") == []
+
+
+def test_dry_run_reports_the_counts_of_a_real_run(import_paths, create_directory):
     directory = create_directory(**ALL_FILES)
 
     dry_run = import_paths(directory, "--dry-run")
 
-    assert query_rows("SELECT id FROM company") == []
     assert dry_run.stdout == import_paths(directory).stdout + "Dry run: nothing was stored.\n"
 
 

@@ -59,12 +59,16 @@ def test_credit_notes_are_listed_separately(outlet, create_invoice, list_numbers
     assert (list_numbers(), list_numbers(type="credit_note")) == (["A"], ["C"])
 
 
-def test_summary_counts_the_lines_and_names_the_first_two(create_product_invoice, list_invoices):
+def test_summary_counts_the_lines(create_product_invoice, list_invoices):
     create_product_invoice("A", "Tea", "Sugar", "Salt")
 
-    [item] = list_invoices()
+    assert [item["lineCount"] for item in list_invoices()] == [3]
 
-    assert (item["lineCount"], item["productNames"]) == (3, [{"default": "Tea"}, {"default": "Sugar"}])
+
+def test_summary_names_the_first_two_products(create_product_invoice, list_invoices):
+    create_product_invoice("A", "Tea", "Sugar", "Salt")
+
+    assert [item["productNames"] for item in list_invoices()] == [[{"default": "Tea"}, {"default": "Sugar"}]]
 
 
 def test_summary_names_the_products_that_match(create_product_invoice, list_invoices):

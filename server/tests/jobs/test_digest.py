@@ -1,11 +1,11 @@
 from concurrent.futures import ThreadPoolExecutor
 from datetime import UTC, datetime, timedelta
-from uuid import uuid4
 
 import pytest
 import time_machine
 
 from karvan.jobs.digest import send_due_digests
+from tests.fixtures.documents import build_document, build_line, send_and_approve, send_document
 from tests.fixtures.field import build_check_fields, build_payment_body, build_visit_body
 
 DIGEST_EMAIL = "office@example.com"
@@ -109,17 +109,9 @@ def test_failure_of_one_company_does_not_stop_the_next(send_digests, smtp_server
 
 
 def test_digest_totals_approved_orders(rep_client, outlet, create_product, get_digest_lines):
-    line = {"productId": str(create_product().id), "qty": 4, "unitPrice": 5, "discount": 0, "lineTotal": 20}
-    order = {
-        "type": "order",
-        "outletId": str(outlet.id),
-        "lines": [line],
-        "updatedAt": "2027-03-15T08:00:00Z",
-    }
-    approved_id = str(uuid4())
-    for document_id in (approved_id, str(uuid4())):
-        rep_client.post("/documents", json=order | {"id": document_id}).raise_for_status()
-    rep_client.post(f"/documents/{approved_id}/approve").raise_for_status()
+    line = build_line(create_product(), 4)
+    send_and_approve(rep_client, build_document(outlet, line))
+    send_document(rep_client, build_document(outlet, line))
 
     assert "Rəşad (R1): 1 order, 20.00 AZN" in get_digest_lines()
 

@@ -92,14 +92,19 @@ def test_each_response_has_its_own_request_id(client):
     assert len(request_ids) == 3
 
 
-def test_unexpected_error_has_a_request_id_and_no_details(server_settings):
+@pytest.fixture
+def failure_response(server_settings):
     app = create_app(server_settings)
     app.get("/failure")(lambda: 1 / 0)
+    return TestClient(app, raise_server_exceptions=False).get("/failure")
 
-    response = TestClient(app, raise_server_exceptions=False).get("/failure")
 
-    assert (response.status_code, response.json()["detail"]) == (500, "unexpected error")
-    assert response.headers["X-Request-ID"]
+def test_unexpected_error_reveals_no_details(failure_response):
+    assert (failure_response.status_code, failure_response.json()["detail"]) == (500, "unexpected error")
+
+
+def test_unexpected_error_has_a_request_id(failure_response):
+    assert failure_response.headers["X-Request-ID"]
 
 
 def test_cross_origin_reads_are_not_allowed(client):

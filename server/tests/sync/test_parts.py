@@ -59,31 +59,36 @@ def list_changed_kinds(_small_shards, _data_of_every_kind, get_versions):
     return lambda: sorted(key.split("-")[0] for key, value in get_versions().items() if initial[key] != value)
 
 
-def test_whole_data_matches_the_response_model(_data_of_every_kind, get_sync_data):
+@pytest.mark.usefixtures("_data_of_every_kind")
+def test_whole_data_matches_the_response_model(get_sync_data):
     data = get_sync_data()
 
     assert SyncData.model_validate(data).model_dump(mode="json", by_alias=True) == data
 
 
-def test_parts_match_the_response_model(_small_shards, _data_of_every_kind, get_parts):
+@pytest.mark.usefixtures("_small_shards", "_data_of_every_kind")
+def test_parts_match_the_response_model(get_parts):
     parts = get_parts()
 
     assert [SyncPart.model_validate(part).model_dump(mode="json", by_alias=True) for part in parts] == parts
 
 
-def test_parts_have_the_versions_of_the_manifest(_small_shards, _data_of_every_kind, get_parts, get_versions):
+@pytest.mark.usefixtures("_small_shards", "_data_of_every_kind")
+def test_parts_have_the_versions_of_the_manifest(get_parts, get_versions):
     assert {part["key"]: part["version"] for part in get_parts()} == get_versions()
 
 
 @pytest.mark.parametrize("field", ["catalog", "customers", "promotions", "route", "visits", "payments"])
-def test_parts_concatenate_to_the_whole(_small_shards, _data_of_every_kind, get_parts, get_sync_data, field):
+@pytest.mark.usefixtures("_small_shards", "_data_of_every_kind")
+def test_parts_concatenate_to_the_whole(get_parts, get_sync_data, field):
     items = [item for part in get_parts() for item in part["data"][field]]
 
     assert items
     assert sorted(items, key=str) == sorted(get_sync_data()[field], key=str)
 
 
-def test_stock_and_prices_are_spread_over_parts(_small_shards, _data_of_every_kind, get_parts, products):
+@pytest.mark.usefixtures("_small_shards", "_data_of_every_kind")
+def test_stock_and_prices_are_spread_over_parts(get_parts, products):
     data = [part["data"] for part in get_parts()]
 
     stock = [entry for item in data for entry in item["stock"].items()]

@@ -24,7 +24,7 @@ class CsvSheet:
         """Yield the rows below the header, numbered as a spreadsheet shows them."""
         row_number = self.header.row_number
         with self._open_file() as file:
-            # A title may contain unbalanced quotation marks, so only the rows below the header are read strictly.
+            # A title may have unbalanced quotation marks, so strict parsing starts below the header.
             list(islice(self._create_reader(file, self._delimiter, strict=False), row_number))
             try:
                 for cells in self._create_reader(file, self._delimiter, strict=True):
