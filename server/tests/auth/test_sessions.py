@@ -46,6 +46,13 @@ def test_deactivating_a_rep_ends_the_token(rep, rep_client, insert_row):
     assert rep_client.get("/auth/me").status_code == 401
 
 
+@pytest.mark.usefixtures("_freeze_clock")
+def test_unused_token_is_valid_for_30_days(time_machine, owner_client):
+    time_machine.shift(timedelta(days=30))
+
+    assert owner_client.get("/auth/me").status_code == 200
+
+
 def test_unused_token_expires_after_30_days(time_machine, owner_client):
     time_machine.shift(timedelta(days=30, seconds=1))
 

@@ -88,6 +88,17 @@ def test_outlet_price_list_overrides_product_price(
     assert send_document(rep_client, body)["lines"][0]["unitPrice"] == expected
 
 
+def test_price_list_of_another_company_is_ignored(
+    rep_client, create_outlet, product, create_company, insert_row
+):
+    insert_row(
+        ListPrice(company_id=create_company().id, price_list="wholesale", product_id=product.id, price=4)
+    )
+    body = build_document(create_outlet(price_list="wholesale"), build_line(product, 1))
+
+    assert send_document(rep_client, body)["lines"][0]["unitPrice"] == 5
+
+
 def test_short_stock_adjusts_line_with_old_and_new_values(rep_client, outlet, product):
     document = send_document(rep_client, build_document(outlet, build_line(product, 120)))
 

@@ -143,3 +143,25 @@ def test_digest_lists_missing_equipment(rep_client, outlet, create_equipment, ge
     rep_client.post("/equipment-checks", data=build_check_fields(equipment, condition="missing"))
 
     assert f"Fridge ({equipment.code}) at Bağ Market (007): missing" in get_digest_lines()
+
+
+def test_digest_leaves_out_the_records_of_another_company(
+    create_company,
+    create_rep,
+    create_rep_client,
+    create_outlet,
+    create_product,
+    create_equipment,
+    get_digest_lines,
+):
+    other_rep = create_rep(company_id=create_company().id)
+    client, outlet = create_rep_client(other_rep), create_outlet(rep=other_rep)
+    send_and_approve(
+        client, build_document(outlet, build_line(create_product(company_id=outlet.company_id), 1))
+    )
+    client.post("/payments", json=build_payment_body(outlet)).raise_for_status()
+    client.post("/visits", json=build_visit_body(outletId=str(outlet.id), startLat=None)).raise_for_status()
+    check_fields = build_check_fields(create_equipment(outlet), condition="missing")
+    client.post("/equipment-checks", data=check_fields).raise_for_status()
+
+    assert get_digest_lines().count("None") == 4
