@@ -10,8 +10,9 @@ from sqlmodel import select
 
 from karvan.backoffice.exporting.service import ExportOptions, export_new_records
 from karvan.payments.tables import Payment
+from karvan.visits.stops import Stop, format_stop_id
 from tests.fixtures.documents import build_document, build_line, send_document
-from tests.fixtures.field import build_visit_body
+from tests.fixtures.field import build_check_fields, build_skip_body, build_visit_body, post_check
 
 KILLED_EXPORT_SCRIPT = """
 import os, signal, sys
@@ -84,6 +85,23 @@ def test_visit_waits_until_it_is_closed(run_export, read_rows, rep_client, outle
     run_export()
 
     assert [len(read_rows("visits", number)) for number in (1, 2)] == [0, 1]
+
+
+def test_next_batch_repeats_no_record_of_any_kind(
+    run_export, read_rows, rep_client, outlet, company, approve_order, record_payment, create_equipment
+):
+    stop_id = format_stop_id(outlet.rep_id, Stop(company.get_today(), outlet.id))
+    approve_order()
+    record_payment()
+    rep_client.post("/visits", json=build_visit_body(stopId=stop_id, endedAt="2027-03-15T21:45:00Z"))
+    rep_client.post("/stop-skips", json=build_skip_body(stop_id))
+    post_check(rep_client, build_check_fields(create_equipment(outlet)))
+
+    run_export()
+    run_export()
+
+    stems = ("documents", "payments", "visits", "equipment_checks")
+    assert [[len(read_rows(stem, number)) for stem in stems] for number in (1, 2)] == [[1, 1, 2, 1], [0] * 4]
 
 
 def test_back_office_payment_is_not_exported(run_export, read_rows, create_payment, outlet):

@@ -155,3 +155,11 @@ def test_reactivation_does_not_restore_the_tokens_of_a_deactivated_representativ
         run_import(representatives=f"id,login,name,phone,active\nR1,ali,Əli,1,{active}")
 
     assert rep_client.get("/auth/me").status_code == 401
+
+
+def test_new_equipment_changes_the_sync_version_of_its_customer(run_import, rep_client):
+    former_version = rep_client.get("/sync/parts/customers").json()["version"]
+
+    run_import(equipment=OTHER_FILES["equipment"])
+
+    assert rep_client.get("/sync/parts/customers").json()["version"] != former_version

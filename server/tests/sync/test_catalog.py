@@ -62,3 +62,22 @@ def test_ended_promotion_is_left_out(get_sync_data, company, insert_row):
         insert_row(Promotion(company_id=company.id, code=str(offset), product_ids=[], **terms))
 
     assert [item["endsAt"] for item in get_sync_data()["promotions"]] == ["2027-03-15", "2027-03-16"]
+
+
+def test_price_list_of_another_company_with_the_same_name_is_left_out(
+    get_sync_data, create_company, create_product, create_outlet, insert_row
+):
+    create_outlet(price_list="wholesale")
+    product = create_product(company_id=create_company().id)
+    insert_row(
+        ListPrice(company_id=product.company_id, price_list="wholesale", product_id=product.id, price=4)
+    )
+
+    assert get_sync_data()["priceLists"] == []
+
+
+def test_promotion_of_another_company_is_left_out(get_sync_data, company, create_company, insert_row):
+    terms = {"type": "percent", "value": 10, "starts_at": company.get_today(), "ends_at": company.get_today()}
+    insert_row(Promotion(company_id=create_company().id, code="P", product_ids=[], **terms))
+
+    assert get_sync_data()["promotions"] == []

@@ -141,6 +141,14 @@ def test_payment_changes_activity_and_one_customers_part(list_changed_kinds, rep
     assert list_changed_kinds() == ["activity", "customers"]
 
 
+def test_equipment_check_changes_one_customers_part(
+    list_changed_kinds, rep_client, outlets, create_equipment
+):
+    post_check(rep_client, build_check_fields(create_equipment(outlets[1])))
+
+    assert list_changed_kinds() == ["customers"]
+
+
 def test_reassigned_outlet_changes_one_customers_part(list_changed_kinds, outlets, reassign_outlet):
     reassign_outlet(outlets[1])
 

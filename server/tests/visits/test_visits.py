@@ -2,7 +2,7 @@ from concurrent.futures import ThreadPoolExecutor
 from datetime import date
 
 import pytest
-from sqlmodel import delete, select
+from sqlmodel import delete, select, update
 
 from karvan.visits.stops import Stop, format_stop_id
 from karvan.visits.tables import RouteEntry, StopSkip, Visit
@@ -109,6 +109,15 @@ def test_client_end_time_replaces_the_automatic_one(post_visit, stop_id):
     post_visit(build_visit_body(stopId=stop_id, startedAt=LATE))
 
     assert post_visit(earlier | {"endedAt": MIDDLE})["endedAt"] == MIDDLE
+
+
+def test_exported_automatic_end_time_is_kept(post_visit, stop_id, session):
+    earlier = build_visit_body(stopId=stop_id, startedAt=EARLY)
+    post_visit(earlier)
+    post_visit(build_visit_body(stopId=stop_id, startedAt=LATE))
+    session.exec(update(Visit).filter_by(id=earlier["id"]).values(export_batch=1))
+
+    assert post_visit(earlier | {"endedAt": MIDDLE})["endedAt"] == LATE
 
 
 def test_concurrent_starts_leave_one_visit_open(post_visit, stop_id, session):
