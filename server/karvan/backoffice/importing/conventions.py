@@ -54,9 +54,7 @@ class FileConventions:
         if not candidates and strptime_format is not None:
             raise ValueError(f"is not a date with --date-format {self._options.date_format!r}")
         if not candidates:
-            raise ValueError(
-                "is not a date such as 2027-03-31 or 31.03.2027; other conventions need --date-format"
-            )
+            raise ValueError("is not a date such as 2027-03-31 or 31.03.2027; other forms need --date-format")
         if len(set(candidates.values())) == 1:
             return next(iter(candidates.values()))
         if self._date_order is None:
