@@ -1,6 +1,6 @@
 import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useReminderScheduling } from '../hooks/useReminders';
+import { useReminderScheduling } from '../hooks/owner/useReminders';
 import AccountScreen from '../screens/owner/account/AccountScreen';
 import ApprovedDocumentScreen from '../screens/owner/account/ApprovedDocumentScreen';
 import InvoicesScreen from '../screens/owner/invoices/InvoicesScreen';
@@ -8,8 +8,8 @@ import PaymentsScreen from '../screens/owner/PaymentsScreen';
 import RemindersScreen from '../screens/owner/reminders/RemindersScreen';
 import RepresentativeScreen from '../screens/owner/representative/RepresentativeScreen';
 import ScheduleScreen from '../screens/owner/schedule/ScheduleScreen';
-import { Stack, stackOptions, Tabs, tabsProps } from './navigators';
 import { commonScreens } from './commonScreens';
+import { Stack, stackOptions, Tabs, tabsProps } from './navigators';
 
 const OwnerTabs = () => {
   const { t } = useTranslation();

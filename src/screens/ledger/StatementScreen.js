@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { buildMonthSections } from '../../components/buildMonthSections';
 import CardList from '../../components/CardList';
 import ChipRow from '../../components/ChipRow';
 import EmptyState from '../../components/EmptyState';
@@ -13,6 +12,7 @@ import TileGrid from '../../components/TileGrid';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import { usePdfSharing } from '../../hooks/usePdfSharing';
 import BalanceTile from './BalanceTile';
+import { buildMonthSections } from './buildMonthSections';
 import { buildStatementPdf } from './buildStatementPdf';
 import LedgerEntryRow from './LedgerEntryRow';
 import { useStatement } from './useStatement';

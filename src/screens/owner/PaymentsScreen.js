@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { buildMonthSections } from '../../components/buildMonthSections';
 import CardList from '../../components/CardList';
 import EmptyState from '../../components/EmptyState';
 import ListRow from '../../components/ListRow';
@@ -8,6 +7,7 @@ import Screen from '../../components/Screen';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import { sumAmounts } from '../../domain/money';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { buildMonthSections } from '../ledger/buildMonthSections';
 import { describeEntry } from '../ledger/describeLedger';
 
 const PaymentsScreen = ({ navigation }) => {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import Banner from '../../../components/Banner';
 import CardList from '../../../components/CardList';
-import DocumentRow from '../../../components/DocumentRow';
+import DocumentRow from '../../../components/documents/DocumentRow';
 import EmptyState from '../../../components/EmptyState';
 import QueryView from '../../../components/QueryView';
 import Screen from '../../../components/Screen';
@@ -10,13 +10,13 @@ import Text from '../../../components/Text';
 import { useWorkspace } from '../../../context/WorkspaceContext';
 import { getDueReminders } from '../../../domain/reminders';
 import { summarizeDueItemsByOutlet } from '../../../domain/schedule';
-import { useApprovedDocuments } from '../../../hooks/useApprovedDocuments';
-import { useDueItems } from '../../../hooks/useDueItems';
-import { useOutlets } from '../../../hooks/useOutlets';
-import { useReminders } from '../../../hooks/useReminders';
+import { useDueItems } from '../../../hooks/owner/useDueItems';
+import { useOutlets } from '../../../hooks/owner/useOutlets';
+import { useReminders } from '../../../hooks/owner/useReminders';
 import DebtPanel from './DebtPanel';
 import LastPaymentCard from './LastPaymentCard';
 import OutletRow from './OutletRow';
+import { useApprovedDocuments } from './useApprovedDocuments';
 
 const AccountScreen = ({ navigation }) => {
   const { t } = useTranslation();

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import Banner from '../../../components/Banner';
 import CardList from '../../../components/CardList';
-import DocumentLineRow from '../../../components/DocumentLineRow';
-import DocumentTotals from '../../../components/DocumentTotals';
+import DocumentLineRow from '../../../components/documents/DocumentLineRow';
+import DocumentTotals from '../../../components/documents/DocumentTotals';
 import QueryView from '../../../components/QueryView';
 import Screen from '../../../components/Screen';
 import { useWorkspace } from '../../../context/WorkspaceContext';
 import { getReceiptNumber } from '../../../domain/receiptNumber';
 import { useQuery } from '../../../hooks/useQuery';
-import { getDocumentQueryKey } from '../../../services/sentDocuments';
+import { getDocumentQueryKey } from '../../../services/documents/sentDocuments';
 
 const getProductId = (line) => line.productId;
 

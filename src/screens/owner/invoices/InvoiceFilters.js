@@ -5,7 +5,7 @@ import PeriodChip from '../../../components/PeriodChip';
 import { useDialog } from '../../../context/DialogContext';
 import { isCreditNote } from '../../../domain/invoices';
 import { ALL_DATES } from '../../../domain/periods';
-import { useOutlets } from '../../../hooks/useOutlets';
+import { useOutlets } from '../../../hooks/owner/useOutlets';
 
 const PRESETS = [ALL_DATES.preset, 'days30', 'months3', 'months12'];
 

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Banner from '../../../components/Banner';
-import { buildMonthSections } from '../../../components/buildMonthSections';
 import CardList from '../../../components/CardList';
 import EmptyState from '../../../components/EmptyState';
 import InvoiceRow from '../../../components/InvoiceRow';
@@ -12,6 +11,7 @@ import SearchField from '../../../components/SearchField';
 import { useWorkspace } from '../../../context/WorkspaceContext';
 import { isCreditNote } from '../../../domain/invoices';
 import { ALL_DATES } from '../../../domain/periods';
+import { buildMonthSections } from '../../ledger/buildMonthSections';
 import InvoiceFilters from './InvoiceFilters';
 import { useInvoiceList } from './useInvoiceList';
 

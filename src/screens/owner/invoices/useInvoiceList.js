@@ -2,9 +2,9 @@ import { isConnectionError } from '../../../api/client';
 import { useWorkspace } from '../../../context/WorkspaceContext';
 import { searchByNumber } from '../../../domain/invoices';
 import { getPeriodRange } from '../../../domain/periods';
-import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
+import { useDebouncedValue } from './useDebouncedValue';
 
 const SEARCH_DELAY_MS = 300;
 

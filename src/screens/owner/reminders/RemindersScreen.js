@@ -7,7 +7,7 @@ import Screen from '../../../components/Screen';
 import Text from '../../../components/Text';
 import { useWorkspace } from '../../../context/WorkspaceContext';
 import { getDueReminders, getNotificationTime } from '../../../domain/reminders';
-import { useReminders, useReminderToggle } from '../../../hooks/useReminders';
+import { useReminders, useReminderToggle } from '../../../hooks/owner/useReminders';
 import { useStore } from '../../../hooks/useStore';
 import { sortBy } from '../../../utils/collections';
 import ReminderRow from './ReminderRow';

@@ -3,8 +3,8 @@ import Button from '../../../components/Button';
 import { useDialog } from '../../../context/DialogContext';
 import { useWorkspace } from '../../../context/WorkspaceContext';
 import { listRepresentatives } from '../../../domain/outlets';
-import { useMessageComposer } from '../../../hooks/useMessageComposer';
-import { useOutlets } from '../../../hooks/useOutlets';
+import { useMessageComposer } from '../../../hooks/owner/useMessageComposer';
+import { useOutlets } from '../../../hooks/owner/useOutlets';
 
 /** Writes the products of `dueReminders` into a message to the representative. */
 const ReorderButton = ({ dueReminders }) => {

@@ -5,8 +5,8 @@ import IconDisc from '../../../components/IconDisc';
 import Text from '../../../components/Text';
 import { useWorkspace } from '../../../context/WorkspaceContext';
 import { buildCallUrl } from '../../../domain/links';
+import { useMessageComposer } from '../../../hooks/owner/useMessageComposer';
 import { useLinkOpener } from '../../../hooks/useLinkOpener';
-import { useMessageComposer } from '../../../hooks/useMessageComposer';
 import { spacing } from '../../../styles/theme';
 
 const RepresentativeContact = ({ representative }) => {

@@ -6,7 +6,7 @@ import QueryView from '../../../components/QueryView';
 import Screen from '../../../components/Screen';
 import { useWorkspace } from '../../../context/WorkspaceContext';
 import { listRepresentatives } from '../../../domain/outlets';
-import { useOutlets } from '../../../hooks/useOutlets';
+import { useOutlets } from '../../../hooks/owner/useOutlets';
 import RepresentativeContact from './RepresentativeContact';
 
 const CONTACT_ITEM = { id: 'contact' };

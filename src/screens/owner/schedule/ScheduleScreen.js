@@ -7,8 +7,8 @@ import RowGroup from '../../../components/RowGroup';
 import Screen from '../../../components/Screen';
 import { useWorkspace } from '../../../context/WorkspaceContext';
 import { buildSchedule } from '../../../domain/schedule';
-import { useDueItems } from '../../../hooks/useDueItems';
-import { useOutlets } from '../../../hooks/useOutlets';
+import { useDueItems } from '../../../hooks/owner/useDueItems';
+import { useOutlets } from '../../../hooks/owner/useOutlets';
 import { indexById } from '../../../utils/collections';
 import DueItemRow from './DueItemRow';
 

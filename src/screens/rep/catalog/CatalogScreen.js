@@ -3,7 +3,7 @@ import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
 import QueryView from '../../../components/QueryView';
 import Screen from '../../../components/Screen';
-import { useSnapshot, useSnapshotQuery } from '../../../hooks/useSnapshot';
+import { useSnapshot, useSnapshotQuery } from '../../../hooks/rep/useSnapshot';
 import CatalogToolbar from './CatalogToolbar';
 import ProductGrid from './ProductGrid';
 import ProductTile from './ProductTile';

@@ -1,11 +1,11 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import AddCaseButton from '../../../components/AddCaseButton';
 import Badge from '../../../components/Badge';
 import Card from '../../../components/Card';
+import AddCaseButton from '../../../components/documents/AddCaseButton';
+import PromotionBadge from '../../../components/documents/PromotionBadge';
+import Stepper from '../../../components/documents/Stepper';
 import Icon from '../../../components/Icon';
-import PromotionBadge from '../../../components/PromotionBadge';
-import Stepper from '../../../components/Stepper';
 import Text from '../../../components/Text';
 import Touchable from '../../../components/Touchable';
 import { MAX_QTY } from '../../../config/limits';

@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { useWorkspace } from '../../../context/WorkspaceContext';
 import { getCatalogIndex, getPromotionsByProduct } from '../../../domain/catalog';
 import { createSearch } from '../../../domain/search';
-import { useSnapshot } from '../../../hooks/useSnapshot';
+import { useSnapshot } from '../../../hooks/rep/useSnapshot';
 
 const ALL_PRODUCTS = { kind: 'all' };
 

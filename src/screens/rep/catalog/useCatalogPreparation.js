@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useWorkspace } from '../../../context/WorkspaceContext';
 import { getCatalogIndex } from '../../../domain/catalog';
-import { useSnapshot } from '../../../hooks/useSnapshot';
+import { useSnapshot } from '../../../hooks/rep/useSnapshot';
 
 /** Builds the catalog's index behind the current screen, so that opening the catalog does not wait for it. */
 export const useCatalogPreparation = () => {

@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import DocumentRow from '../../../components/DocumentRow';
-import ReceiptRow from '../../../components/ReceiptRow';
+import DocumentRow from '../../../components/documents/DocumentRow';
 import RowGroup from '../../../components/RowGroup';
 import SectionHeader from '../../../components/SectionHeader';
 import { useWorkspace } from '../../../context/WorkspaceContext';
 import { isEditable } from '../../../domain/documents';
 import { sumAmounts } from '../../../domain/money';
-import { useAllDocuments } from '../../../hooks/useDocumentLists';
-import { useTodayPayments } from '../../../hooks/useFieldWork';
+import { useAllDocuments } from '../../../hooks/rep/useDocumentLists';
+import { useTodayPayments } from '../../../hooks/rep/useFieldWork';
+import ReceiptRow from '../payments/ReceiptRow';
 
 const MAX_FINISHED_DOCUMENT_COUNT = 3;
 

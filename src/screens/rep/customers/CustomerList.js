@@ -7,8 +7,8 @@ import QueryView from '../../../components/QueryView';
 import Screen from '../../../components/Screen';
 import SearchField from '../../../components/SearchField';
 import { buildSearchIndex, filterByQuery } from '../../../domain/search';
-import { useCustomers } from '../../../hooks/useCustomers';
-import { useSnapshotQuery } from '../../../hooks/useSnapshot';
+import { useCustomers } from '../../../hooks/rep/useCustomers';
+import { useSnapshotQuery } from '../../../hooks/rep/useSnapshot';
 import { getPositionKey, useStagedItems } from '../../../hooks/useStagedItems';
 import CustomerRow from './CustomerRow';
 

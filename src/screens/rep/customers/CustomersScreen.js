@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useCustomers } from '../../../hooks/useCustomers';
+import { useCustomers } from '../../../hooks/rep/useCustomers';
 import CustomerList from './CustomerList';
 
 const CustomersScreen = ({ navigation }) => {

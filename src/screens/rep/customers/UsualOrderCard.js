@@ -5,7 +5,7 @@ import ListRow from '../../../components/ListRow';
 import { useDialog } from '../../../context/DialogContext';
 import { useWorkspace } from '../../../context/WorkspaceContext';
 import { getUsualLines } from '../../../domain/customerCard';
-import { useSnapshot } from '../../../hooks/useSnapshot';
+import { useSnapshot } from '../../../hooks/rep/useSnapshot';
 
 /** Fills the customer's order draft with what they regularly buy. Lines already in the draft are kept. */
 const UsualOrderCard = ({ customer }) => {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import Banner from '../../../components/Banner';
 import { useWorkspace } from '../../../context/WorkspaceContext';
-import { useOpenVisit, useTodayStops, useTodayVisits } from '../../../hooks/useFieldWork';
+import { useOpenVisit, useTodayStops, useTodayVisits } from '../../../hooks/rep/useFieldWork';
 import { describeVisit } from '../route/describeVisit';
 
 /** What has happened at the outlet today: a flagged open visit, a finished visit or a skip. */

@@ -4,10 +4,10 @@ import { DOUBLE_TAP_MS } from '../../../config/limits';
 import { useDialog } from '../../../context/DialogContext';
 import { useDevice } from '../../../context/ServicesContext';
 import { useWorkspace } from '../../../context/WorkspaceContext';
-import { useCustomer } from '../../../hooks/useCustomers';
-import { useOpenVisit } from '../../../hooks/useFieldWork';
+import { useCustomer } from '../../../hooks/rep/useCustomers';
+import { useOpenVisit } from '../../../hooks/rep/useFieldWork';
+import { useVisitDuration } from '../../../hooks/rep/useVisitDuration';
 import { useGuardedAction } from '../../../hooks/useGuardedAction';
-import { useVisitDuration } from '../../../hooks/useVisitDuration';
 import { sleep } from '../../../utils/async';
 
 /** Starts a visit to the outlet, or closes the one that is open there. */

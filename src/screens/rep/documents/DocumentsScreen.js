@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import CardList from '../../../components/CardList';
 import Chip from '../../../components/Chip';
 import ChipRow from '../../../components/ChipRow';
-import DocumentRow from '../../../components/DocumentRow';
+import DocumentRow from '../../../components/documents/DocumentRow';
 import EmptyState from '../../../components/EmptyState';
 import IconButton from '../../../components/IconButton';
 import NoResults from '../../../components/NoResults';
@@ -10,8 +10,8 @@ import QueryView from '../../../components/QueryView';
 import Screen from '../../../components/Screen';
 import { useWorkspace } from '../../../context/WorkspaceContext';
 import { isAwaitingApproval } from '../../../domain/documents';
-import { useAllDocuments } from '../../../hooks/useDocumentLists';
-import { useSnapshotQuery } from '../../../hooks/useSnapshot';
+import { useAllDocuments } from '../../../hooks/rep/useDocumentLists';
+import { useSnapshotQuery } from '../../../hooks/rep/useSnapshot';
 
 const GROUPS = ['toApprove', 'draft', 'approved', 'rejected'];
 

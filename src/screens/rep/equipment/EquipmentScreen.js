@@ -5,8 +5,8 @@ import EmptyState from '../../../components/EmptyState';
 import QueryView from '../../../components/QueryView';
 import Screen from '../../../components/Screen';
 import { useDialog } from '../../../context/DialogContext';
-import { useCustomer } from '../../../hooks/useCustomers';
-import { useSnapshotQuery } from '../../../hooks/useSnapshot';
+import { useCustomer } from '../../../hooks/rep/useCustomers';
+import { useSnapshotQuery } from '../../../hooks/rep/useSnapshot';
 import EquipmentCard from './EquipmentCard';
 import { useEquipmentChecks } from './useEquipmentChecks';
 

@@ -4,7 +4,7 @@ import { useDialog } from '../../../context/DialogContext';
 import { useDevice } from '../../../context/ServicesContext';
 import { useWorkspace } from '../../../context/WorkspaceContext';
 import { findLastCheck, isTakenOn } from '../../../domain/equipment';
-import { useOutboxItems } from '../../../hooks/useFieldWork';
+import { useOutboxItems } from '../../../hooks/rep/useFieldWork';
 import { useStore } from '../../../hooks/useStore';
 
 /**

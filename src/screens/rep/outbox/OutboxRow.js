@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import ListRow from '../../../components/ListRow';
 import SyncStateBadge from '../../../components/SyncStateBadge';
 import { useWorkspace } from '../../../context/WorkspaceContext';
-import { useSnapshot } from '../../../hooks/useSnapshot';
+import { useSnapshot } from '../../../hooks/rep/useSnapshot';
 import FailureDetails from './FailureDetails';
 
 const ICONS = {

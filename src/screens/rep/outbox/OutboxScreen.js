@@ -8,9 +8,9 @@ import { useDialog } from '../../../context/DialogContext';
 import { useDevice } from '../../../context/ServicesContext';
 import { useWorkspace } from '../../../context/WorkspaceContext';
 import { isSyncedOn } from '../../../domain/outboxItems';
-import { useOutboxItems } from '../../../hooks/useFieldWork';
+import { useOutboxItems } from '../../../hooks/rep/useFieldWork';
+import { useSnapshot } from '../../../hooks/rep/useSnapshot';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import { useSnapshot } from '../../../hooks/useSnapshot';
 import OutboxRow from './OutboxRow';
 
 const OutboxScreen = () => {

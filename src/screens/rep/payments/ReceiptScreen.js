@@ -13,7 +13,7 @@ import SyncStateBadge from '../../../components/SyncStateBadge';
 import Text from '../../../components/Text';
 import { useWorkspace } from '../../../context/WorkspaceContext';
 import { getCompanyDate } from '../../../domain/calendar';
-import { usePayment } from '../../../hooks/useFieldWork';
+import { usePayment } from '../../../hooks/rep/useFieldWork';
 import { usePdfSharing } from '../../../hooks/usePdfSharing';
 import { spacing } from '../../../styles/theme';
 

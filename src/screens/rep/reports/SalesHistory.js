@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import CardList from '../../../components/CardList';
 import Chip from '../../../components/Chip';
 import ChipRow from '../../../components/ChipRow';
-import DocumentRow from '../../../components/DocumentRow';
+import DocumentRow from '../../../components/documents/DocumentRow';
 import EmptyState from '../../../components/EmptyState';
 import InvoiceRow from '../../../components/InvoiceRow';
 import QueryView from '../../../components/QueryView';

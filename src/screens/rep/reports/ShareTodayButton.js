@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import Button from '../../../components/Button';
 import { useWorkspace } from '../../../context/WorkspaceContext';
+import { useSnapshot } from '../../../hooks/rep/useSnapshot';
 import { usePdfSharing } from '../../../hooks/usePdfSharing';
-import { useSnapshot } from '../../../hooks/useSnapshot';
 import { buildTodayPdf } from './buildTodayPdf';
 import { useTodaySummary } from './useTodaySummary';
 

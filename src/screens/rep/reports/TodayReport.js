@@ -5,11 +5,11 @@ import CardList from '../../../components/CardList';
 import FittedText from '../../../components/FittedText';
 import ListRow from '../../../components/ListRow';
 import QueryView from '../../../components/QueryView';
-import ReceiptRow from '../../../components/ReceiptRow';
 import RowGroup from '../../../components/RowGroup';
 import Text from '../../../components/Text';
 import { useWorkspace } from '../../../context/WorkspaceContext';
-import { useSnapshotQuery } from '../../../hooks/useSnapshot';
+import { useSnapshotQuery } from '../../../hooks/rep/useSnapshot';
+import ReceiptRow from '../payments/ReceiptRow';
 import { useTodaySummary } from './useTodaySummary';
 
 const TodayReport = () => {

@@ -1,7 +1,7 @@
 import { useWorkspace } from '../../../context/WorkspaceContext';
 import { summarizeDay } from '../../../domain/reports';
-import { useSentDocuments } from '../../../hooks/useDocumentLists';
-import { useTodayPayments, useTodayVisits } from '../../../hooks/useFieldWork';
+import { useSentDocuments } from '../../../hooks/rep/useDocumentLists';
+import { useTodayPayments, useTodayVisits } from '../../../hooks/rep/useFieldWork';
 
 /** Built from what the phone holds, so it works offline. */
 export const useTodaySummary = () => {

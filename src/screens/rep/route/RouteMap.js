@@ -1,7 +1,7 @@
 import PinMap from '../../../components/PinMap';
 import { useWorkspace } from '../../../context/WorkspaceContext';
 import { hasCoordinates } from '../../../domain/maps';
-import { useSnapshot } from '../../../hooks/useSnapshot';
+import { useSnapshot } from '../../../hooks/rep/useSnapshot';
 
 const PIN_COLORS = { planned: 'secondary', in_visit: 'primary', done: 'success', skipped: 'warning' };
 

@@ -3,14 +3,14 @@ import CardList from '../../../components/CardList';
 import EmptyState from '../../../components/EmptyState';
 import QueryView from '../../../components/QueryView';
 import Screen from '../../../components/Screen';
-import SyncBadge from '../../../components/SyncBadge';
 import { useWorkspace } from '../../../context/WorkspaceContext';
 import { groupRoute } from '../../../domain/route';
-import { useOpenVisit, useTodayStops, useTodayVisits } from '../../../hooks/useFieldWork';
-import { useSnapshotQuery } from '../../../hooks/useSnapshot';
+import { useOpenVisit, useTodayStops, useTodayVisits } from '../../../hooks/rep/useFieldWork';
+import { useSnapshotQuery } from '../../../hooks/rep/useSnapshot';
 import RouteMap from './RouteMap';
 import RouteProgress from './RouteProgress';
 import StopRow from './StopRow';
+import SyncBadge from './SyncBadge';
 import UnfinishedDocuments from './UnfinishedDocuments';
 
 const RouteScreen = ({ navigation }) => {

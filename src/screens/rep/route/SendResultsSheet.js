@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import Badge from '../../../components/Badge';
 import Button from '../../../components/Button';
-import DocumentRow from '../../../components/DocumentRow';
+import DocumentRow from '../../../components/documents/DocumentRow';
 import ListRow from '../../../components/ListRow';
 import Sheet from '../../../components/Sheet';
 import { isAwaitingApproval } from '../../../domain/documents';

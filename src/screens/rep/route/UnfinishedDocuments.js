@@ -9,7 +9,7 @@ import { useDialog } from '../../../context/DialogContext';
 import { useDevice } from '../../../context/ServicesContext';
 import { useWorkspace } from '../../../context/WorkspaceContext';
 import { isAwaitingApproval } from '../../../domain/documents';
-import { useAllDocuments } from '../../../hooks/useDocumentLists';
+import { useAllDocuments } from '../../../hooks/rep/useDocumentLists';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { spacing } from '../../../styles/theme';
 import SendResultsSheet from './SendResultsSheet';

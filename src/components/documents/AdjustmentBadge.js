@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useWorkspace } from '../context/WorkspaceContext';
-import Badge from './Badge';
+import { useWorkspace } from '../../context/WorkspaceContext';
+import Badge from '../Badge';
 
 /** What the server changed on a line and why, with the old and the new value. */
 const AdjustmentBadge = ({ adjustment: { reason, old: oldValues, new: newValues } }) => {

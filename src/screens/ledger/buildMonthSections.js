@@ -1,5 +1,5 @@
-import { getMonth } from '../domain/calendar';
-import { groupBy } from '../utils/collections';
+import { getMonth } from '../../domain/calendar';
+import { groupBy } from '../../utils/collections';
 
 /** Groups items that have a `date` into the `sections` of a CardList, keeping their order. */
 export const buildMonthSections = (items, format) =>

@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
-import { useWorkspace } from '../context/WorkspaceContext';
-import { mergeSummaries } from '../domain/documents';
-import { sortBy } from '../utils/collections';
-import { useFocusedStore } from './useFocusedStore';
+import { useWorkspace } from '../../context/WorkspaceContext';
+import { mergeSummaries } from '../../domain/documents';
+import { sortBy } from '../../utils/collections';
+import { useFocusedStore } from '../useFocusedStore';
+import { useStore } from '../useStore';
 import { useSnapshot } from './useSnapshot';
-import { useStore } from './useStore';
 
 /** The drafts worth listing, unpriced. `documents.price` needs the catalog to be loaded. */
 export const useDrafts = () => {

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useWorkspace } from '../context/WorkspaceContext';
-import { spacing } from '../styles/theme';
-import Card from './Card';
-import Divider from './Divider';
-import SummaryRow from './SummaryRow';
+import { useWorkspace } from '../../context/WorkspaceContext';
+import { spacing } from '../../styles/theme';
+import Card from '../Card';
+import Divider from '../Divider';
+import SummaryRow from '../SummaryRow';
 
 const DocumentTotals = ({ document: { subtotal, discountTotal, total } }) => {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
-import { useWorkspace } from '../context/WorkspaceContext';
-import { computeReturnables } from '../domain/returnables';
+import { useWorkspace } from '../../context/WorkspaceContext';
+import { computeReturnables } from '../../domain/returnables';
+import { useStore } from '../useStore';
 import { useSnapshot } from './useSnapshot';
-import { useStore } from './useStore';
 
 /** The limits and the prices paid for a return. Null for an order, and while `document` is loading. */
 export const useReturnables = (document) => {

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDialog } from '../context/DialogContext';
-import { useDevice } from '../context/ServicesContext';
-import { useWorkspace } from '../context/WorkspaceContext';
-import { useQuery } from './useQuery';
+import { useDialog } from '../../context/DialogContext';
+import { useDevice } from '../../context/ServicesContext';
+import { useWorkspace } from '../../context/WorkspaceContext';
+import { useQuery } from '../useQuery';
 
 /** A query whose `data` is the owner's reorder reminders. */
 export const useReminders = () =>

@@ -1,5 +1,5 @@
-import { isAwaitingApproval } from '../domain/documents';
-import { getHeldUnits, isSameVersion } from '../domain/returnables';
+import { isAwaitingApproval } from '../../domain/documents';
+import { getHeldUnits, isSameVersion } from '../../domain/returnables';
 
 const SUMMARIES_KEY = 'documentSummaries';
 const HOLDS_KEY = 'returnHolds';
@@ -26,7 +26,7 @@ export const createSentDocuments = ({ store, api, snapshot, queryCache, cacheSto
     cacheStorage.write(SUMMARIES_KEY, summaries).catch(() => {});
   };
 
-  /** @param {import('../api/schema').components['schemas']['DocumentRead']} document */
+  /** @param {import('../../api/schema').components['schemas']['DocumentRead']} document */
   const acceptDocument = (document) => {
     const { lines, adjustments, serverNote, ...summary } = document;
     const otherSummaries = store.getState().summaries.filter(({ id }) => id !== document.id);

@@ -1,11 +1,11 @@
-import { ApiError, isConnectionError } from '../api/client';
-import { MAX_LINE_COUNT } from '../config/limits';
-import { getToday } from '../domain/calendar';
-import { sortAdjustedLinesFirst } from '../domain/documents';
-import { copyLines, priceDraft, setLineQuantity, subtractLines } from '../domain/drafts';
-import { getHeldUnits } from '../domain/returnables';
-import { sortBy } from '../utils/collections';
-import { createStore } from '../utils/store';
+import { ApiError, isConnectionError } from '../../api/client';
+import { MAX_LINE_COUNT } from '../../config/limits';
+import { getToday } from '../../domain/calendar';
+import { sortAdjustedLinesFirst } from '../../domain/documents';
+import { copyLines, priceDraft, setLineQuantity, subtractLines } from '../../domain/drafts';
+import { getHeldUnits } from '../../domain/returnables';
+import { sortBy } from '../../utils/collections';
+import { createStore } from '../../utils/store';
 import { createDraftStore } from './draftStore';
 import { createSentDocuments } from './sentDocuments';
 

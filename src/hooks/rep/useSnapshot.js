@@ -1,5 +1,5 @@
-import { useWorkspace } from '../context/WorkspaceContext';
-import { useStore } from './useStore';
+import { useWorkspace } from '../../context/WorkspaceContext';
+import { useStore } from '../useStore';
 
 /** Selects from the representative's offline data. See services/snapshot.js. */
 export const useSnapshot = (select) => useStore(useWorkspace().snapshot.store, select);

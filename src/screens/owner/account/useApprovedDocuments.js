@@ -1,6 +1,6 @@
-import { useWorkspace } from '../context/WorkspaceContext';
-import { addDays } from '../domain/calendar';
-import { useQuery } from './useQuery';
+import { useWorkspace } from '../../../context/WorkspaceContext';
+import { addDays } from '../../../domain/calendar';
+import { useQuery } from '../../../hooks/useQuery';
 
 const RECENT_DAY_COUNT = 14;
 

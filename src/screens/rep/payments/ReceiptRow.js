@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useWorkspace } from '../context/WorkspaceContext';
-import ListRow from './ListRow';
-import SyncStateBadge from './SyncStateBadge';
+import ListRow from '../../../components/ListRow';
+import SyncStateBadge from '../../../components/SyncStateBadge';
+import { useWorkspace } from '../../../context/WorkspaceContext';
 
 /** One of today's cash payments in a list. It opens the receipt. */
 const ReceiptRow = ({ title, payment: { id, amount, createdAt, receiptNumber, syncState } }) => {

@@ -1,5 +1,5 @@
-import { useWorkspace } from '../context/WorkspaceContext';
-import Badge from './Badge';
+import { useWorkspace } from '../../context/WorkspaceContext';
+import Badge from '../Badge';
 
 const PromotionBadge = ({ promotion }) => {
   const { t, format } = useWorkspace();

@@ -1,5 +1,5 @@
-import { sortBy } from '../utils/collections';
-import { createStore } from '../utils/store';
+import { sortBy } from '../../utils/collections';
+import { createStore } from '../../utils/store';
 
 /** The outbox's items in order. Each has its own storage key, so every change is one atomic write. */
 export const createOutboxStore = ({ storage, device }) => {

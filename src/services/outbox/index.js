@@ -3,18 +3,18 @@
  *
  * A synced item stays until the snapshot is known to include it, since the screens show both merged.
  */
-import { ApiError, isConnectionError } from '../api/client';
-import { getToday } from '../domain/calendar';
+import { ApiError, isConnectionError } from '../../api/client';
+import { getToday } from '../../domain/calendar';
 import {
   findExpiredItems,
   isClientError,
   isRemovable,
   isUnauthorized,
   isUnsent,
-} from '../domain/outboxItems';
-import { coalesceCalls } from '../utils/async';
-import { postOutboxItem } from './outboxRequests';
-import { createOutboxStore } from './outboxStore';
+} from '../../domain/outboxItems';
+import { coalesceCalls } from '../../utils/async';
+import { createOutboxStore } from './itemStore';
+import { postOutboxItem } from './requests';
 
 // Together longer than the 75 s that NetInfo may take to notice a lost signal.
 export const RETRY_DELAYS_MS = [5_000, 20_000, 60_000];

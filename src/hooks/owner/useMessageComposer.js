@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { useDialog } from '../context/DialogContext';
-import { useWorkspace } from '../context/WorkspaceContext';
-import { buildSmsUrl, buildWhatsAppUrl } from '../domain/links';
-import { useLinkOpener } from './useLinkOpener';
+import { useDialog } from '../../context/DialogContext';
+import { useWorkspace } from '../../context/WorkspaceContext';
+import { buildSmsUrl, buildWhatsAppUrl } from '../../domain/links';
+import { useLinkOpener } from '../useLinkOpener';
 
 /** Returns `({ name, phone }, text?)`, which asks for SMS or WhatsApp and opens it with `text` filled in. */
 export const useMessageComposer = () => {

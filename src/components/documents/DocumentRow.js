@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { useWorkspace } from '../context/WorkspaceContext';
-import { getCompanyDate } from '../domain/calendar';
-import Badge from './Badge';
-import ListRow from './ListRow';
+import { useWorkspace } from '../../context/WorkspaceContext';
+import { getCompanyDate } from '../../domain/calendar';
+import Badge from '../Badge';
+import ListRow from '../ListRow';
 
 const STATUS_TONES = {
   draft: 'neutral',

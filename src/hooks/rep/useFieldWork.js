@@ -1,13 +1,13 @@
 /** The representative's own records: the snapshot merged with the outbox. */
 import { useMemo } from 'react';
-import { useWorkspace } from '../context/WorkspaceContext';
-import { getCompanyDate } from '../domain/calendar';
-import { mergePayments } from '../domain/payments';
-import { findOpenVisit, mergeStops, mergeVisits } from '../domain/visits';
+import { useWorkspace } from '../../context/WorkspaceContext';
+import { getCompanyDate } from '../../domain/calendar';
+import { mergePayments } from '../../domain/payments';
+import { findOpenVisit, mergeStops, mergeVisits } from '../../domain/visits';
+import { useStore } from '../useStore';
 import { useSnapshot } from './useSnapshot';
-import { useStore } from './useStore';
 
-/** Oldest first. See services/outbox.js. */
+/** Oldest first. See OutboxItem in domain/outboxItems.js. */
 export const useOutboxItems = () => useStore(useWorkspace().outbox.store, (state) => state.items);
 
 const useVisits = () => {

@@ -1,4 +1,4 @@
-import { useQuery } from './useQuery';
+import { useQuery } from '../useQuery';
 
 /** A query whose `data` is the unpaid due items of all the owner's outlets. */
 export const useDueItems = () =>

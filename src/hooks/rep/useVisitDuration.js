@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useClock } from './useClock';
+import { useClock } from '../useClock';
 
 const MINUTE_MS = 60_000;
 

@@ -1,12 +1,12 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDialog } from '../context/DialogContext';
-import { useWorkspace } from '../context/WorkspaceContext';
-import { getDocumentQueryKey } from '../services/sentDocuments';
-import { useFocusedStore } from './useFocusedStore';
-import { useQuery } from './useQuery';
+import { useDialog } from '../../context/DialogContext';
+import { useWorkspace } from '../../context/WorkspaceContext';
+import { getDocumentQueryKey } from '../../services/documents/sentDocuments';
+import { useFocusedStore } from '../useFocusedStore';
+import { useQuery } from '../useQuery';
+import { useStore } from '../useStore';
 import { useSnapshotQuery } from './useSnapshot';
-import { useStore } from './useStore';
 
 /** A query whose `data` is the priced draft if there is one, else the server's document. */
 export const useDocument = (id) => {

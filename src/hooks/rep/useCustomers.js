@@ -1,7 +1,7 @@
 /** Customers, with the outbox's cash applied to `balance`, `dueItems` and `lastPayment`. */
 import { useMemo } from 'react';
-import { useWorkspace } from '../context/WorkspaceContext';
-import { applyOutboxPayments, applyOutboxPaymentsToAll } from '../domain/payments';
+import { useWorkspace } from '../../context/WorkspaceContext';
+import { applyOutboxPayments, applyOutboxPaymentsToAll } from '../../domain/payments';
 import { useOutboxItems } from './useFieldWork';
 import { useSnapshot } from './useSnapshot';
 

@@ -1,4 +1,4 @@
-import { ApiError } from '../api/client';
+import { ApiError } from '../../api/client';
 
 const JSON_PATHS = { payment: '/payments', visit: '/visits', skip: '/stop-skips' };
 

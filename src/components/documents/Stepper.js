@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MAX_QTY } from '../config/limits';
-import { useDevice } from '../context/ServicesContext';
-import { useWorkspace } from '../context/WorkspaceContext';
-import { parseQuantityInput } from '../domain/numberInput';
-import { localizeDigits } from '../i18n/numbers';
-import { colors, radius } from '../styles/theme';
-import IconButton from './IconButton';
-import Input from './Input';
+import { MAX_QTY } from '../../config/limits';
+import { useDevice } from '../../context/ServicesContext';
+import { useWorkspace } from '../../context/WorkspaceContext';
+import { parseQuantityInput } from '../../domain/numberInput';
+import { localizeDigits } from '../../i18n/numbers';
+import { colors, radius } from '../../styles/theme';
+import IconButton from '../IconButton';
+import Input from '../Input';
 
 /** A quantity of the product `name`, stepped or typed. Stepping below 1 reports 0, which removes the line. */
 const Stepper = ({ name, value, max = MAX_QTY, onChange, style }) => {

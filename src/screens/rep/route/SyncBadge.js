@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { useWorkspace } from '../context/WorkspaceContext';
-import { isUnsent } from '../domain/outboxItems';
-import { useOutboxItems } from '../hooks/useFieldWork';
-import { useSnapshot } from '../hooks/useSnapshot';
-import { estimateTextWidth } from '../styles/textWidth';
-import { sizes } from '../styles/theme';
-import { textVariants } from '../styles/typography';
-import Badge from './Badge';
-import { SYNC_STATE_STYLES } from './SyncStateBadge';
-import Touchable from './Touchable';
+import Badge from '../../../components/Badge';
+import { SYNC_STATE_STYLES } from '../../../components/SyncStateBadge';
+import Touchable from '../../../components/Touchable';
+import { useWorkspace } from '../../../context/WorkspaceContext';
+import { isUnsent } from '../../../domain/outboxItems';
+import { useOutboxItems } from '../../../hooks/rep/useFieldWork';
+import { useSnapshot } from '../../../hooks/rep/useSnapshot';
+import { estimateTextWidth } from '../../../styles/textWidth';
+import { sizes } from '../../../styles/theme';
+import { textVariants } from '../../../styles/typography';
 
 // The rest of the header is for its title and Settings.
 const MAX_WIDTH_FRACTION = 0.42;

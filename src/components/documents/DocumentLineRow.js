@@ -1,19 +1,19 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { MAX_QTY } from '../config/limits';
-import { useWorkspace } from '../context/WorkspaceContext';
-import { addAmounts } from '../domain/money';
-import { describeCases } from '../i18n/describeCases';
-import { keepSizeTogether } from '../i18n/keepSizeTogether';
-import { spacing } from '../styles/theme';
+import { MAX_QTY } from '../../config/limits';
+import { useWorkspace } from '../../context/WorkspaceContext';
+import { addAmounts } from '../../domain/money';
+import { describeCases } from '../../i18n/describeCases';
+import { keepSizeTogether } from '../../i18n/keepSizeTogether';
+import { spacing } from '../../styles/theme';
+import Badge from '../Badge';
+import SplitLine from '../SplitLine';
+import Text from '../Text';
 import AddCaseButton from './AddCaseButton';
 import AdjustmentBadge from './AdjustmentBadge';
-import Badge from './Badge';
 import PromotionBadge from './PromotionBadge';
-import SplitLine from './SplitLine';
 import Stepper from './Stepper';
-import Text from './Text';
 
 /** A line of a draft or of the server's document. Without `onChangeQty` it is read-only. */
 const DocumentLineRow = ({ line, adjustment, unitsPerCase = 1, maxQty = MAX_QTY, onChangeQty }) => {

@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
-import { useDevice } from '../context/ServicesContext';
-import { useWorkspace } from '../context/WorkspaceContext';
-import { sizes, spacing } from '../styles/theme';
-import Icon from './Icon';
-import Text from './Text';
-import Touchable from './Touchable';
+import { useDevice } from '../../context/ServicesContext';
+import { useWorkspace } from '../../context/WorkspaceContext';
+import { sizes, spacing } from '../../styles/theme';
+import Icon from '../Icon';
+import Text from '../Text';
+import Touchable from '../Touchable';
 
 /** Adds a whole case to `qty`. Draws nothing for a product without cases, or when a case would pass `max`. */
 const AddCaseButton = ({ name, unitsPerCase, qty, max, onChange }) => {

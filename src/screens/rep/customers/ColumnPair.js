@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { useColumnCount } from '../hooks/useColumnCount';
-import { sizes, spacing } from '../styles/theme';
+import { useColumnCount } from '../../../hooks/useColumnCount';
+import { sizes, spacing } from '../../../styles/theme';
 
 /** Two stacks of cards: side by side on a tablet, and one after the other on a phone. */
 const ColumnPair = ({ start, end }) => {

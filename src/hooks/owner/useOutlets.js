@@ -1,4 +1,4 @@
-import { useQuery } from './useQuery';
+import { useQuery } from '../useQuery';
 
 /** A query whose `data` is the owner's outlets. */
 export const useOutlets = () =>
