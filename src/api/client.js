@@ -1,16 +1,16 @@
 import { MAX_PAGE_SIZE, REQUEST_TIMEOUT_MS } from '../config/limits';
+import { AppError } from '../utils/errors';
 
-/** A failed call. `status` is 0 when no answer arrived; `code` is then `network` or `timeout`. */
-export class ApiError extends Error {
+/** A failed request. `status` is 0 when no response arrived; `code` is then `network` or `timeout`. */
+class ApiError extends AppError {
   constructor({ status = 0, code, detail, ...extensions }) {
-    super(detail ?? `request failed with status=${status} code=${code}`);
+    super(code, detail ?? `request failed with status=${status} code=${code}`);
     this.status = status;
-    this.code = code;
     this.extensions = extensions;
   }
 }
 
-export const isConnectionError = (error) => error instanceof ApiError && error.status === 0;
+export const isConnectionError = (error) => error?.code === 'network' || error?.code === 'timeout';
 
 const buildQueryString = (query = {}) => {
   const entries = Object.entries(query).filter(([, value]) => (value ?? '') !== '');

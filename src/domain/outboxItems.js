@@ -5,13 +5,16 @@ export const isUnsent = (item) => item.syncState !== 'synced';
 
 export const isUnauthorized = (item) => item.syncState === 'failed' && item.error.status === 401;
 
-export const isClientError = ({ status }) => status >= 400 && status < 500;
+/** An automatic retry cannot fix a 4xx response, or a photo whose file is missing. */
+export const isPermanentError = ({ status, code }) =>
+  (status >= 400 && status < 500) || code === 'photo_missing';
 
-/** Whether the server rejected the item's content, so that sending it again unchanged is unlikely to help. */
-export const isRefused = (item) =>
-  item.syncState === 'failed' && isClientError(item.error) && !isUnauthorized(item);
-
-export const isRemovable = (item) => isRefused(item) && item.kind !== 'payment';
+/** A payment is the only record of its cash, and a 401 is resolved by signing in, so neither is removable. */
+export const isRemovable = (item) =>
+  item.syncState === 'failed' &&
+  isPermanentError(item.error) &&
+  !isUnauthorized(item) &&
+  item.kind !== 'payment';
 
 export const isSyncedOn = (item, date, company) =>
   item.syncState === 'synced' && getCompanyDate(item.syncedAt, company) === date;

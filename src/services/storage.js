@@ -1,4 +1,5 @@
 import { createSerialQueue } from '../utils/async';
+import { AppError } from '../utils/errors';
 
 // Every key carries the format version. A release that changes a stored shape migrates from this prefix.
 const ROOT_PREFIX = 'karvan/v1/';
@@ -7,10 +8,6 @@ const ROOT_PREFIX = 'karvan/v1/';
 const MAX_CHUNK_LENGTH = 160_000;
 const CHUNK_SEPARATOR = '\u001f';
 const CHUNK_LIST_MARKER = '#';
-
-export class StorageError extends Error {
-  code = 'storage';
-}
 
 const splitText = (text) => {
   const chunks = [];
@@ -23,8 +20,8 @@ const splitText = (text) => {
   return chunks;
 };
 
-const reportAsStorageError = (error) => {
-  throw new StorageError(`storage operation failed: ${error.message}`, { cause: error });
+const throwStorageError = (error) => {
+  throw new AppError('storage', `storage operation failed: ${error.message}`, { cause: error });
 };
 
 /**
@@ -33,7 +30,7 @@ const reportAsStorageError = (error) => {
  */
 export const createStorage = (backend) => {
   const enqueue = createSerialQueue();
-  const enqueueWrite = (task) => enqueue(task).catch(reportAsStorageError);
+  const enqueueWrite = (task) => enqueue(task).catch(throwStorageError);
   let chunkedWriteCount = 0;
 
   const removeWhere = async (isRemoved) => {
@@ -62,10 +59,10 @@ export const createStorage = (backend) => {
   };
 
   const createScope = (prefix, isWritable) => {
-    const read = (key) => readValue(prefix + key).catch(reportAsStorageError);
+    const read = (key) => readValue(prefix + key).catch(throwStorageError);
 
     const listKeys = async () =>
-      (await backend.getAllKeys().catch(reportAsStorageError))
+      (await backend.getAllKeys().catch(throwStorageError))
         .filter((key) => key.startsWith(prefix) && !key.includes(CHUNK_SEPARATOR))
         .map((key) => key.slice(prefix.length));
 

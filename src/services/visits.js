@@ -1,15 +1,9 @@
 import { getToday } from '../domain/calendar';
 import { findOpenVisit, mergeVisits } from '../domain/visits';
 import { createSerialQueue } from '../utils/async';
+import { AppError } from '../utils/errors';
 
 const GPS_TIMEOUT_MS = 10_000;
-
-class VisitError extends Error {
-  constructor(code, message) {
-    super(message);
-    this.code = code;
-  }
-}
 
 /** The server refuses NUL, and the half of a surrogate pair that a length limit can leave. */
 const toStorableText = (text) => text.replace(/[\0\ud800-\udfff]/gu, '').trim();
@@ -56,7 +50,7 @@ export const createVisits = ({ company, device, snapshot, outbox }) => {
   const startVisit = async (customer, stopId) => {
     const openVisit = getOpenVisit();
     if (openVisit?.outletId === customer.id) return openVisit;
-    if (openVisit) throw new VisitError('visit_open', `visit id=${openVisit.id} is still open`);
+    if (openVisit) throw new AppError('visit_open', `visit id=${openVisit.id} is still open`);
 
     const startedAt = new Date().toISOString();
     const position = await findPosition(device.location);
@@ -102,7 +96,7 @@ export const createVisits = ({ company, device, snapshot, outbox }) => {
     /** Resolves to the payment's id once it is stored. */
     recordPayment: async ({ id: outletId, name: outletName }, { amount, note }) => {
       const visitId = getVisitId(outletId);
-      if (!visitId) throw new VisitError('visit_required', `no visit is open at outletId=${outletId}`);
+      if (!visitId) throw new AppError('visit_required', `no visit is open at outletId=${outletId}`);
       const createdAt = new Date().toISOString();
       const body = {
         id: device.createId(),

@@ -1,10 +1,11 @@
-import { ApiError, isConnectionError } from '../../api/client';
+import { isConnectionError } from '../../api/client';
 import { MAX_LINE_COUNT } from '../../config/limits';
 import { getToday } from '../../domain/calendar';
 import { sortAdjustedLinesFirst } from '../../domain/documents';
 import { copyLines, priceDraft, setLineQuantity, subtractLines } from '../../domain/drafts';
 import { getHeldUnits } from '../../domain/returnables';
 import { sortBy } from '../../utils/collections';
+import { AppError } from '../../utils/errors';
 import { createStore } from '../../utils/store';
 import { createDraftStore } from './draftStore';
 import { createSentDocuments } from './sentDocuments';
@@ -61,11 +62,7 @@ export const createDocuments = (dependencies) => {
     const draft = getDraft(id) ?? reopenDocument(getSentDocument(id));
     const lines = getLines(draft.lines);
     if (lines.length > MAX_LINE_COUNT) {
-      throw new ApiError({
-        status: 422,
-        code: 'too_many_lines',
-        detail: `lineCount exceeds ${MAX_LINE_COUNT}`,
-      });
+      throw new AppError('too_many_lines', `lineCount=${lines.length} exceeds ${MAX_LINE_COUNT}`);
     }
     // The server ignores an older version, so the time must grow even if the phone's clock was set back.
     const updatedAt = new Date(Math.max(Date.now(), Date.parse(draft.updatedAt) + 1)).toISOString();
@@ -73,8 +70,7 @@ export const createDocuments = (dependencies) => {
   };
 
   const requireConnection = () => {
-    if (!connection.getState().isOnline)
-      throw new ApiError({ code: 'network', detail: 'the phone is offline' });
+    if (!connection.getState().isOnline) throw new AppError('network', 'request not sent: isOnline=false');
   };
 
   const price = (draft) =>
@@ -168,7 +164,7 @@ export const createDocuments = (dependencies) => {
       // An approval whose answer was lost stands, so only the later edits can be discarded.
       await reloadDocument(id);
       await removeDraft(id);
-      throw new ApiError({ status: 409, code: 'document_approved', detail: error.message });
+      throw new AppError('document_approved', `document id=${id} is approved`, { cause: error });
     }
   };
 

@@ -3,16 +3,17 @@
  *
  * A synced item stays until the snapshot is known to include it, since the screens show both merged.
  */
-import { ApiError, isConnectionError } from '../../api/client';
+import { isConnectionError } from '../../api/client';
 import { getToday } from '../../domain/calendar';
 import {
   findExpiredItems,
-  isClientError,
+  isPermanentError,
   isRemovable,
   isUnauthorized,
   isUnsent,
 } from '../../domain/outboxItems';
 import { coalesceCalls } from '../../utils/async';
+import { AppError } from '../../utils/errors';
 import { createOutboxStore } from './itemStore';
 import { postOutboxItem } from './requests';
 
@@ -45,7 +46,7 @@ export const createOutbox = ({ api, company, connection, device, getToken, stora
 
   const recordFailure = (item, { status = 0, code = 'unknown' }) => {
     const error = { status, code };
-    if (isClientError(error) || item.retryCount === RETRY_DELAYS_MS.length) {
+    if (isPermanentError(error) || item.retryCount === RETRY_DELAYS_MS.length) {
       return update(item, { syncState: 'failed', error, hasPriority: false });
     }
     backoffTimer = setTimeout(flushWithoutBackoff, RETRY_DELAYS_MS[item.retryCount]);
@@ -108,14 +109,14 @@ export const createOutbox = ({ api, company, connection, device, getToken, stora
     },
 
     /**
-     * Resolves to the item once it is stored, and otherwise rejects, as a rule with a StorageError.
+     * Resolves to the item once it is stored, and otherwise rejects with an AppError.
      * @param {{ kind: 'payment' | 'visit' | 'skip' | 'equipmentCheck', body: object, outletId: string,
      *   outletName: string, photoName?: string }} record The photo's file is deleted with the item.
      */
     enqueue: async ({ kind, body, outletId, outletName, photoName = null }) => {
       // A dialog can outlast the session. Cash stored with no receipt shown would be entered a second time.
       if (isStopped)
-        throw new ApiError({ status: 401, code: 'unauthenticated', detail: 'the outbox is stopped' });
+        throw new AppError('unauthenticated', `cannot enqueue kind=${kind}: the outbox is stopped`);
       const queuedAt = new Date().toISOString();
       const item = await add({ kind, body, outletId, outletName, photoName, queuedAt, ...PENDING_STATE });
       flush();

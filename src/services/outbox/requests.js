@@ -1,4 +1,4 @@
-import { ApiError } from '../../api/client';
+import { AppError } from '../../utils/errors';
 
 const JSON_PATHS = { payment: '/payments', visit: '/visits', skip: '/stop-skips' };
 
@@ -8,9 +8,7 @@ const buildFormData = async ({ body, photoName }, camera) => {
   if (!photoName) return formData;
 
   const photo = await camera.getUploadPart(photoName);
-  // A refusal, since no retry brings the file back and the user must be able to remove the item.
-  if (!photo)
-    throw new ApiError({ status: 422, code: 'photo_missing', detail: `file ${photoName} does not exist` });
+  if (!photo) throw new AppError('photo_missing', `photoName=${photoName} has no file`);
   formData.append('photo', photo);
   return formData;
 };
