@@ -1,6 +1,6 @@
 /** Calendar dates are `YYYY-MM-DD` strings in the company's zone. The phone's zone is never used. */
 
-const MINUTE_MS = 60_000;
+export const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
 
 const toIsoDate = (epochMs) => new Date(epochMs).toISOString().slice(0, 10);
@@ -12,6 +12,10 @@ export const getCompanyDate = (timestamp, company) => toCompanyIsoString(timesta
 
 /** Returns `HH:MM`. */
 export const getCompanyTime = (timestamp, company) => toCompanyIsoString(timestamp, company).slice(11, 16);
+
+/** The epoch milliseconds of `time` (`HH:MM`) on `date`. */
+export const getCompanyTimestamp = (date, time, company) =>
+  Date.parse(`${date}T${time}:00Z`) - company.utcOffsetMinutes * MINUTE_MS;
 
 export const getToday = (company) => getCompanyDate(Date.now(), company);
 

@@ -1,9 +1,12 @@
-import { subtractAmounts, sumAmounts } from './money';
+import { subtractAmounts } from './money';
 
 /** Null for a customer without a credit limit. Negative when the limit is exceeded. */
 export const getAvailableCredit = (customer) =>
   customer.creditLimit > 0 ? subtractAmounts(customer.creditLimit, customer.balance) : null;
 
-export const sumRemaining = (dueItems) => sumAmounts(dueItems, (item) => item.remainingAmount);
-
-export const sumOverdue = (dueItems, today) => sumRemaining(dueItems.filter((item) => item.dueDate < today));
+/** The part of `document.total` above the available credit, or 0. Only an order uses credit. */
+export const getCreditExcess = (document, customer) => {
+  const availableCredit = customer && document.type === 'order' ? getAvailableCredit(customer) : null;
+  if (availableCredit === null || document.total === 0) return 0;
+  return Math.max(subtractAmounts(document.total, availableCredit), 0);
+};

@@ -18,6 +18,9 @@ import { getCustomerPrice, getPromotionsByProduct } from './catalog';
 import { countUnitsToNextFree, priceOrderLine, priceReturnLine, sumLines } from './pricing';
 import { computeReturnables, getReturnable } from './returnables';
 
+/** A draft without lines is neither stored nor listed, unless the server may hold an earlier version. */
+export const isPersistent = (draft) => draft.lines.length > 0 || draft.wasSent;
+
 /** Keeps one line a product. A `qty` of 0 removes the line. */
 export const setLineQuantity = (lines, productId, qty) => {
   if (qty === 0) return lines.filter((line) => line.productId !== productId);

@@ -1,5 +1,5 @@
 /** Line pricing. The server's counterpart is karvan/catalog/pricing.py, and its figures are final. */
-import { getCurrencyDecimals, scaleAmount, subtractAmounts, sumAmounts } from './money';
+import { addAmounts, getCurrencyDecimals, scaleAmount, subtractAmounts, sumAmounts } from './money';
 
 const NO_PROMOTION = { promotion: null, discount: 0, freeQty: 0 };
 
@@ -53,5 +53,5 @@ export const priceReturnLine = ({ qty, returnableQty, paidAmount, currency }) =>
 export const sumLines = (lines) => {
   const discountTotal = sumAmounts(lines, (line) => line.discount);
   const total = sumAmounts(lines, (line) => line.lineTotal);
-  return { subtotal: sumAmounts([total, discountTotal]), discountTotal, total };
+  return { subtotal: addAmounts(total, discountTotal), discountTotal, total };
 };

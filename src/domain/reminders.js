@@ -1,4 +1,4 @@
-import { addDays, getCompanyDate } from './calendar';
+import { addDays, getCompanyDate, getCompanyTimestamp } from './calendar';
 import { getDuePeriod } from './schedule';
 
 const NOTIFICATION_TIME = '09:00';
@@ -8,8 +8,7 @@ export const getDueReminders = (reminders, today, company) =>
   reminders.filter((reminder) => getDuePeriod(reminder.nextDate, today, company) !== 'later');
 
 /** 09:00 on `date` in the company's zone, in epoch milliseconds. */
-export const getNotificationTime = (date, company) =>
-  Date.parse(`${date}T${NOTIFICATION_TIME}:00Z`) - company.utcOffsetMinutes * 60_000;
+export const getNotificationTime = (date, company) => getCompanyTimestamp(date, NOTIFICATION_TIME, company);
 
 const getFirstFutureNotificationTime = (expectedDate, now, company) => {
   const today = getCompanyDate(now, company);

@@ -1,14 +1,12 @@
 import { groupBy, sortBy } from '../utils/collections';
 import { addDays, getWeekStart } from './calendar';
-import { sumAmounts } from './money';
+import { isOverdue, sumOverdueAmounts, sumRemainingAmounts } from './dueItems';
 
 const SCHEDULE_DAY_COUNT = 8 * 7;
 
-export const DUE_PERIODS = ['overdue', 'thisWeek', 'later'];
+const DUE_PERIODS = ['overdue', 'thisWeek', 'later'];
 
 const getWeekEnd = (date, company) => addDays(getWeekStart(date, company), 6);
-
-const sumRemainingAmounts = (dueItems) => sumAmounts(dueItems, (item) => item.remainingAmount);
 
 /** Returns one of DUE_PERIODS. */
 export const getDuePeriod = (date, today, company) => {
@@ -31,7 +29,7 @@ export const summarizeDueItemsByOutlet = (dueItems, today) =>
     [...groupBy(dueItems, (item) => item.outletId)].map(([outletId, items]) => [
       outletId,
       {
-        overdueAmount: sumRemainingAmounts(items.filter((item) => item.dueDate < today)),
+        overdueAmount: sumOverdueAmounts(items, today),
         firstDueDate: sortBy(items, (item) => item.dueDate)[0].dueDate,
       },
     ]),
@@ -45,10 +43,10 @@ export const buildSchedule = (dueItems, today, company) => {
   const lastDate = getWeekEnd(addDays(today, SCHEDULE_DAY_COUNT - 1), company);
   const sortedItems = sortBy(dueItems, (item) => item.dueDate);
   const buildGroup = (items) => ({ items, total: sumRemainingAmounts(items) });
-  const upcomingItems = sortedItems.filter((item) => item.dueDate >= today && item.dueDate <= lastDate);
+  const upcomingItems = sortedItems.filter((item) => !isOverdue(item, today) && item.dueDate <= lastDate);
 
   return {
-    overdue: buildGroup(sortedItems.filter((item) => item.dueDate < today)),
+    overdue: buildGroup(sortedItems.filter((item) => isOverdue(item, today))),
     weeks: [...groupBy(upcomingItems, (item) => getWeekStart(item.dueDate, company))].map(
       ([from, items]) => ({
         ...buildGroup(items),

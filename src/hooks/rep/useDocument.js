@@ -2,9 +2,8 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDialog } from '../../context/DialogContext';
 import { useWorkspace } from '../../context/WorkspaceContext';
-import { getDocumentQueryKey } from '../../services/documents/sentDocuments';
+import { useDocumentQuery } from '../useDocumentQuery';
 import { useFocusedStore } from '../useFocusedStore';
-import { useQuery } from '../useQuery';
 import { useStore } from '../useStore';
 import { useSnapshotQuery } from './useSnapshot';
 
@@ -14,9 +13,7 @@ export const useDocument = (id) => {
   const draft = useFocusedStore(documents.store, (state) => state.drafts[id]);
   const isSending = useStore(documents.store, (state) => state.sendingIds.includes(id));
   const catalogQuery = useSnapshotQuery('hasCatalog');
-  const sentQuery = useQuery(getDocumentQueryKey(id), (api) => api.get(`/documents/${id}`), {
-    isEnabled: !draft,
-  });
+  const sentQuery = useDocumentQuery(id, { isEnabled: !draft });
 
   if (!draft) return sentQuery;
   const data = catalogQuery.data && { ...documents.price(draft), status: isSending ? 'sending' : 'draft' };

@@ -1,18 +1,16 @@
 import { useMemo } from 'react';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import { mergeSummaries } from '../../domain/documents';
+import { isPersistent } from '../../domain/drafts';
 import { sortBy } from '../../utils/collections';
 import { useFocusedStore } from '../useFocusedStore';
 import { useStore } from '../useStore';
 import { useSnapshot } from './useSnapshot';
 
-/** The drafts worth listing, unpriced. `documents.price` needs the catalog to be loaded. */
-export const useDrafts = () => {
+/** Unpriced, since `documents.price` needs the catalog to be loaded. */
+const useDrafts = () => {
   const drafts = useFocusedStore(useWorkspace().documents.store, (state) => state.drafts);
-  return useMemo(
-    () => Object.values(drafts).filter((draft) => draft.lines.length > 0 || draft.wasSent),
-    [drafts],
-  );
+  return useMemo(() => Object.values(drafts).filter(isPersistent), [drafts]);
 };
 
 /** Summaries of the representative's recent documents on the server. */

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { MINUTE_MS } from '../../domain/calendar';
 import { useClock } from '../useClock';
-
-const MINUTE_MS = 60_000;
 
 /** How long `visit` has been open, as text that follows the clock. Null without a visit. */
 export const useVisitDuration = (visit) => {

@@ -9,7 +9,7 @@ import Subtitle from '../../components/Subtitle';
 import SummaryRow from '../../components/SummaryRow';
 import Text from '../../components/Text';
 import { useWorkspace } from '../../context/WorkspaceContext';
-import { countDaysBetween } from '../../domain/calendar';
+import { countOverdueDays } from '../../domain/dueItems';
 import { isCreditNote } from '../../domain/invoices';
 import { listInvoiceTotals } from './listInvoiceTotals';
 
@@ -17,7 +17,7 @@ import { listInvoiceTotals } from './listInvoiceTotals';
 const InvoiceOverview = ({ invoice }) => {
   const { t } = useTranslation();
   const { format, today } = useWorkspace();
-  const overdueDayCount = countDaysBetween(invoice.dueDate, today);
+  const overdueDayCount = countOverdueDays(invoice, today);
   const isOverdue = invoice.remainingAmount > 0 && overdueDayCount > 0;
 
   return (

@@ -1,3 +1,5 @@
+import { isPersistent } from '../../domain/drafts';
+
 /** Keeps `drafts` of the documents' `store` on the phone, one storage key for each. */
 export const createDraftStore = ({ store, draftStorage }) => {
   const setUnsaved = (id, isUnsaved) => {
@@ -11,8 +13,7 @@ export const createDraftStore = ({ store, draftStorage }) => {
   const saveDraft = async (draft) => {
     store.setState({ drafts: { ...store.getState().drafts, [draft.id]: draft } });
     try {
-      const isWorthKeeping = draft.lines.length > 0 || draft.wasSent;
-      await (isWorthKeeping ? draftStorage.write(draft.id, draft) : draftStorage.remove(draft.id));
+      await (isPersistent(draft) ? draftStorage.write(draft.id, draft) : draftStorage.remove(draft.id));
       setUnsaved(draft.id, false);
     } catch (error) {
       setUnsaved(draft.id, true);

@@ -7,8 +7,7 @@ import QueryView from '../../../components/QueryView';
 import Screen from '../../../components/Screen';
 import { useWorkspace } from '../../../context/WorkspaceContext';
 import { getReceiptNumber } from '../../../domain/receiptNumber';
-import { useQuery } from '../../../hooks/useQuery';
-import { getDocumentQueryKey } from '../../../services/documents/sentDocuments';
+import { useDocumentQuery } from '../../../hooks/useDocumentQuery';
 
 const getProductId = (line) => line.productId;
 
@@ -17,7 +16,7 @@ const ApprovedDocumentScreen = ({ route }) => {
   const { documentId } = route.params;
   const { t } = useTranslation();
   const { format } = useWorkspace();
-  const query = useQuery(getDocumentQueryKey(documentId), (api) => api.get(`/documents/${documentId}`));
+  const query = useDocumentQuery(documentId);
   const document = query.data;
 
   const describeInvoicing = () =>

@@ -30,46 +30,44 @@ const DebtPanel = ({ outlets, dueItems }) => {
   ]);
   const isLegendStacked = useColumnCount(Math.max(...legendWidths) + spacing.gap) < parts.length;
 
-  const renderParts = () => {
-    return (
-      <>
-        <View style={styles.bar} aria-hidden>
-          {parts
-            .filter(({ amount }) => amount > 0)
-            .map(({ period, amount }) => (
-              <View
-                key={period}
-                // Factors that add up to less than 1 would leave part of the bar empty.
-                style={[styles.segment, { flexGrow: amount * 100, backgroundColor: PERIOD_COLORS[period] }]}
-              />
-            ))}
-        </View>
-        <View style={styles.legend}>
-          {parts.map(({ period, amount }) => (
-            <View key={period} accessible style={isLegendStacked && [styles.legend, styles.legendRow]}>
-              <View style={styles.legendLabel}>
-                <View style={[styles.dot, { backgroundColor: PERIOD_COLORS[period] }]} />
-                <Text variant="caption" color="onPanelMuted">
-                  {t(`schedule.period.${period}`)}
-                </Text>
-              </View>
-              <Text variant="bodyStrong" color="onPanel">
-                {format.amount(amount)}
+  const renderParts = () => (
+    <>
+      <View style={styles.bar} aria-hidden>
+        {parts
+          .filter(({ amount }) => amount > 0)
+          .map(({ period, amount }) => (
+            <View
+              key={period}
+              // Factors that add up to less than 1 would leave part of the bar empty.
+              style={[styles.segment, { flexGrow: amount * 100, backgroundColor: PERIOD_COLORS[period] }]}
+            />
+          ))}
+      </View>
+      <View style={styles.legend}>
+        {parts.map(({ period, amount }) => (
+          <View key={period} accessible style={isLegendStacked && [styles.legend, styles.legendRow]}>
+            <View style={styles.legendLabel}>
+              <View style={[styles.dot, { backgroundColor: PERIOD_COLORS[period] }]} />
+              <Text variant="caption" color="onPanelMuted">
+                {t(`schedule.period.${period}`)}
               </Text>
             </View>
-          ))}
-        </View>
-        {creditBalance < 0 && (
-          <View accessible style={[styles.legend, styles.credit]}>
-            <Text color="onPanelMuted">{t('account.otherOutletsCredit')}</Text>
-            <Text variant="bodyStrong" color="onPanelSuccess">
-              {format.amount(creditBalance)}
+            <Text variant="bodyStrong" color="onPanel">
+              {format.amount(amount)}
             </Text>
           </View>
-        )}
-      </>
-    );
-  };
+        ))}
+      </View>
+      {creditBalance < 0 && (
+        <View accessible style={[styles.legend, styles.credit]}>
+          <Text color="onPanelMuted">{t('account.otherOutletsCredit')}</Text>
+          <Text variant="bodyStrong" color="onPanelSuccess">
+            {format.amount(creditBalance)}
+          </Text>
+        </View>
+      )}
+    </>
+  );
 
   return (
     <Card variant="panel" style={styles.panel}>

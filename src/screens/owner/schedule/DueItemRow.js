@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import ListRow from '../../../components/ListRow';
 import Text from '../../../components/Text';
 import { useWorkspace } from '../../../context/WorkspaceContext';
-import { countDaysBetween } from '../../../domain/calendar';
+import { countOverdueDays } from '../../../domain/dueItems';
 import { getDuePeriod } from '../../../domain/schedule';
 import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { colors, spacing, tones } from '../../../styles/theme';
@@ -19,8 +19,9 @@ const DueItemRow = ({ item, outletName, onPress }) => {
   const { foreground, background } = PERIOD_TONES[period];
   const isOverdue = period === 'overdue';
   const reference = item.invoiceNumber ? format.code(item.invoiceNumber) : t('schedule.adjustment');
-  const overdueLabel = t('schedule.daysOverdue', { count: countDaysBetween(item.dueDate, today) });
-  const [title, subtitle] = isOverdue ? [overdueLabel, outletName] : [outletName];
+  const overdueLabel = t('schedule.daysOverdue', { count: countOverdueDays(item, today) });
+  const title = isOverdue ? overdueLabel : outletName;
+  const subtitle = isOverdue ? outletName : undefined;
   const color = isOverdue ? 'danger' : undefined;
   const captionColor = isOverdue ? 'onGrey' : undefined;
 

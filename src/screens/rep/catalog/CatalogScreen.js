@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import Button from '../../../components/Button';
-import EmptyState from '../../../components/EmptyState';
 import QueryView from '../../../components/QueryView';
 import Screen from '../../../components/Screen';
 import { useSnapshot, useSnapshotQuery } from '../../../hooks/rep/useSnapshot';
@@ -42,15 +41,7 @@ const CatalogScreen = ({ navigation }) => {
       }
     >
       <QueryView query={catalogQuery}>
-        {() => (
-          <ProductGrid
-            catalogFilter={catalogFilter}
-            renderProduct={renderProduct}
-            empty={
-              <EmptyState icon="grid-outline" title={t('catalog.empty')} message={t('catalog.emptyHint')} />
-            }
-          />
-        )}
+        {() => <ProductGrid catalogFilter={catalogFilter} renderProduct={renderProduct} />}
       </QueryView>
     </Screen>
   );

@@ -1,5 +1,6 @@
 import { createContext, memo, useContext } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import EmptyState from '../../../components/EmptyState';
 import NoResults from '../../../components/NoResults';
 import { useWorkspace } from '../../../context/WorkspaceContext';
 import { useColumnCount } from '../../../hooks/useColumnCount';
@@ -47,8 +48,13 @@ const CellList = memo(function CellList({ entries, empty }) {
   );
 });
 
-/** The entries that pass `catalogFilter`, as tiles. `empty` is shown when no product is offered at all. */
-const ProductGrid = ({ catalogFilter, renderProduct, empty }) => {
+const EmptyCatalog = () => {
+  const { t } = useWorkspace();
+  return <EmptyState icon="grid-outline" title={t('catalog.empty')} message={t('catalog.emptyHint')} />;
+};
+
+/** The entries that pass `catalogFilter`, as tiles. `empty` replaces the default empty state. */
+const ProductGrid = ({ catalogFilter, renderProduct, empty = <EmptyCatalog /> }) => {
   const { matchingEntries, offeredEntries, clear } = catalogFilter;
   const emptyState = offeredEntries.length > 0 ? <NoResults onClear={clear} /> : empty;
 

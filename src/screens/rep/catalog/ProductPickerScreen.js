@@ -81,13 +81,7 @@ const ProductPickerScreen = ({ navigation, route }) => {
                     title={t('catalog.nothingReturnable')}
                     message={t('catalog.nothingReturnableHint')}
                   />
-                ) : (
-                  <EmptyState
-                    icon="grid-outline"
-                    title={t('catalog.empty')}
-                    message={t('catalog.emptyHint')}
-                  />
-                )
+                ) : undefined
               }
             />
             {document.lineCount > 0 && (

@@ -6,13 +6,14 @@ import FittedText from '../../../components/FittedText';
 import ProgressBar from '../../../components/ProgressBar';
 import Text from '../../../components/Text';
 import { useWorkspace } from '../../../context/WorkspaceContext';
-import { getAvailableCredit, sumOverdue } from '../../../domain/credit';
+import { getAvailableCredit } from '../../../domain/credit';
+import { sumOverdueAmounts } from '../../../domain/dueItems';
 import { spacing } from '../../../styles/theme';
 
 const BalanceCard = ({ customer }) => {
   const { t } = useTranslation();
   const { format, today } = useWorkspace();
-  const overdueAmount = sumOverdue(customer.dueItems, today);
+  const overdueAmount = sumOverdueAmounts(customer.dueItems, today);
   const availableCredit = getAvailableCredit(customer);
   const isInCredit = customer.balance < 0;
   const isOverLimit = availableCredit < 0;

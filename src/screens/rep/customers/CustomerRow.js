@@ -1,11 +1,11 @@
 import { memo } from 'react';
 import ListRow from '../../../components/ListRow';
 import { useWorkspace } from '../../../context/WorkspaceContext';
-import { sumOverdue } from '../../../domain/credit';
+import { sumOverdueAmounts } from '../../../domain/dueItems';
 
 const CustomerRow = ({ customer, onSelect }) => {
   const { t, format, today } = useWorkspace();
-  const overdueAmount = sumOverdue(customer.dueItems, today);
+  const overdueAmount = sumOverdueAmounts(customer.dueItems, today);
   const creditCaption = customer.balance < 0 ? t('common.inCredit') : null;
 
   return (

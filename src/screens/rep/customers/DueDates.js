@@ -5,7 +5,7 @@ import ListRow from '../../../components/ListRow';
 import RowGroup from '../../../components/RowGroup';
 import SectionHeader from '../../../components/SectionHeader';
 import { useWorkspace } from '../../../context/WorkspaceContext';
-import { sumRemaining } from '../../../domain/credit';
+import { isOverdue, sumRemainingAmounts } from '../../../domain/dueItems';
 
 const FIRST_ROW_COUNT = 3;
 const ADDED_ROW_COUNT = 10;
@@ -19,9 +19,9 @@ const DueDates = ({ customer }) => {
   const { dueItems, lastPayment } = customer;
   const hiddenItems = dueItems.length > rowCount + 1 ? dueItems.slice(rowCount) : [];
 
-  const renderDueItem = ({ id, invoiceId, invoiceNumber, dueDate, remainingAmount }) => {
-    const isOverdue = dueDate < today;
-    const color = isOverdue ? 'danger' : 'text';
+  const renderDueItem = (item) => {
+    const { id, invoiceId, invoiceNumber, dueDate, remainingAmount } = item;
+    const color = isOverdue(item, today) ? 'danger' : 'text';
     return (
       <ListRow
         key={id}
@@ -30,7 +30,7 @@ const DueDates = ({ customer }) => {
         subtitle={invoiceId ? format.code(invoiceNumber) : t('customerCard.adjustment')}
         value={format.amount(remainingAmount)}
         valueColor={color}
-        valueCaption={isOverdue && t('customerCard.overdue')}
+        valueCaption={isOverdue(item, today) && t('customerCard.overdue')}
         valueCaptionColor={color}
         onPress={invoiceId ? () => navigation.navigate('Invoice', { invoiceId }) : undefined}
       />
@@ -53,7 +53,7 @@ const DueDates = ({ customer }) => {
           <ListRow
             title={t('customerCard.laterDueItems', { count: hiddenItems.length })}
             titleColor="primary"
-            value={format.amount(sumRemaining(hiddenItems))}
+            value={format.amount(sumRemainingAmounts(hiddenItems))}
             valueColor="secondary"
             onPress={() => setRowCount(rowCount + ADDED_ROW_COUNT)}
           />

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import Banner from '../../../components/Banner';
 import { useWorkspace } from '../../../context/WorkspaceContext';
-import { getAvailableCredit } from '../../../domain/credit';
+import { getCreditExcess } from '../../../domain/credit';
 import { isEditable } from '../../../domain/documents';
 import { isOverReturnLimit } from '../../../domain/drafts';
-import { subtractAmounts } from '../../../domain/money';
 import { useStore } from '../../../hooks/useStore';
 
 const STATUS_STYLES = {
@@ -21,9 +20,7 @@ const DocumentBanners = ({ document, customer }) => {
   const { t } = useTranslation();
   const { documents, format } = useWorkspace();
   const isUnsaved = useStore(documents.store, (state) => state.unsavedIds.includes(document.id));
-  const availableCredit = customer && document.type === 'order' ? getAvailableCredit(customer) : null;
-  const excess =
-    availableCredit === null || document.total === 0 ? 0 : subtractAmounts(document.total, availableCredit);
+  const excess = getCreditExcess(document, customer);
 
   const describeStatus = () => {
     if (document.status === 'adjusted')

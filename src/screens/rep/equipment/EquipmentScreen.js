@@ -1,34 +1,29 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import CardList from '../../../components/CardList';
 import EmptyState from '../../../components/EmptyState';
 import QueryView from '../../../components/QueryView';
 import Screen from '../../../components/Screen';
-import { useDialog } from '../../../context/DialogContext';
 import { useCustomer } from '../../../hooks/rep/useCustomers';
 import { useSnapshotQuery } from '../../../hooks/rep/useSnapshot';
+import { useLeaveConfirmation } from '../../../hooks/useLeaveConfirmation';
 import EquipmentCard from './EquipmentCard';
 import { useEquipmentChecks } from './useEquipmentChecks';
 
 const EquipmentScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
-  const dialog = useDialog();
   const snapshotQuery = useSnapshotQuery();
   const customer = useCustomer(route.params.outletId);
   const { entries, takePhoto, chooseCondition } = useEquipmentChecks(customer);
   const unfinishedEntry = entries.find((entry) => entry.missingPart);
   const checkedCount = entries.filter((entry) => entry.todayCheck).length;
 
-  usePreventRemove(Boolean(unfinishedEntry), async ({ data }) => {
-    const isConfirmed = await dialog.confirm({
-      icon: 'camera-outline',
-      tone: 'warning',
-      title: t('equipment.unfinished'),
-      message: t(`equipment.leaveWithout.${unfinishedEntry.missingPart}`, { name: unfinishedEntry.name }),
-      confirmLabel: t('equipment.leave'),
-    });
-    if (isConfirmed) navigation.dispatch(data.action);
-  });
+  useLeaveConfirmation(Boolean(unfinishedEntry), () => ({
+    icon: 'camera-outline',
+    tone: 'warning',
+    title: t('equipment.unfinished'),
+    message: t(`equipment.leaveWithout.${unfinishedEntry.missingPart}`, { name: unfinishedEntry.name }),
+    confirmLabel: t('equipment.leave'),
+  }));
 
   const renderEntry = (entry) => (
     <EquipmentCard

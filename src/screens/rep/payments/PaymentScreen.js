@@ -1,4 +1,3 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -16,6 +15,7 @@ import { getCashCap, parsePaymentAmount } from '../../../domain/payments';
 import { useCustomer } from '../../../hooks/rep/useCustomers';
 import { useOpenVisit } from '../../../hooks/rep/useFieldWork';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useLeaveConfirmation } from '../../../hooks/useLeaveConfirmation';
 import AmountCard from './AmountCard';
 import QuickAmounts from './QuickAmounts';
 import VisitPrompt from './VisitPrompt';
@@ -36,18 +36,15 @@ const PaymentScreen = ({ navigation, route }) => {
   const [isSubmitted, setIsSubmitted] = useState(false);
   const [paymentId, setPaymentId] = useState(null);
 
-  usePreventRemove(!paymentId && Boolean(amountText.trim() || note.trim()), async ({ data }) => {
-    const isConfirmed = await dialog.confirm({
-      icon: 'cash-outline',
-      tone: 'danger',
-      title: t('cashPayment.leaveQuestion'),
-      message: t('cashPayment.leaveHint'),
-      confirmLabel: t('cashPayment.leave'),
-    });
-    if (isConfirmed) navigation.dispatch(data.action);
-  });
+  useLeaveConfirmation(!paymentId && Boolean(amountText.trim() || note.trim()), () => ({
+    icon: 'cash-outline',
+    tone: 'danger',
+    title: t('cashPayment.leaveQuestion'),
+    message: t('cashPayment.leaveHint'),
+    confirmLabel: t('cashPayment.leave'),
+  }));
 
-  // In an effect, so that usePreventRemove has already released the screen.
+  // In an effect, so that the leave confirmation is already disabled.
   useEffect(() => {
     if (paymentId) navigation.replace('Receipt', { paymentId });
   }, [navigation, paymentId]);

@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Chip from '../../../components/Chip';
 import { useWorkspace } from '../../../context/WorkspaceContext';
-import { sumOverdue } from '../../../domain/credit';
+import { sumOverdueAmounts } from '../../../domain/dueItems';
 import { spacing } from '../../../styles/theme';
 
 const QuickAmounts = ({ customer, selectedAmount, onSelect }) => {
   const { t } = useTranslation();
   const { format, today } = useWorkspace();
-  const overdueAmount = sumOverdue(customer.dueItems, today);
+  const overdueAmount = sumOverdueAmounts(customer.dueItems, today);
 
   if (customer.balance <= 0) return null;
 

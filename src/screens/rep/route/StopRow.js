@@ -7,7 +7,7 @@ import ListRow from '../../../components/ListRow';
 import Text from '../../../components/Text';
 import { useDialog } from '../../../context/DialogContext';
 import { useWorkspace } from '../../../context/WorkspaceContext';
-import { sumOverdue } from '../../../domain/credit';
+import { sumOverdueAmounts } from '../../../domain/dueItems';
 import { useCustomer } from '../../../hooks/rep/useCustomers';
 import { useVisitDuration } from '../../../hooks/rep/useVisitDuration';
 import { useIsNarrow } from '../../../hooks/useIsNarrow';
@@ -47,7 +47,7 @@ const StopRow = ({ stop, onOpen }) => {
   const hasBadge = !(useIsNarrow() && isPlanned);
   const duration = useVisitDuration(isInVisit ? stop.visit : null);
   const name = customer?.name ?? (stop.visit?.outletName || t('route.formerCustomer'));
-  const overdueAmount = customer ? sumOverdue(customer.dueItems, today) : 0;
+  const overdueAmount = customer ? sumOverdueAmounts(customer.dueItems, today) : 0;
   const showsOverdue = overdueAmount > 0 && (isPlanned || isInVisit);
   const statusLabel = format.join(t(`route.status.${stop.status}`), duration);
 
