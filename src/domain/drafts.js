@@ -103,4 +103,20 @@ export const priceDraft = (draft, context) => {
   return { ...draft, status: 'draft', lines, lineCount: lines.length, ...sumLines(lines) };
 };
 
+/**
+ * The body of POST /documents. The server reports any difference from these prices as an adjustment.
+ * @returns {import('../api/schema').components['schemas']['DocumentCreate']}
+ */
+export const buildDocumentRequest = (pricedDraft) => {
+  const { id, type, outletId, visitId, updatedAt, subtotal, discountTotal, total } = pricedDraft;
+  const lines = pricedDraft.lines.map(({ productId, qty, unitPrice, discount, lineTotal }) => ({
+    productId,
+    qty,
+    unitPrice,
+    discount,
+    lineTotal,
+  }));
+  return { id, type, outletId, visitId, updatedAt, subtotal, discountTotal, total, lines };
+};
+
 export const isOverReturnLimit = (document) => document.lines.some((line) => line.qty > line.maxQty);

@@ -1,4 +1,5 @@
 import { toLatinDigits } from '../utils/digits';
+import { hasCoordinates } from './maps';
 
 const NUMBERING_PLANS = {
   AZ: { callingCode: '994', nationalLength: 9 },
@@ -32,3 +33,14 @@ export const buildSmsUrl = (phone, text) =>
 
 export const buildWhatsAppUrl = (phone, text, company) =>
   `https://wa.me/${toInternationalDigits(phone, company.country)}${text ? `?text=${encodeURIComponent(text)}` : ''}`;
+
+/** Opens the outlet in the phone's maps app: at its coordinates, or else by a search for its address. */
+export const buildMapUrl = (outlet, platform) => {
+  const isLocated = hasCoordinates(outlet);
+  const coordinates = `${outlet.lat},${outlet.lng}`;
+  const query = encodeURIComponent(isLocated ? outlet.name : outlet.address);
+  if (platform === 'ios') return `https://maps.apple.com/?${isLocated ? `ll=${coordinates}&` : ''}q=${query}`;
+  if (!isLocated) return `geo:0,0?q=${query}`;
+  // Parentheses delimit the label, and encodeURIComponent leaves them as they are.
+  return `geo:${coordinates}?q=${coordinates}(${query.replace(/[()]/g, '')})`;
+};

@@ -16,14 +16,3 @@ export const fitRegion = (points) => {
   const [longitude, longitudeDelta] = fitAxis(points.map((point) => point.lng));
   return { latitude, longitude, latitudeDelta, longitudeDelta };
 };
-
-/** Opens the outlet in the phone's maps app: at its coordinates, or else by a search for its address. */
-export const buildMapUrl = (outlet, platform) => {
-  const isLocated = hasCoordinates(outlet);
-  const coordinates = `${outlet.lat},${outlet.lng}`;
-  const query = encodeURIComponent(isLocated ? outlet.name : outlet.address);
-  if (platform === 'ios') return `https://maps.apple.com/?${isLocated ? `ll=${coordinates}&` : ''}q=${query}`;
-  if (!isLocated) return `geo:0,0?q=${query}`;
-  // Parentheses delimit the label, and encodeURIComponent leaves them as they are.
-  return `geo:${coordinates}?q=${coordinates}(${query.replace(/[()]/g, '')})`;
-};

@@ -1,11 +1,11 @@
 import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useReminderScheduling } from '../hooks/owner/useReminders';
 import AccountScreen from '../screens/owner/account/AccountScreen';
 import ApprovedDocumentScreen from '../screens/owner/account/ApprovedDocumentScreen';
 import InvoicesScreen from '../screens/owner/invoices/InvoicesScreen';
 import PaymentsScreen from '../screens/owner/PaymentsScreen';
 import RemindersScreen from '../screens/owner/reminders/RemindersScreen';
+import { useReminderScheduling } from '../screens/owner/reminders/useReminderScheduling';
 import RepresentativeScreen from '../screens/owner/representative/RepresentativeScreen';
 import ScheduleScreen from '../screens/owner/schedule/ScheduleScreen';
 import { commonScreens } from './commonScreens';

@@ -77,7 +77,6 @@ export const createStorage = (backend) => {
       /** Resolves to null for a missing key. */
       read,
       readAll: async () => Promise.all((await listKeys()).map(read)),
-      listKeys,
       write: (key, value) =>
         enqueueWrite(() => (isWritable() ? writeValue(prefix + key, JSON.stringify(value)) : undefined)),
       remove: (key) => removeMatching((storedKey) => storedKey === key),

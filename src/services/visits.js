@@ -47,7 +47,7 @@ export const createVisits = ({ company, device, snapshot, outbox }) => {
     return outbox.enqueue({ kind: 'visit', body, outletId, outletName });
   };
 
-  const startVisit = async (customer, stopId) => {
+  const startVisit = async (customer) => {
     const openVisit = getOpenVisit();
     if (openVisit?.outletId === customer.id) return openVisit;
     if (openVisit) throw new AppError('visit_open', `visit id=${openVisit.id} is still open`);
@@ -56,7 +56,7 @@ export const createVisits = ({ company, device, snapshot, outbox }) => {
     const position = await findPosition(device.location);
     await enqueueVisit({
       id: device.createId(),
-      stopId: stopId ?? findTodayStopId(customer.id),
+      stopId: findTodayStopId(customer.id),
       outletId: customer.id,
       outletName: customer.name,
       startedAt,
@@ -77,8 +77,8 @@ export const createVisits = ({ company, device, snapshot, outbox }) => {
     /** The id of the visit that is open at the outlet, or null. */
     getVisitId,
 
-    /** Resolves to the open visit. `stopId` defaults to the outlet's stop of today, if it has one. */
-    start: (customer, stopId) => runInOrder(() => startVisit(customer, stopId)),
+    /** Resolves to the open visit. It belongs to the outlet's stop of today, if there is one. */
+    start: (customer) => runInOrder(() => startVisit(customer)),
 
     close: () => runInOrder(closeVisit),
 

@@ -41,9 +41,7 @@ export const createWorkspace = (dependencies) => {
 
   return {
     api,
-    connection,
     queryCache,
-    cacheStorage,
     reminders,
     ...fieldServices?.services,
     refresh,

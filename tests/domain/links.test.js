@@ -1,4 +1,6 @@
-import { buildCallUrl, buildSmsUrl, buildWhatsAppUrl } from '../../src/domain/links';
+import { buildCallUrl, buildMapUrl, buildSmsUrl, buildWhatsAppUrl } from '../../src/domain/links';
+
+const OUTLET = { name: 'A&B (east)', address: 'Nizami 1', lat: 40.4, lng: 49.85 };
 
 test.each([
   ['AZ', '050 111 22 33', '994501112233'],
@@ -32,4 +34,13 @@ test('the text of a WhatsApp message is percent-encoded', () => {
   expect(buildWhatsAppUrl('0501112233', 'A & B', { country: 'AZ' })).toBe(
     'https://wa.me/994501112233?text=A%20%26%20B',
   );
+});
+
+test.each([
+  ['android', OUTLET, 'geo:40.4,49.85?q=40.4,49.85(A%26B%20east)'],
+  ['ios', OUTLET, 'https://maps.apple.com/?ll=40.4,49.85&q=A%26B%20(east)'],
+  ['android', { ...OUTLET, lat: null }, 'geo:0,0?q=Nizami%201'],
+  ['ios', { ...OUTLET, lat: null }, 'https://maps.apple.com/?q=Nizami%201'],
+])('the map link on %s for %j is %s', (platform, outlet, expectedUrl) => {
+  expect(buildMapUrl(outlet, platform)).toBe(expectedUrl);
 });

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { buildMapUrl } from '../../src/domain/maps';
+import { buildMapUrl } from '../../src/domain/links';
 import { advanceTime, launchAs, openCustomer, press, restartApp, setOnline, typeText } from '../support/app';
 import { buildCustomer, buildDueItem, buildProduct, getDate, REP } from '../support/fixtures';
 import { createRouteServer } from '../support/routeFixtures';

@@ -2,7 +2,7 @@ import { createFakeServer } from './fakeServer';
 import { buildCustomer } from './fixtures';
 
 export const COOLER = { id: '7', name: 'Cooler', serialNumber: 'CL-1', lastCheck: null };
-export const SHELF = { id: '8', name: 'Shelf', serialNumber: null, lastCheck: null };
+const SHELF = { id: '8', name: 'Shelf', serialNumber: null, lastCheck: null };
 
 export const createEquipmentServer = ({ equipment = [COOLER, SHELF], ...syncData } = {}) => {
   const server = createFakeServer({ customers: [buildCustomer({ equipment })], ...syncData });

@@ -1,6 +1,3 @@
-import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useDialog } from '../../context/DialogContext';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import { useDocumentQuery } from '../useDocumentQuery';
 import { useFocusedStore } from '../useFocusedStore';
@@ -18,22 +15,4 @@ export const useDocument = (id) => {
   if (!draft) return sentQuery;
   const data = catalogQuery.data && { ...documents.price(draft), status: isSending ? 'sending' : 'draft' };
   return { ...catalogQuery, data };
-};
-
-/** Returns a stable `(productId, qty)` handler for the rows of a document. */
-export const useQuantitySetter = (id) => {
-  const { t } = useTranslation();
-  const { documents } = useWorkspace();
-  const dialog = useDialog();
-
-  return useCallback(
-    (productId, qty) => {
-      try {
-        documents.setQuantity(id, productId, qty);
-      } catch (error) {
-        dialog.showError(error, t('document.notAdded'));
-      }
-    },
-    [documents, id, dialog, t],
-  );
 };

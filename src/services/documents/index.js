@@ -2,7 +2,13 @@ import { isConnectionError } from '../../api/client';
 import { MAX_LINE_COUNT } from '../../config/limits';
 import { getToday } from '../../domain/calendar';
 import { sortAdjustedLinesFirst } from '../../domain/documents';
-import { copyLines, priceDraft, setLineQuantity, subtractLines } from '../../domain/drafts';
+import {
+  buildDocumentRequest,
+  copyLines,
+  priceDraft,
+  setLineQuantity,
+  subtractLines,
+} from '../../domain/drafts';
 import { getHeldUnits } from '../../domain/returnables';
 import { sortBy } from '../../utils/collections';
 import { AppError } from '../../utils/errors';
@@ -86,25 +92,7 @@ export const createDocuments = (dependencies) => {
     const pricedDraft = price(draft);
     // The server may hold these units even if its answer is lost.
     recordHold(pricedDraft);
-    const { id, type, outletId, visitId, updatedAt, subtotal, discountTotal, total, lines } = pricedDraft;
-    const bodyLines = lines.map(({ productId, qty, unitPrice, discount, lineTotal }) => ({
-      productId,
-      qty,
-      unitPrice,
-      discount,
-      lineTotal,
-    }));
-    return api.post('/documents', {
-      id,
-      type,
-      outletId,
-      visitId,
-      updatedAt,
-      subtotal,
-      discountTotal,
-      total,
-      lines: bodyLines,
-    });
+    return api.post('/documents', buildDocumentRequest(pricedDraft));
   };
 
   /** An approval whose answer was lost has locked the document, so the units added since move to a new draft. */

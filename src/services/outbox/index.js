@@ -95,7 +95,6 @@ export const createOutbox = ({ api, company, connection, device, getToken, stora
 
   return {
     store,
-    flush,
 
     start: async () => {
       await load();

@@ -7,11 +7,12 @@ import Screen from '../../../components/Screen';
 import Text from '../../../components/Text';
 import { useWorkspace } from '../../../context/WorkspaceContext';
 import { getDueReminders, getNotificationTime } from '../../../domain/reminders';
-import { useReminders, useReminderToggle } from '../../../hooks/owner/useReminders';
+import { useReminders } from '../../../hooks/owner/useReminders';
 import { useStore } from '../../../hooks/useStore';
 import { sortBy } from '../../../utils/collections';
 import ReminderRow from './ReminderRow';
 import ReorderButton from './ReorderButton';
+import { useReminderToggle } from './useReminderToggle';
 
 const getProductId = (reminder) => reminder.productId;
 

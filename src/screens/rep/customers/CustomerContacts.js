@@ -5,8 +5,8 @@ import PinMap from '../../../components/PinMap';
 import RowGroup from '../../../components/RowGroup';
 import SectionHeader from '../../../components/SectionHeader';
 import { useWorkspace } from '../../../context/WorkspaceContext';
-import { buildCallUrl } from '../../../domain/links';
-import { buildMapUrl, hasCoordinates } from '../../../domain/maps';
+import { buildCallUrl, buildMapUrl } from '../../../domain/links';
+import { hasCoordinates } from '../../../domain/maps';
 import { useLinkOpener } from '../../../hooks/useLinkOpener';
 
 const CustomerContacts = ({ customer }) => {
