@@ -3,6 +3,8 @@ import { memoizeLast } from '../utils/memoize';
 import { isPromotionActive } from './pricing';
 import { buildSearchIndex, foldSearchText } from './search';
 
+/** @typedef {import('../api/schema').components['schemas']} Schemas */
+
 export const getProductName = (name, language) => name[language] ?? name.default;
 
 const getSearchText = (product, language) => {
@@ -29,6 +31,10 @@ export const getPromotionsByProduct = memoizeLast((promotions, today) => {
   return promotionsByProduct;
 });
 
-/** The price on the customer's price list if it has one, else the product's. */
+/**
+ * The price on the customer's price list if it has one, else the product's.
+ * @param {Schemas['ProductRead']} product
+ * @param {Schemas['CustomerRead']} [customer]
+ */
 export const getCustomerPrice = (product, customer, pricesByList) =>
   pricesByList.get(customer?.priceList)?.[product.id] ?? product.price;

@@ -1,3 +1,5 @@
+/** @typedef {import('../api/schema').components['schemas']} Schemas */
+
 export const isAwaitingApproval = (document) =>
   document.status === 'confirmed' || document.status === 'adjusted';
 
@@ -15,7 +17,11 @@ const isLaterVersion = (summary, otherSummary) => {
   return sentDifference > 0 || (sentDifference === 0 && isAwaitingApproval(otherSummary));
 };
 
-/** Merges the last refresh's summaries with the answers to this phone's own calls. Either can be the later. */
+/**
+ * Merges the last refresh's summaries with the answers to this phone's own calls. Either can be the later.
+ * @param {Schemas['DocumentSummary'][]} syncedSummaries
+ * @param {Schemas['DocumentSummary'][]} localSummaries
+ */
 export const mergeSummaries = (syncedSummaries, localSummaries) => {
   const summariesById = new Map(syncedSummaries.map((summary) => [summary.id, summary]));
   for (const summary of localSummaries) {

@@ -97,7 +97,10 @@ const priceOrderLines = (draft, context) => {
   });
 };
 
-/** Returns the draft in the shape of a document, with priced lines and totals. */
+/**
+ * Returns the draft in the shape of a document, with priced lines and totals.
+ * @param {Draft} draft
+ */
 export const priceDraft = (draft, context) => {
   const lines = draft.type === 'return' ? priceReturnLines(draft, context) : priceOrderLines(draft, context);
   return { ...draft, status: 'draft', lines, lineCount: lines.length, ...sumLines(lines) };

@@ -2,6 +2,8 @@
 import { getCompanyDate } from './calendar';
 import { filterByKind } from './outboxItems';
 
+/** @typedef {import('../api/schema').components['schemas']} Schemas */
+
 export const CONDITIONS = ['ok', 'damaged', 'missing'];
 
 export const isPhotoRequired = (condition) => condition !== 'missing';
@@ -14,7 +16,11 @@ export const listLocalChecks = (outboxItems, equipmentId) =>
 
 export const isTakenOn = (check, date, company) => getCompanyDate(check.takenAt, company) === date;
 
-/** The phone's own record wins unless the server has a later one. Null if there is no check. */
+/**
+ * The phone's own record wins unless the server has a later one. Null if there is no check.
+ * @param {Schemas['EquipmentRead']} equipment
+ * @param {import('./outboxItems').OutboxItem[]} outboxItems
+ */
 export const findLastCheck = ({ id, lastCheck: serverCheck }, outboxItems) => {
   const localChecks = listLocalChecks(outboxItems, id);
   const localCheck = localChecks.at(-1) ?? null;

@@ -1,6 +1,25 @@
 import { groupBy } from '../utils/collections';
 import { getCompanyDate } from './calendar';
 
+/**
+ * @typedef {import('../api/schema').components['schemas']} Schemas
+ *
+ * @typedef {object} OutboxItem
+ * @property {string} id The item's own id. A visit's start and close are two items with one `body.id`.
+ * @property {number} sequence The order of sending.
+ * @property {'payment' | 'visit' | 'skip' | 'equipmentCheck'} kind
+ * @property {Schemas['PaymentCreate' | 'VisitWrite' | 'StopSkipCreate' | 'EquipmentCheckCreate']} body
+ * @property {string} outletId
+ * @property {string} outletName
+ * @property {string | null} photoName The file is deleted with the item.
+ * @property {string} queuedAt
+ * @property {'pending' | 'synced' | 'failed'} syncState
+ * @property {number} retryCount
+ * @property {{ status: number, code: string } | null} error `status` is 0 without an HTTP response.
+ * @property {boolean} [hasPriority] Set after a 401, so that the item is sent first after sign-in.
+ * @property {number} [syncedAt] In epoch milliseconds.
+ */
+
 export const isUnsent = (item) => item.syncState !== 'synced';
 
 export const isUnauthorized = (item) => item.syncState === 'failed' && item.error.status === 401;

@@ -1,6 +1,9 @@
 import { groupBy, sortBy } from '../utils/collections';
 import { sumAmounts } from './money';
 
+/** @typedef {import('../api/schema').components['schemas']} Schemas */
+
+/** @param {Schemas['OutletRead'][]} outlets */
 export const getTotalDebt = (outlets) => sumAmounts(outlets, (outlet) => outlet.balance);
 
 /** The sum of the negative balances. An outlet's credit settles no other outlet's invoices. */

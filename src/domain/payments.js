@@ -6,6 +6,8 @@ import { parseAmountInput } from './numberInput';
 import { filterByKind } from './outboxItems';
 import { getReceiptNumber } from './receiptNumber';
 
+/** @typedef {import('../api/schema').components['schemas']} Schemas */
+
 const CASH_CAP_FACTOR = 10;
 
 /** Null for a customer without a credit limit, who could otherwise never pay. */
@@ -53,6 +55,9 @@ const settleDueItems = (dueItems, amount) => {
 /**
  * Subtracts the outbox payments that `customer.balance` does not include yet. Only `recordedReceipts`
  * decides that: after a lost response a pending payment is included, and before a refresh a synced one is not.
+ * @param {Schemas['CustomerRead']} customer
+ * @param {import('./outboxItems').OutboxItem[]} outboxItems
+ * @param {Schemas['CompanyRead']} company
  */
 export const applyOutboxPayments = (customer, outboxItems, company) => {
   const payments = filterByKind(outboxItems, 'payment')

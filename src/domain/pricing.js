@@ -1,6 +1,8 @@
 /** Line pricing. The server's counterpart is karvan/catalog/pricing.py, and its figures are final. */
 import { addAmounts, getCurrencyDecimals, scaleAmount, subtractAmounts, sumAmounts } from './money';
 
+/** @typedef {import('../api/schema').components['schemas']} Schemas */
+
 const NO_PROMOTION = { promotion: null, discount: 0, freeQty: 0 };
 
 export const isPromotionActive = (promotion, today) =>
@@ -20,7 +22,10 @@ const pickBetterOffer = (best, offer) =>
     ? offer
     : best;
 
-/** Prices an order line with the best of `promotions`, which are active and cover the product. */
+/**
+ * Prices an order line with the best of `promotions`, which are active and cover the product.
+ * @param {{ unitPrice: number, qty: number, promotions: Schemas['PromotionRead'][], currency: string }} terms
+ */
 export const priceOrderLine = ({ unitPrice, qty, promotions, currency }) => {
   const decimals = getCurrencyDecimals(currency);
   const offer = promotions

@@ -2,6 +2,8 @@ import { groupBy, sortBy } from '../utils/collections';
 import { addDays, getWeekStart } from './calendar';
 import { isOverdue, sumOverdueAmounts, sumRemainingAmounts } from './dueItems';
 
+/** @typedef {import('../api/schema').components['schemas']} Schemas */
+
 const SCHEDULE_DAY_COUNT = 8 * 7;
 
 const DUE_PERIODS = ['overdue', 'thisWeek', 'later'];
@@ -38,6 +40,7 @@ export const summarizeDueItemsByOutlet = (dueItems, today) =>
 /**
  * Groups unpaid `dueItems` into `overdue`, the `weeks` that have any, and the `remainder` after them.
  * The last week is the one that contains day 56, so every item of the next 8 weeks is listed.
+ * @param {Schemas['DueItemRead'][]} dueItems
  */
 export const buildSchedule = (dueItems, today, company) => {
   const lastDate = getWeekEnd(addDays(today, SCHEDULE_DAY_COUNT - 1), company);

@@ -2,7 +2,13 @@
 import { indexById, sortBy } from '../utils/collections';
 import { filterByKind } from './outboxItems';
 
-/** Every visit that the phone knows, oldest first, with `outletName`. Once closed anywhere, it is closed. */
+/** @typedef {import('../api/schema').components['schemas']} Schemas */
+
+/**
+ * Every visit that the phone knows, oldest first, with `outletName`. Once closed anywhere, it is closed.
+ * @param {{ visits: Schemas['VisitRead'][], customersById: Map<string, Schemas['CustomerRead']> }} snapshot
+ * @param {import('./outboxItems').OutboxItem[]} outboxItems
+ */
 export const mergeVisits = ({ visits, customersById }, outboxItems) => {
   const visitsById = indexById(
     visits.map((visit) => ({ ...visit, outletName: customersById.get(visit.outletId)?.name ?? '' })),

@@ -4,17 +4,7 @@ import { useDevice } from '../context/ServicesContext';
 import { useWorkspace } from '../context/WorkspaceContext';
 import { sharePdf } from '../services/pdf';
 
-/**
- * @typedef {object} PdfContent All text is plain; the template escapes it.
- * @property {string} fileName Made safe, and given its extension.
- * @property {string} title
- * @property {{ label: string, value?: string }[]} details One without a value is left out.
- * @property {{ columns: PdfColumn[], rows: string[][] }} [table]
- * @property {{ label: string, value: string, isMain?: boolean }[]} totals
- * @property {string} [note]
- *
- * @typedef {{ label: string, isNumeric?: boolean, isCompact?: boolean }} PdfColumn Either flag stops wrapping.
- */
+/** @typedef {import('../services/pdf/template').PdfContent} PdfContent */
 
 /**
  * Returns the function that shares a PDF under the supplier's band. It shows a failure in a dialog.

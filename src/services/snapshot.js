@@ -7,6 +7,8 @@
 import { indexById, splitIntoChunks } from '../utils/collections';
 import { createStore } from '../utils/store';
 
+/** @typedef {import('../api/schema').components['schemas']} Schemas */
+
 const INDEX_KEY = 'index';
 
 const getKind = (part) => part.key.split('-')[0];
@@ -21,7 +23,10 @@ const mergePriceLists = (priceLists) => {
   return pricesByList;
 };
 
-/** For each kind of part, the state that it provides. */
+/**
+ * For each kind of part, the state that it provides.
+ * @type {Record<string, (slices: Schemas['SyncData'][]) => object>}
+ */
 const STATE_BUILDERS = {
   route: (slices) => ({ route: concatenate(slices, 'route') }),
   activity: (slices) => ({

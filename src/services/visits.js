@@ -98,6 +98,7 @@ export const createVisits = ({ company, device, snapshot, outbox }) => {
       const visitId = getVisitId(outletId);
       if (!visitId) throw new AppError('visit_required', `no visit is open at outletId=${outletId}`);
       const createdAt = new Date().toISOString();
+      /** @type {import('../api/schema').components['schemas']['PaymentCreate']} */
       const body = {
         id: device.createId(),
         outletId,

@@ -102,7 +102,10 @@ export const createDocuments = (dependencies) => {
     await removeDraft(draft.id);
   };
 
-  /** Resolves to the server's document. On a failure the draft stays. */
+  /**
+   * Resolves to the server's document. On a failure the draft stays.
+   * @returns {Promise<import('../../api/schema').components['schemas']['DocumentRead']>}
+   */
   const send = async (id) => {
     requireConnection();
     const draft = getDraft(id);

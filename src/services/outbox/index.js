@@ -17,6 +17,8 @@ import { AppError } from '../../utils/errors';
 import { createOutboxStore } from './itemStore';
 import { postOutboxItem } from './requests';
 
+/** @typedef {import('../../domain/outboxItems').OutboxItem} OutboxItem */
+
 // Together longer than the 75 s that NetInfo may take to notice a lost signal.
 export const RETRY_DELAYS_MS = [5_000, 20_000, 60_000];
 
@@ -109,8 +111,7 @@ export const createOutbox = ({ api, company, connection, device, getToken, stora
 
     /**
      * Resolves to the item once it is stored, and otherwise rejects with an AppError.
-     * @param {{ kind: 'payment' | 'visit' | 'skip' | 'equipmentCheck', body: object, outletId: string,
-     *   outletName: string, photoName?: string }} record The photo's file is deleted with the item.
+     * @param {Pick<OutboxItem, 'kind' | 'body' | 'outletId' | 'outletName' | 'photoName'>} record
      */
     enqueue: async ({ kind, body, outletId, outletName, photoName = null }) => {
       // A dialog can outlast the session. Cash stored with no receipt shown would be entered a second time.

@@ -1,3 +1,15 @@
+/**
+ * @typedef {object} PdfContent All text is plain; the template escapes it.
+ * @property {string} fileName Made safe, and given its extension.
+ * @property {string} title
+ * @property {{ label: string, value?: string }[]} details One without a value is left out.
+ * @property {{ columns: PdfColumn[], rows: string[][] }} [table]
+ * @property {{ label: string, value: string, isMain?: boolean }[]} totals
+ * @property {string} [note]
+ *
+ * @typedef {{ label: string, isNumeric?: boolean, isCompact?: boolean }} PdfColumn Either flag stops wrapping.
+ */
+
 const HTML_ENTITIES = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;', "'": '&#39;' };
 
 export const escapeHtml = (text) => String(text).replace(/[&<>"']/g, (character) => HTML_ENTITIES[character]);
@@ -29,7 +41,7 @@ const renderTable = ({ columns, rows }) => {
   </table>`;
 };
 
-/** Returns the HTML inside `<body>`. `supplier` is `{ name, details }`; for `content`, see usePdfSharing. */
+/** Returns the HTML inside `<body>`. `supplier` is `{ name, details }`; the rest is a PdfContent. */
 export const renderBody = (supplier, { title, details, table, totals, note }) => `
   <header>
     <div>
