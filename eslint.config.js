@@ -29,6 +29,27 @@ const restrictedZones = [
   { target: ['./App.js', './index.js', './src'], from: ['./dev', './tests'] },
 ];
 
+// `react/jsx-no-literals` covers children. These selectors cover the props and dialog options that hold text.
+const TEXT_NAME =
+  '/^(aria-label|hint|label|message|note|placeholder|subtitle|title|\\w+(Caption|Label|Title))$/';
+const TEXT_PARENTS = [
+  `JSXAttribute[name.name=${TEXT_NAME}]`,
+  `JSXAttribute[name.name=${TEXT_NAME}] > JSXExpressionContainer`,
+  `Property[key.name=${TEXT_NAME}]`,
+];
+const BRANCH = ':matches(ConditionalExpression, LogicalExpression)';
+const TEXT_LITERALS = ['Literal[value=/\\S/]', 'TemplateLiteral > TemplateElement[value.raw=/[A-Za-z]/]'];
+
+const untranslatedTextRestrictions = TEXT_PARENTS.flatMap((parent) => [
+  parent,
+  `${parent} > ${BRANCH}`,
+]).flatMap((parent) =>
+  TEXT_LITERALS.map((literal) => ({
+    selector: `${parent} > ${literal}`,
+    message: 'Pass text through `t()`.',
+  })),
+);
+
 module.exports = defineConfig([
   globalIgnores(['android', 'ios', 'build', 'server', 'test-results', '**/*.d.ts']),
   expoConfig,
@@ -41,7 +62,11 @@ module.exports = defineConfig([
   },
   {
     files: ['App.js', 'src/**'],
-    rules: { 'no-console': 'error', 'react/jsx-no-literals': 'error' },
+    rules: {
+      'no-console': 'error',
+      'react/jsx-no-literals': 'error',
+      'no-restricted-syntax': ['error', ...untranslatedTextRestrictions],
+    },
   },
   {
     files: ['src/{services,api,domain}/**'],
