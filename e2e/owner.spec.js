@@ -24,7 +24,7 @@ const listStoredKeys = (page) =>
       }),
   );
 
-/** An answer is shown before it is stored, and a reload drops the writes that are still queued. */
+/** A response is shown before it is stored, and a reload drops the writes that are still queued. */
 const waitForStoredQueries = (page, queryNames) =>
   expect
     .poll(() => listStoredKeys(page))

@@ -74,7 +74,7 @@ const createDriver = ({ page, stack, language, country }) => {
     await (await findControl(role, name)).click();
   };
 
-  const stub = async (pathPattern, handleRoute) => {
+  const stubRoute = async (pathPattern, handleRoute) => {
     const matchUrl = (url) => url.origin === stack.apiUrl && pathPattern.test(url.pathname);
     stubs.push(matchUrl);
     await page.route(matchUrl, handleRoute);
@@ -141,17 +141,17 @@ const createDriver = ({ page, stack, language, country }) => {
       return (await fetch(stack.apiUrl + path, { headers: { Authorization: `Bearer ${token}` } })).json();
     },
 
-    /** Leaves the matching requests unanswered until `clearStubs`. */
+    /** Leaves the matching requests pending until `clearStubs`. */
     holdRequests: (pathPattern) =>
-      stub(pathPattern, (route) => {
+      stubRoute(pathPattern, (route) => {
         pendingRequests.delete(route.request());
         heldRoutes.push(route);
       }),
     refuseRequests: (pathPattern, status, problem = {}) =>
-      stub(pathPattern, (route) => route.fulfill({ status, json: problem })),
+      stubRoute(pathPattern, (route) => route.fulfill({ status, json: problem })),
     /** Passes each value of the matching responses through `reviver`, as `JSON.parse` does. */
     rewriteResponses: (pathPattern, reviver) =>
-      stub(pathPattern, async (route) => {
+      stubRoute(pathPattern, async (route) => {
         // The server may close an idle connection just as it is reused.
         const response = await route.fetch({ maxRetries: 2 });
         await route.fulfill({ response, json: JSON.parse(await response.text(), reviver) });

@@ -22,8 +22,8 @@ const formatAxisLabel = (month, format) =>
 const BarChart = ({ label, bars }) => {
   const { t } = useTranslation();
   const { format } = useWorkspace();
-  const [chosenMonth, setChosenMonth] = useState(null);
-  const selectedBar = bars.find((bar) => bar.month === chosenMonth) ?? bars.at(-1);
+  const [selectedMonth, setSelectedMonth] = useState(null);
+  const selectedBar = bars.find((bar) => bar.month === selectedMonth) ?? bars.at(-1);
   const selectedIndex = bars.indexOf(selectedBar);
   const { positiveExtent, negativeExtent } = getChartScale(bars.map((bar) => bar.amount));
   const getHeight = (amount) => (amount / (positiveExtent + negativeExtent || 1)) * PLOT_HEIGHT;
@@ -45,7 +45,7 @@ const BarChart = ({ label, bars }) => {
         role="img"
         tabIndex={-1}
         aria-label={format.join(format.month(bar.month), format.amount(bar.amount))}
-        onPress={() => setChosenMonth(bar.month)}
+        onPress={() => setSelectedMonth(bar.month)}
         style={styles.column}
       >
         <View testID={`bar-${bar.month}`} style={[isNegative ? styles.negativeBar : styles.bar, barStyle]} />
@@ -66,7 +66,7 @@ const BarChart = ({ label, bars }) => {
       size={20}
       label={buttonLabel}
       isDisabled={!bars[selectedIndex + step]}
-      onPress={() => setChosenMonth(bars[selectedIndex + step].month)}
+      onPress={() => setSelectedMonth(bars[selectedIndex + step].month)}
     />
   );
 

@@ -17,18 +17,18 @@ const VARIANTS = {
 const Button = ({ label, icon, onPress, variant = 'primary', isDisabled, isBusy, style }) => {
   const [handlePress, isRunning] = useGuardedAction(onPress);
   const { foreground, background, border } = VARIANTS[isDisabled ? 'plain' : variant];
-  const showsSpinner = isBusy || isRunning;
+  const isSpinnerVisible = isBusy || isRunning;
 
   return (
     <Touchable
       aria-label={label}
-      aria-busy={showsSpinner}
+      aria-busy={isSpinnerVisible}
       disabled={isDisabled || isBusy}
       onPress={handlePress}
       style={[styles.button, { backgroundColor: colors[background], borderColor: colors[border] }, style]}
     >
-      {showsSpinner && <ActivityIndicator color={colors[foreground]} aria-hidden />}
-      {icon && !showsSpinner && <Icon name={icon} color={foreground} />}
+      {isSpinnerVisible && <ActivityIndicator color={colors[foreground]} aria-hidden />}
+      {icon && !isSpinnerVisible && <Icon name={icon} color={foreground} />}
       <Text variant="largeStrong" color={foreground} isCentered style={styles.label}>
         {label}
       </Text>

@@ -1,7 +1,7 @@
 import { Component } from 'react';
 import CrashView from './CrashView';
 
-/** After a rendering error, mounts its children afresh. Unsent work lives in the services, so it survives. */
+/** After a rendering error, remounts its children. Unsent work lives in the services, so it survives. */
 export default class ErrorBoundary extends Component {
   state = { hasError: false };
 

@@ -24,11 +24,11 @@ const PeriodSheet = ({ title, period, presets, onClose }) => {
     ...getPeriodRange(SUGGESTED_PERIOD, today),
     ...getPeriodRange(period, today),
   });
-  const [editedEnd, setEditedEnd] = useState(null);
+  const [editedField, setEditedField] = useState(null);
 
   const handlePick = (date) => {
-    setRange({ ...range, [editedEnd]: date });
-    setEditedEnd(null);
+    setRange({ ...range, [editedField]: date });
+    setEditedField(null);
   };
 
   return (
@@ -39,34 +39,34 @@ const PeriodSheet = ({ title, period, presets, onClose }) => {
             <PeriodPresetChips presets={presets} period={period} onChange={onClose} />
           </ChipRow>
         )}
-        <View style={styles.ends}>
-          {['from', 'to'].map((end) => (
+        <View style={styles.fields}>
+          {['from', 'to'].map((field) => (
             <Card
-              key={end}
-              variant={end === editedEnd ? 'active' : undefined}
-              aria-expanded={end === editedEnd}
-              onPress={() => setEditedEnd(end === editedEnd ? null : end)}
-              style={styles.end}
+              key={field}
+              variant={field === editedField ? 'active' : undefined}
+              aria-expanded={field === editedField}
+              onPress={() => setEditedField(field === editedField ? null : field)}
+              style={styles.field}
             >
               <Text variant="caption" color="secondary">
-                {t(`period.${end}`)}
+                {t(`period.${field}`)}
               </Text>
               <FittedText variant="largeStrong" color="primary">
-                {format.dateWithYear(range[end])}
+                {format.dateWithYear(range[field])}
               </FittedText>
             </Card>
           ))}
         </View>
-        {editedEnd && (
+        {editedField && (
           <View style={styles.picker}>
             <DatePicker
-              key={editedEnd}
-              value={range[editedEnd]}
-              minDate={editedEnd === 'to' ? range.from : undefined}
-              maxDate={editedEnd === 'from' ? range.to : today}
+              key={editedField}
+              value={range[editedField]}
+              minDate={editedField === 'to' ? range.from : undefined}
+              maxDate={editedField === 'from' ? range.to : today}
               language={format.language}
               onPick={handlePick}
-              onDismiss={() => setEditedEnd(null)}
+              onDismiss={() => setEditedField(null)}
             />
           </View>
         )}
@@ -78,8 +78,8 @@ const PeriodSheet = ({ title, period, presets, onClose }) => {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.card, paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
-  ends: { flexDirection: 'row', gap: spacing.gap },
-  end: { flex: 1, padding: spacing.gap },
+  fields: { flexDirection: 'row', gap: spacing.gap },
+  field: { flex: 1, padding: spacing.gap },
   // The iOS calendar needs the full width of a small phone.
   picker: { alignItems: 'center', marginHorizontal: -spacing.gutter },
 });

@@ -10,7 +10,7 @@ const DialogContext = createContext(null);
 
 let lastRequestId = 0;
 
-/** Dialogs and sheets take turns in one Modal, since iOS silently refuses to present a second one. */
+/** Dialogs and sheets are queued in one Modal, since iOS silently refuses to present a second one. */
 export const DialogProvider = ({ children }) => {
   const { t } = useTranslation();
   const { haptics, links } = useDevice();

@@ -56,7 +56,7 @@ export const camera = {
   requestPermission,
   /** Resolves to the stored photo's name, or to null if the user cancels. */
   takePhoto: async () => storePickedPhoto(await ImagePicker.launchCameraAsync({ mediaTypes: 'images' })),
-  /** Like `takePhoto`, for a photo taken after Android killed the app behind the camera. */
+  /** Like `takePhoto`, for a photo taken after Android killed the app while the camera was open. */
   getPendingPhoto: async () => storePickedPhoto(await ImagePicker.getPendingResultAsync()),
   /** Resolves to the copy's name. */
   copyPhoto: async (photoName) => {
@@ -65,7 +65,7 @@ export const camera = {
     return copy.name;
   },
   getPhotoUri: (photoName) => getPhotoFile(photoName).uri,
-  /** A FormData part, or null if the file is gone. expo/fetch refuses React Native's `{ uri, name, type }` form. */
+  /** A FormData part, or null if the file is missing. expo/fetch refuses React Native's `{ uri, name, type }` form. */
   getUploadPart: async (photoName) => {
     const file = getPhotoFile(photoName);
     return file.exists ? file : null;

@@ -3,13 +3,13 @@ import NetInfo from '@react-native-community/netinfo';
 export const createNetwork = (apiUrl) => {
   const listeners = new Set();
 
-  // "Online" means that our server answers. By default NetInfo asks Google, or trusts the OS.
+  // "Online" means that our server responds. By default NetInfo asks Google, or trusts the OS.
   NetInfo.configure({
     useNativeReachability: false,
     reachabilityUrl: `${apiUrl}/health`,
     reachabilityMethod: 'GET',
     reachabilityTest: async (response) => {
-      // Android's events carry the OS's verdict even so, and NetInfo corrects it only when the result of
+      // Android's events carry the OS's reachability regardless, and NetInfo corrects it only when the result of
       // this test changes. On a network that blocks Google, the app would otherwise stay offline.
       if (response.ok) listeners.forEach((listener) => listener(true));
       return response.ok;

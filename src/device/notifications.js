@@ -14,7 +14,7 @@ Notifications.setNotificationHandler({
 });
 
 // Overlapping replacements would leave notifications of the earlier list scheduled.
-const enqueue = createSerialQueue();
+const runSerially = createSerialQueue();
 
 const replaceScheduled = async (scheduledNotifications) => {
   await Notifications.cancelAllScheduledNotificationsAsync();
@@ -39,5 +39,5 @@ export const notifications = {
   },
 
   /** @param {{ id: string, title: string, body: string, date: Date }[]} scheduledNotifications */
-  replaceScheduled: (scheduledNotifications) => enqueue(() => replaceScheduled(scheduledNotifications)),
+  replaceScheduled: (scheduledNotifications) => runSerially(() => replaceScheduled(scheduledNotifications)),
 };

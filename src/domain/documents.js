@@ -18,7 +18,7 @@ const isLaterVersion = (summary, otherSummary) => {
 };
 
 /**
- * Merges the last refresh's summaries with the answers to this phone's own calls. Either can be the later.
+ * Merges the last refresh's summaries with the responses to this phone's own calls. Either can be the later.
  * @param {Schemas['DocumentSummary'][]} syncedSummaries
  * @param {Schemas['DocumentSummary'][]} localSummaries
  */

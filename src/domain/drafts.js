@@ -39,7 +39,7 @@ export const subtractLines = (lines, otherLines) => {
 
 export const copyLines = (document) => document.lines.map(({ productId, qty }) => ({ productId, qty }));
 
-// A draft outlives the catalog that it was made from, for example when the server is restored from a backup.
+// A draft's product can be missing from the catalog, for example when the server is restored from a backup.
 const UNKNOWN_PRODUCT = { sku: '', name: null, unit: '', price: 0 };
 
 const getProduct = (snapshot, productId) => snapshot.productsById.get(productId) ?? UNKNOWN_PRODUCT;

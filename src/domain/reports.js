@@ -8,7 +8,7 @@ export const getPercentChange = (current, previous) => {
   return Math.sign(percent) * Math.round(Math.abs(percent)) || 0;
 };
 
-const summarize = (records, amountField) => ({
+const summarizeRecords = (records, amountField) => ({
   count: records.length,
   total: sumAmounts(records, (record) => record[amountField]),
 });
@@ -19,7 +19,7 @@ export const summarizeDay = ({ visits, payments, documents, date, company }) => 
     ({ status, approvedAt }) => status === 'approved' && getCompanyDate(approvedAt, company) === date,
   );
   const summarizeType = (type) =>
-    summarize(
+    summarizeRecords(
       approvedDocuments.filter((document) => document.type === type),
       'total',
     );
@@ -29,7 +29,7 @@ export const summarizeDay = ({ visits, payments, documents, date, company }) => 
     visitCount: visits.filter((visit) => visit.endedAt).length,
     orders: summarizeType('order'),
     returns: summarizeType('return'),
-    cash: summarize(payments, 'amount'),
+    cash: summarizeRecords(payments, 'amount'),
     payments,
   };
 };

@@ -3,9 +3,9 @@ import { useWorkspace } from '../context/WorkspaceContext';
 import { useStore } from './useStore';
 
 /**
- * Reads from the server when the screen opens and on every refresh, and shows the stored answer meanwhile.
+ * Reads from the server when the screen opens and on every refresh, and shows the stored response meanwhile.
  *
- * @param {unknown[]} key Names the answer. Use "last 3 months", not its dates, so it opens offline tomorrow.
+ * @param {unknown[]} key The cache key. Use "last 3 months", not its dates, so it opens offline tomorrow.
  * @param {(api: object, previousData: unknown) => Promise<unknown>} fetchData
  * @returns The state that QueryView takes: `data`, `updatedAt`, `error`, `isFetching`, and `reload`.
  */
@@ -21,7 +21,7 @@ export const useQuery = (key, fetchData, { isEnabled = true, isStored = true } =
     if (!isEnabled) return undefined;
     // Screens that mount together share one request.
     if (!query.hasSharedRequest()) loadOnChange();
-    return query.markShown();
+    return query.markActive();
   }, [query, isEnabled, today]);
 
   return { ...state, reload, query };

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import CatalogScreen from '../screens/rep/catalog/CatalogScreen';
 import ProductPickerScreen from '../screens/rep/catalog/ProductPickerScreen';
-import { useCatalogPreparation } from '../screens/rep/catalog/useCatalogPreparation';
+import { useCatalogIndexPreload } from '../screens/rep/catalog/useCatalogIndexPreload';
 import CustomerPickerScreen from '../screens/rep/customers/CustomerPickerScreen';
 import CustomerScreen from '../screens/rep/customers/CustomerScreen';
 import CustomersScreen from '../screens/rep/customers/CustomersScreen';
@@ -21,7 +21,7 @@ import { Stack, stackOptions, Tabs, tabsProps } from './navigators';
 const RepTabs = () => {
   const { t } = useTranslation();
   usePhotoRecovery();
-  useCatalogPreparation();
+  useCatalogIndexPreload();
 
   return (
     <Tabs.Navigator {...tabsProps}>

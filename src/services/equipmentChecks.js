@@ -17,7 +17,7 @@ export const createEquipmentChecks = ({ company, device, snapshot, outbox, stora
   const draftStorage = storage.getScope('draftPhotos');
   const store = createStore({ draftPhotos: [] });
   // Two quick taps must not give one photo to two checks.
-  const runInOrder = createSerialQueue();
+  const runSerially = createSerialQueue();
   let recovery = null;
 
   const getDraftPhotos = () => store.getState().draftPhotos;
@@ -84,7 +84,7 @@ export const createEquipmentChecks = ({ company, device, snapshot, outbox, stora
   const receivePhoto = async (target, getPhotoName) => {
     try {
       const photoName = await getPhotoName();
-      if (photoName) await runInOrder(() => attachPhoto(target, photoName));
+      if (photoName) await runSerially(() => attachPhoto(target, photoName));
       return photoName !== null;
     } finally {
       // A leftover target does nothing, since the next launch finds no pending photo for it.
@@ -140,11 +140,11 @@ export const createEquipmentChecks = ({ company, device, snapshot, outbox, stora
      * Queues a check with the draft photo or with today's photo. Resolves to false if it still needs one.
      * @param {CheckTarget} target
      */
-    saveCondition: (target) => runInOrder(() => saveCondition(target)),
+    saveCondition: (target) => runSerially(() => saveCondition(target)),
 
     /** Deletes the draft photos of equipment that the snapshot no longer has, which no screen can finish. */
     removeObsoletePhotos: () =>
-      runInOrder(async () => {
+      runSerially(async () => {
         if (!snapshot.store.getState().hasCustomers) return;
         for (const draftPhoto of getDraftPhotos().filter((draft) => !isRegistered(draft))) {
           await removeDraftPhoto(draftPhoto);

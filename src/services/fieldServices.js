@@ -25,19 +25,19 @@ export const createFieldServices = (dependencies) => {
   });
   let snapshotLoading = null;
 
-  // A refresh supersedes the answers that came before it. Kept, they would show an old status again
+  // A refresh supersedes the responses that came before it. Kept, they would show an old status again
   // once the server no longer lists the document.
   const refreshSnapshot = async () => {
-    const earlierSummaries = documents.store.getState().summaries;
+    const previousSummaries = documents.store.getState().summaries;
     const isRefreshed = await snapshot.refresh();
-    if (isRefreshed) documents.removeSupersededSummaries(earlierSummaries);
+    if (isRefreshed) documents.removeSupersededSummaries(previousSummaries);
     return isRefreshed;
   };
 
   return {
     services: { snapshot, documents, outbox, visits, equipmentChecks },
 
-    /** Resolves once the unsent work is loaded. The snapshot goes on loading behind the first screen. */
+    /** Resolves once the unsent work is loaded. The snapshot continues to load in the background. */
     start: async () => {
       snapshotLoading = snapshot.load();
       await Promise.all([documents.load(), outbox.start()]);

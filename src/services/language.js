@@ -13,7 +13,7 @@ export const createLanguageSetting = ({ localization, storage, i18n }) => {
     localization.setRtl(isRtlLanguage(language));
     if (localization.isRtl() === isRtlLanguage(language) || !canReload) return;
 
-    // A new direction takes effect only after a reload. Writes land in order, so awaiting this one
+    // A new direction takes effect only after a reload. Writes complete in order, so awaiting this one
     // also saves every earlier edit.
     await storage.write(RELOADED_FOR_KEY, language);
     await localization.reloadApp();

@@ -1,6 +1,6 @@
 const MIN_RECONNECT_DELAY_MS = 1_000;
 const MAX_RECONNECT_DELAY_MS = 60_000;
-const TOKEN_ENDED_CLOSE_CODE = 4401;
+const UNAUTHENTICATED_CLOSE_CODE = 4401;
 
 /**
  * Listens to the server's WebSocket, and calls `onChange` when data may have changed. The app works
@@ -40,7 +40,7 @@ export const createLiveUpdates = ({ openSocket, getToken, onChange, onUnauthoriz
       failureCount += 1;
       // The jitter spreads the reconnections that follow a server restart.
       reconnectTimer = setTimeout(connect, delay * (0.5 + Math.random() / 2));
-      if (code === TOKEN_ENDED_CLOSE_CODE) onUnauthorized();
+      if (code === UNAUTHENTICATED_CLOSE_CODE) onUnauthorized();
     };
   };
 

@@ -3,9 +3,9 @@ import { createStore } from '../utils/store';
 const MAX_STORED_QUERY_COUNT = 150;
 const MAX_UNSTORED_QUERY_COUNT = 20;
 const SHARED_REQUEST_MS = 1_000;
-const RECENT_KEYS = 'recentKeys';
+const RECENT_KEYS_KEY = 'recentKeys';
 
-/** Server reads by key. The last answer for each is stored, so it opens at once and works offline. */
+/** Server reads by key. The last response for each is stored, so it opens at once and works offline. */
 export const createQueryCache = ({ storage }) => {
   const values = storage.getScope('values');
   const queries = new Map();
@@ -13,11 +13,11 @@ export const createQueryCache = ({ storage }) => {
   let recentKeys = null;
 
   const storeValue = async (key, value) => {
-    const storedKeys = recentKeys ?? (await storage.read(RECENT_KEYS)) ?? [];
+    const storedKeys = recentKeys ?? (await storage.read(RECENT_KEYS_KEY)) ?? [];
     const keys = [key, ...(recentKeys ?? storedKeys).filter((recentKey) => recentKey !== key)];
     recentKeys = keys.slice(0, MAX_STORED_QUERY_COUNT);
     await Promise.all([
-      storage.write(RECENT_KEYS, recentKeys),
+      storage.write(RECENT_KEYS_KEY, recentKeys),
       values.write(key, value),
       ...keys.slice(MAX_STORED_QUERY_COUNT).map(values.remove),
     ]);
@@ -28,14 +28,14 @@ export const createQueryCache = ({ storage }) => {
     let lastRequestId = 0;
     let lastFetchData = null;
     let lastLoad = null;
-    let shownCount = 0;
+    let activeCount = 0;
 
     // A failed read or write of the cache loses nothing: the server still has the data.
     const restoration = (isStored ? values.read(key) : Promise.resolve(null))
       .then((value) => value && store.getState().data === undefined && store.setState(value))
       .catch(() => {});
 
-    /** Also discards the answer of any request in flight, which is older. */
+    /** Also discards the response of any request in flight, which is older. */
     const setData = (data, updatedAt = Date.now()) => {
       lastRequestId += 1;
       store.setState({ data, updatedAt, error: null, isFetching: false });
@@ -74,20 +74,20 @@ export const createQueryCache = ({ storage }) => {
         }
         await runRequest(fetchData, () => store.getState().updatedAt);
       },
-      /** Returns the function that undoes it. */
-      markShown: () => {
-        shownCount += 1;
+      /** An active query reloads on each refresh. Returns the function that deactivates it. */
+      markActive: () => {
+        activeCount += 1;
         return () => {
-          shownCount -= 1;
+          activeCount -= 1;
         };
       },
-      /** True while another screen's request is in flight, or was answered a moment ago. */
+      /** True while another screen's request is in flight, or completed within SHARED_REQUEST_MS. */
       hasSharedRequest: () => {
         const { isFetching, updatedAt } = store.getState();
-        return shownCount > 0 && (isFetching || Math.abs(Date.now() - updatedAt) < SHARED_REQUEST_MS);
+        return activeCount > 0 && (isFetching || Math.abs(Date.now() - updatedAt) < SHARED_REQUEST_MS);
       },
-      getErrorIfShown: () => (shownCount > 0 ? store.getState().error : null),
-      reloadIfShown: () => (shownCount > 0 ? load(lastFetchData) : undefined),
+      getErrorIfActive: () => (activeCount > 0 ? store.getState().error : null),
+      reloadIfActive: () => (activeCount > 0 ? load(lastFetchData) : undefined),
     };
   };
 
@@ -104,7 +104,7 @@ export const createQueryCache = ({ storage }) => {
       if (!queries.has(key)) addQuery(key, isStored);
       return queries.get(key);
     },
-    findShownError: () => [...queries.values()].map((query) => query.getErrorIfShown()).find(Boolean),
-    reloadShownQueries: () => Promise.all([...queries.values()].map((query) => query.reloadIfShown())),
+    findActiveError: () => [...queries.values()].map((query) => query.getErrorIfActive()).find(Boolean),
+    reloadActiveQueries: () => Promise.all([...queries.values()].map((query) => query.reloadIfActive())),
   };
 };

@@ -8,7 +8,7 @@ const TRIGGERS_KEY = 'reminderTriggers';
 export const createReminders = ({ device, company, cacheStorage }) => {
   /** `triggers` has a key for each enabled product. `error` is the failure of the last update. */
   const store = createStore({ triggers: {}, error: null });
-  const enqueue = createSerialQueue();
+  const runSerially = createSerialQueue();
   let reminders = [];
   let isStopped = false;
 
@@ -36,7 +36,7 @@ export const createReminders = ({ device, company, cacheStorage }) => {
 
   /** Resolves to null, or to the error. */
   const enqueueChange = (changeTriggers) =>
-    enqueue(async () => {
+    runSerially(async () => {
       const error = await applyChange(changeTriggers).then(
         () => null,
         (failure) => failure,

@@ -11,7 +11,7 @@ const getUserKey = (user) => encodeURIComponent(`${user.companyId}/${user.id}`);
 
 /** Who is signed in, and that user's workspace. */
 export const createSession = ({ device, storage, connection }) => {
-  /** `expiredUser` is the user whose token the server ended, until the next sign-in. */
+  /** `expiredUser` is the user whose token the server revoked, until the next sign-in. */
   const store = createStore({ ...SIGNED_OUT, expiredUser: null });
   const allCaches = storage.getScope('cache');
   let credentials = { token: null };
@@ -30,8 +30,8 @@ export const createSession = ({ device, storage, connection }) => {
   };
 
   // The cache is kept, so that the same user continues without a full download.
-  const handleUnauthorized = (refusedToken) => {
-    if (refusedToken === credentials.token && !isChangingPassword) closeWorkspace(store.getState().user);
+  const handleUnauthorized = (unauthorizedToken) => {
+    if (unauthorizedToken === credentials.token && !isChangingPassword) closeWorkspace(store.getState().user);
   };
 
   const createClient = (getToken) =>
@@ -95,7 +95,7 @@ export const createSession = ({ device, storage, connection }) => {
     /** @param {import('../api/schema').components['schemas']['LoginRequest']} request */
     signIn: async (request) => {
       const { token, user, company } = await createClient(() => null).post('/auth/login', request);
-      // The profile goes first and comes back last, so that no stored token is paired with another user.
+      // The profile is removed first and written last, so that no stored token is paired with another user.
       await storage.remove(PROFILE_KEY);
       await allCaches.removeMatching((key) => !key.startsWith(`${getUserKey(user)}/`));
       await device.secureStore.setItem(TOKEN_KEY, token);
@@ -113,7 +113,7 @@ export const createSession = ({ device, storage, connection }) => {
     },
 
     changePassword: async (request) => {
-      // The server ends the old token before the new one arrives here.
+      // The server revokes the old token before the new one arrives here.
       isChangingPassword = true;
       try {
         const { workspace } = store.getState();

@@ -13,7 +13,7 @@ const INDEX_KEY = 'index';
 
 const getKind = (part) => part.key.split('-')[0];
 const getStorageKey = (part) => `${part.key}@${part.version}`;
-const concatenate = (slices, field) => slices.flatMap((slice) => slice[field] ?? []);
+const concatenateField = (slices, field) => slices.flatMap((slice) => slice[field] ?? []);
 
 const mergePriceLists = (priceLists) => {
   const pricesByList = new Map();
@@ -28,29 +28,29 @@ const mergePriceLists = (priceLists) => {
  * @type {Record<string, (slices: Schemas['SyncData'][]) => object>}
  */
 const STATE_BUILDERS = {
-  route: (slices) => ({ route: concatenate(slices, 'route') }),
+  route: (slices) => ({ route: concatenateField(slices, 'route') }),
   activity: (slices) => ({
-    visits: concatenate(slices, 'visits'),
-    payments: concatenate(slices, 'payments'),
-    documents: concatenate(slices, 'documents'),
+    visits: concatenateField(slices, 'visits'),
+    payments: concatenateField(slices, 'payments'),
+    documents: concatenateField(slices, 'documents'),
   }),
   customers: (slices) => {
-    const customers = concatenate(slices, 'customers');
+    const customers = concatenateField(slices, 'customers');
     return { customers, customersById: indexById(customers) };
   },
-  promotions: (slices) => ({ promotions: concatenate(slices, 'promotions') }),
+  promotions: (slices) => ({ promotions: concatenateField(slices, 'promotions') }),
   catalog: (slices) => {
-    const products = concatenate(slices, 'catalog');
+    const products = concatenateField(slices, 'catalog');
     return { products, productsById: indexById(products) };
   },
   stock: (slices) => ({ stock: Object.assign({}, ...slices.map((slice) => slice.stock)) }),
-  prices: (slices) => ({ pricesByList: mergePriceLists(concatenate(slices, 'priceLists')) }),
+  prices: (slices) => ({ pricesByList: mergePriceLists(concatenateField(slices, 'priceLists')) }),
 };
 
 const ALL_KINDS = Object.keys(STATE_BUILDERS);
 // The first screen needs only these, so they are shown before the much larger catalog is read.
 const FIRST_SCREEN_KINDS = ['route', 'activity', 'customers'];
-const LATER_KINDS = ALL_KINDS.filter((kind) => !FIRST_SCREEN_KINDS.includes(kind));
+const DEFERRED_KINDS = ALL_KINDS.filter((kind) => !FIRST_SCREEN_KINDS.includes(kind));
 // Parts are read in batches: the reads of one overlap, and taps are handled between two.
 const READ_BATCH_SIZE = 12;
 
@@ -96,10 +96,10 @@ export const createSnapshot = ({ api, storage }) => {
     if (!index) return;
     const firstState = await loadKinds(FIRST_SCREEN_KINDS, index);
     store.setState({ ...firstState, hasCustomers: true, syncedAt: index.syncedAt });
-    store.setState({ ...(await loadKinds(LATER_KINDS, index)), hasCatalog: true });
+    store.setState({ ...(await loadKinds(DEFERRED_KINDS, index)), hasCatalog: true });
   };
 
-  const obtainParts = async (entries) => {
+  const readOrDownloadParts = async (entries) => {
     const parts = [];
     for (const entry of entries) {
       // An unreadable stored part is downloaded again.
@@ -116,7 +116,7 @@ export const createSnapshot = ({ api, storage }) => {
 
   const downloadChanges = async () => {
     const manifest = await api.get('/sync/manifest');
-    const parts = await obtainParts(manifest.parts);
+    const parts = await readOrDownloadParts(manifest.parts);
     const syncedAt = Date.now();
     await storage.write(INDEX_KEY, { syncedAt, parts: parts.map(({ key, version }) => ({ key, version })) });
 

@@ -25,16 +25,16 @@ const throwStorageError = (error) => {
 };
 
 /**
- * JSON values on top of AsyncStorage. A write replaces a value as a whole or not at all, and writes land
+ * JSON values on top of AsyncStorage. A write replaces a value as a whole or not at all, and writes complete
  * in the order of the calls.
  */
 export const createStorage = (backend) => {
-  const enqueue = createSerialQueue();
-  const enqueueWrite = (task) => enqueue(task).catch(throwStorageError);
+  const runSerially = createSerialQueue();
+  const enqueueWrite = (task) => runSerially(task).catch(throwStorageError);
   let chunkedWriteCount = 0;
 
-  const removeWhere = async (isRemoved) => {
-    const keys = (await backend.getAllKeys()).filter(isRemoved);
+  const removeWhere = async (shouldRemove) => {
+    const keys = (await backend.getAllKeys()).filter(shouldRemove);
     if (keys.length > 0) await backend.multiRemove(keys);
   };
 
@@ -66,10 +66,10 @@ export const createStorage = (backend) => {
         .filter((key) => key.startsWith(prefix) && !key.includes(CHUNK_SEPARATOR))
         .map((key) => key.slice(prefix.length));
 
-    const removeMatching = (isRemoved) =>
+    const removeMatching = (shouldRemove) =>
       enqueueWrite(() =>
         removeWhere(
-          (key) => key.startsWith(prefix) && isRemoved(key.slice(prefix.length).split(CHUNK_SEPARATOR)[0]),
+          (key) => key.startsWith(prefix) && shouldRemove(key.slice(prefix.length).split(CHUNK_SEPARATOR)[0]),
         ),
       );
 
@@ -81,7 +81,7 @@ export const createStorage = (backend) => {
         enqueueWrite(() => (isWritable() ? writeValue(prefix + key, JSON.stringify(value)) : undefined)),
       remove: (key) => removeMatching((storedKey) => storedKey === key),
       removeMatching,
-      /** The keys under `name/`. Writes are dropped once `isScopeWritable` returns false. */
+      /** The keys under `name/`. Writes are ignored once `isScopeWritable` returns false. */
       getScope: (name, isScopeWritable = isWritable) => createScope(`${prefix}${name}/`, isScopeWritable),
     };
   };

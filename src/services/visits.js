@@ -27,7 +27,7 @@ const findPosition = async (location) => {
 /** Visits, skips and the cash taken in a visit. They have no state beyond the snapshot and the outbox. */
 export const createVisits = ({ company, device, snapshot, outbox }) => {
   // A second start must see the result of the first, which may still be waiting for the GPS.
-  const runInOrder = createSerialQueue();
+  const runSerially = createSerialQueue();
 
   const getOpenVisit = () =>
     findOpenVisit(mergeVisits(snapshot.store.getState(), outbox.store.getState().items));
@@ -78,9 +78,9 @@ export const createVisits = ({ company, device, snapshot, outbox }) => {
     getVisitId,
 
     /** Resolves to the open visit. It belongs to the outlet's stop of today, if there is one. */
-    start: (customer) => runInOrder(() => startVisit(customer)),
+    start: (customer) => runSerially(() => startVisit(customer)),
 
-    close: () => runInOrder(closeVisit),
+    close: () => runSerially(closeVisit),
 
     skip: ({ id: stopId, outletId }, reason) => {
       const body = {

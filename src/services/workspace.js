@@ -20,7 +20,7 @@ export const createWorkspace = (dependencies) => {
 
   /** Never rejects. Each service reports its own failure in its state. */
   const refresh = coalesceCalls(async () => {
-    if (!isStopped) await Promise.all([fieldServices?.refresh(), queryCache.reloadShownQueries()]);
+    if (!isStopped) await Promise.all([fieldServices?.refresh(), queryCache.reloadActiveQueries()]);
   });
 
   const liveUpdates = createLiveUpdates({
@@ -51,7 +51,7 @@ export const createWorkspace = (dependencies) => {
     forceSync: async () => {
       await fieldServices?.retryFailedItems();
       const [profileError] = await Promise.all([refreshProfile(), refresh()]);
-      return profileError ?? fieldServices?.getSyncError() ?? queryCache.findShownError() ?? null;
+      return profileError ?? fieldServices?.getSyncError() ?? queryCache.findActiveError() ?? null;
     },
 
     start: async () => {

@@ -10,10 +10,10 @@ export const createSerialQueue = () => {
 
 /** Wraps `task` so that runs never overlap, and all calls made during a run share one further run. */
 export const coalesceCalls = (task) => {
-  const enqueue = createSerialQueue();
+  const runSerially = createSerialQueue();
   let waitingRun = null;
   return () => {
-    waitingRun ??= enqueue(() => {
+    waitingRun ??= runSerially(() => {
       waitingRun = null;
       return task();
     });

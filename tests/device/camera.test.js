@@ -98,11 +98,11 @@ test('the upload part is a File, which expo/fetch can read', async () => {
   expect(await camera.getUploadPart(photoName)).toBeInstanceOf(File);
 });
 
-test('a photo that is gone has no upload part', async () => {
-  expect(await camera.getUploadPart('gone.jpg')).toBeNull();
+test('a missing photo has no upload part', async () => {
+  expect(await camera.getUploadPart('missing.jpg')).toBeNull();
 });
 
-test('a copy outlives its original', async () => {
+test('a copy remains after its original is deleted', async () => {
   stubCapture();
   const photoName = await camera.takePhoto();
 

@@ -49,7 +49,7 @@ test('a phone without a connection is offline', async () => {
   expect(listener).toHaveBeenLastCalledWith(false);
 });
 
-test('a connected phone is offline once the server stops answering', async () => {
+test('a connected phone is offline once the server stops responding', async () => {
   const { listener } = await subscribe();
   fetch.mockRejectedValue(new TypeError('unreachable'));
 
@@ -58,7 +58,7 @@ test('a connected phone is offline once the server stops answering', async () =>
   expect(listener).toHaveBeenLastCalledWith(false);
 });
 
-test('the phone is online when the server answers, though the OS finds no internet', async () => {
+test('the phone is online when the server responds, though the OS finds no internet', async () => {
   const { listener } = await subscribe();
 
   await emitNativeState({ ...CONNECTED, isInternetReachable: false });

@@ -28,8 +28,8 @@ const chooseCondition = async (label) => {
 
 const takePhoto = () => press('Take photo of Cooler');
 
-/** Opens the camera, kills the app behind it, and launches it with `getPendingPhoto`. */
-const killBehindCamera = async (device, getPendingPhoto = async () => 'pending.jpg') => {
+/** Opens the camera, kills the app, and launches it with `getPendingPhoto`. */
+const killAppWhileCameraIsOpen = async (device, getPendingPhoto = async () => 'pending.jpg') => {
   device.camera.takePhoto.mockReturnValueOnce(new Promise(() => {}));
   await takePhoto();
   device.camera.getPendingPhoto.mockImplementationOnce(getPendingPhoto);
@@ -148,11 +148,11 @@ test('leaving a photo without a condition asks first, and keeps the photo', asyn
   });
 });
 
-test('killed behind the camera, the app returns to the check and queues the photo', async () => {
+test('killed while the camera is open, the app returns to the check and queues the photo', async () => {
   const { server, device } = await launchEquipment();
   await chooseCondition('Damaged');
 
-  await killBehindCamera(device);
+  await killAppWhileCameraIsOpen(device);
 
   expect(screen.getByText('1 of 2 checked')).toBeOnTheScreen();
   expect(getUploadedChecks(server)).toMatchObject([
@@ -163,7 +163,7 @@ test('killed behind the camera, the app returns to the check and queues the phot
 test('a pending photo that cannot be read is reported', async () => {
   const { device } = await launchEquipment();
 
-  await killBehindCamera(device, () => Promise.reject(new Error('unreadable')));
+  await killAppWhileCameraIsOpen(device, () => Promise.reject(new Error('unreadable')));
 
   expect(screen.getByText('Photo not saved')).toBeOnTheScreen();
 });
@@ -182,7 +182,7 @@ test('an open visit and a 12-line draft survive the app being killed while the c
   await press('Save Draft');
   await press('Equipment');
 
-  await killBehindCamera(device);
+  await killAppWhileCameraIsOpen(device);
   await chooseCondition('OK');
   await press('Back');
 

@@ -31,15 +31,16 @@ const openInvoice = async (fields) => {
   return device;
 };
 
-const listShownNumbers = () => screen.queryAllByText(/^INV-\d+$/).map((element) => element.props.children);
+const listDisplayedNumbers = () =>
+  screen.queryAllByText(/^INV-\d+$/).map((element) => element.props.children);
 
 test('acceptance check 2: a search for the second invoice finds one, and Share opens a PDF', async () => {
   const { device } = await openInvoices({ invoices: buildThreeInvoices() });
-  expect(listShownNumbers()).toHaveLength(3);
+  expect(listDisplayedNumbers()).toHaveLength(3);
 
   await typeText(SEARCH_LABEL, 'INV-2');
   await advanceTime();
-  expect(listShownNumbers()).toEqual(['INV-2']);
+  expect(listDisplayedNumbers()).toEqual(['INV-2']);
   await press(/INV-2/);
   await press('Share');
 
@@ -106,7 +107,7 @@ describe('the list', () => {
     await press('All outlets');
     await press('Kiosk');
 
-    expect(listShownNumbers()).toEqual(['INV-2']);
+    expect(listDisplayedNumbers()).toEqual(['INV-2']);
   });
 
   test('filters by custom dates', async () => {
@@ -118,7 +119,7 @@ describe('the list', () => {
     await pickDate('To', '2027-02-20');
     await press('Show these dates');
 
-    expect(listShownNumbers()).toEqual(['INV-1', 'INV-2']);
+    expect(listDisplayedNumbers()).toEqual(['INV-1', 'INV-2']);
   });
 
   test('shows credit notes apart, as negative amounts', async () => {
@@ -127,7 +128,7 @@ describe('the list', () => {
 
     await press('Credit notes');
 
-    expect(listShownNumbers()).toEqual(['INV-2']);
+    expect(listDisplayedNumbers()).toEqual(['INV-2']);
     expect(screen.getByText('−₼118.00')).toBeOnTheScreen();
   });
 });
@@ -156,7 +157,7 @@ describe('a search', () => {
 
     await search('tea');
 
-    expect(listShownNumbers()).toEqual(['INV-1']);
+    expect(listDisplayedNumbers()).toEqual(['INV-1']);
   });
 
   test('keeps to the chosen period', async () => {
@@ -166,7 +167,7 @@ describe('a search', () => {
 
     await search('tea');
 
-    expect(listShownNumbers()).toEqual(['INV-1']);
+    expect(listDisplayedNumbers()).toEqual(['INV-1']);
   });
 
   test('without a match offers to show all', async () => {
@@ -175,7 +176,7 @@ describe('a search', () => {
 
     await press('Show all');
 
-    expect(listShownNumbers()).toHaveLength(3);
+    expect(listDisplayedNumbers()).toHaveLength(3);
   });
 
   test('is not stored on the phone', async () => {
@@ -194,7 +195,7 @@ describe('a search', () => {
 
     await search('inv-2');
 
-    expect(listShownNumbers()).toEqual(['INV-2']);
+    expect(listDisplayedNumbers()).toEqual(['INV-2']);
     expect(screen.getByText(/Only the numbers of invoices saved/)).toBeOnTheScreen();
   });
 });

@@ -229,7 +229,7 @@ test('a draft whose product left the catalog still opens, and the line can be re
 test.each([
   ['a confirmed order', async () => {}],
   ['an edited order', () => press('More Black tea')],
-])('discarding %s that the server has as approved says that it stands', async (_, editOrder) => {
+])('discarding %s that the server has as approved says that it cannot be withdrawn', async (_, editOrder) => {
   const server = createOrderServer();
   await launchAs(REP, server);
   await buildOrder(4);

@@ -128,7 +128,7 @@ test('editing a confirmed return keeps its limit after a refresh', async () => {
   expect(screen.getByText('Up to 10')).toBeOnTheScreen();
 });
 
-test('a return of everything whose answer was lost can be sent again after a refresh', async () => {
+test('a return of everything whose response was lost can be sent again after a refresh', async () => {
   const context = await openCard();
   const { fetch } = context.server;
   await buildReturn(10);

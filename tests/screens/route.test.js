@@ -227,7 +227,7 @@ test('offline, drafts are counted and cannot be sent', async () => {
   expect(screen.queryByRole('button', { name: 'Send all' })).toBeNull();
 });
 
-test("sending all drafts shows the server's answer to each", async () => {
+test("sending all drafts shows the server's response to each", async () => {
   const getStatus = ({ outletId }) =>
     outletId === '1' ? { status: 'adjusted' } : { status: 'rejected', outletName: 'Kiosk' };
   await launchWithTwoDrafts(createServer({}, getStatus));

@@ -78,7 +78,7 @@ test('a later launch opens offline with the last loaded data', async () => {
   expect(screen.getByText('₼200.50')).toBeOnTheScreen();
 });
 
-test('an ended token asks for sign-in again', async () => {
+test('a revoked token asks for sign-in again', async () => {
   const server = createOwnerServer();
   const device = await launchAs(OWNER, server);
   server.on('GET /auth/me', () => Promise.reject(new Problem(401, 'unauthenticated')));

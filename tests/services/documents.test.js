@@ -30,7 +30,7 @@ test('a document that was sending at a restart is a draft', async () => {
   expect(workspace.documents.store.getState()).toMatchObject({ drafts: { [id]: { id } }, sendingIds: [] });
 });
 
-test('a send that gets no answer in 15 s fails and keeps the draft', async () => {
+test('a send that gets no response in 15 s fails and keeps the draft', async () => {
   const { server, services, documents, id } = await startWithDraft();
   server.on(
     'POST /documents',
@@ -87,12 +87,12 @@ test('another user of the phone does not see a draft', async () => {
 test('a priced draft takes the price that a refresh brings', async () => {
   const { server, services, documents } = await startWithDraft();
   const [draft] = getDrafts(services.getWorkspace());
-  documents.price(draft);
+  documents.getPricedDraft(draft);
   server.syncData.catalog = [buildProduct({ price: 6 })];
 
   await services.getWorkspace().refresh();
 
-  expect(documents.price(draft).total).toBe(18);
+  expect(documents.getPricedDraft(draft).total).toBe(18);
 });
 
 test('an edit during an approval does not reopen the document', async () => {
@@ -161,7 +161,7 @@ test("a draft that is being sent is not the customer's draft", async () => {
 
 test('an edit keeps the adjusted lines first, where the editor showed them', async () => {
   const { server, documents, id } = await startWithDraft();
-  const [line] = documents.price(documents.store.getState().drafts[id]).lines;
+  const [line] = documents.getPricedDraft(documents.store.getState().drafts[id]).lines;
   const fields = { lines: [line, { ...line, productId: '2' }], adjustments: [{ productId: '2' }] };
   server.on('POST /documents', ({ body }) => buildDocument(body, { status: 'adjusted', ...fields }));
   await documents.send(id);

@@ -52,7 +52,7 @@ test('a changed condition queues a new check with its own copy of the photo', as
   expect(second.id).not.toBe(first.id);
 });
 
-test("yesterday's photo does not serve today's check", async () => {
+test("yesterday's photo is not reused for today's check", async () => {
   await takePhoto('ok');
   jest.setSystemTime(Date.now() + DAY_MS);
 

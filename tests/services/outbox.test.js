@@ -37,7 +37,7 @@ describe('order', () => {
     expect(app.getSentAmounts()).toEqual(amounts);
   });
 
-  test('the next item waits for the answer to the previous one', async () => {
+  test('the next item waits for the response to the previous one', async () => {
     const app = await sendPayments([10, 20], [FAULTS.slowResponse]);
 
     expect(app.getSentAmounts()).toEqual([10]);

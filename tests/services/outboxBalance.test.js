@@ -12,7 +12,7 @@ const recordPayment = async (...faults) => {
   return app;
 };
 
-const goToNextDay = () => jest.setSystemTime(Date.now() + DAY_MS);
+const advanceOneDay = () => jest.setSystemTime(Date.now() + DAY_MS);
 
 describe('a payment of 50.00 takes 200.00 to 150.00', () => {
   test.each([
@@ -71,7 +71,7 @@ describe('pruning', () => {
 
   test('an item synced yesterday is removed by a refresh', async () => {
     const app = await recordPayment();
-    goToNextDay();
+    advanceOneDay();
 
     await app.getWorkspace().refresh();
     await app.restart();
@@ -82,7 +82,7 @@ describe('pruning', () => {
 
   test('a failed refresh removes nothing', async () => {
     const app = await recordPayment();
-    goToNextDay();
+    advanceOneDay();
     app.server.on('GET /sync/manifest', () => Promise.reject(new Problem(500, 'internal_error')));
 
     await app.getWorkspace().refresh();
@@ -94,7 +94,7 @@ describe('pruning', () => {
     const app = await startFieldWork();
     app.server.on('GET /sync/manifest', async () => {
       await app.enqueuePayment(50);
-      goToNextDay();
+      advanceOneDay();
       return { parts: [] };
     });
 
@@ -105,7 +105,7 @@ describe('pruning', () => {
 
   test('a failed item is never removed', async () => {
     const app = await recordPayment(FAULTS.refusal);
-    goToNextDay();
+    advanceOneDay();
 
     await app.getWorkspace().refresh();
 

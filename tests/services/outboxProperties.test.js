@@ -36,7 +36,7 @@ const STEPS = {
   refresh: [fc.constant(null), 2, (phone) => void phone.getWorkspace()?.refresh()],
   forceSync: [fc.constant(null), 1, (phone) => void phone.getWorkspace()?.forceSync()],
   switchUser: [fc.constant(null), 1, (phone) => phone.switchUser()],
-  goToNextDay: [fc.constant(null), 1, () => jest.setSystemTime(Date.now() + DAY_MS)],
+  advanceOneDay: [fc.constant(null), 1, () => jest.setSystemTime(Date.now() + DAY_MS)],
 };
 
 const stepArbitrary = fc.oneof(

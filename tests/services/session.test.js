@@ -5,7 +5,7 @@ import { launchServices, signInTo } from '../support/services';
 
 jest.useFakeTimers();
 
-/** `finishPasswordChange` delivers the server's answer, which holds a token of REP. */
+/** `finishPasswordChange` delivers the server's response, which holds a token of REP. */
 const signOutDuringPasswordChange = async () => {
   const server = createFakeServer();
   const device = createFakeDevice(server);

@@ -42,14 +42,14 @@ describe('starting', () => {
   test.each([
     ['the permission is denied', (location) => location.requestPermission.mockResolvedValue(false)],
     ['the GPS fails', (location) => location.getPosition.mockRejectedValue(new Error('location is off'))],
-  ])('the visit starts flagged when %s', async (_, breakLocation) => {
+  ])('the visit starts flagged when %s', async (_, disableLocation) => {
     const app = await startFieldWork();
-    breakLocation(app.device.location);
+    disableLocation(app.device.location);
 
     expect(await startVisit(app)).toMatchObject({ startLat: null, startLng: null, flagged: true });
   });
 
-  test('the GPS gets 10 s', async () => {
+  test('the GPS times out after 10 s', async () => {
     const app = await startFieldWork();
     app.device.location.getPosition.mockReturnValue(new Promise(() => {}));
 

@@ -13,7 +13,7 @@ const SYNC_FIELDS_BY_PART = {
   activity: ['visits', 'payments', 'documents'],
 };
 
-/** Thrown by a handler to answer with a problem document. Any other error is a lost connection. */
+/** Thrown by a handler to respond with a problem document. Any other error is a lost connection. */
 export class Problem {
   constructor(status, code, extensions) {
     Object.assign(this, { status, code, ...extensions });

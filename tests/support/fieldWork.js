@@ -7,7 +7,7 @@ import { flushPromises, launchServices, signInTo } from './services';
 
 export const DAY_MS = 24 * 60 * 60 * 1000;
 
-export const getShownBalance = ({ snapshot, outbox }, outletId = '1') =>
+export const getDisplayedBalance = ({ snapshot, outbox }, outletId = '1') =>
   applyOutboxPayments(
     snapshot.store.getState().customersById.get(outletId),
     outbox.store.getState().items,
@@ -46,7 +46,7 @@ export const startFieldWork = async (syncData) => {
     enqueuePayment: (amount) => enqueue('payment', { amount, createdAt: new Date().toISOString() }),
     getSyncStates: () => getItems().map((item) => item.syncState),
     getSentAmounts: () => server.getRequests('POST /payments').map(({ body }) => body.amount),
-    getBalance: () => getShownBalance(getWorkspace()),
+    getBalance: () => getDisplayedBalance(getWorkspace()),
     signIn: (user = REP) => signInTo(services, user),
     signOut: () => services.session.signOut(),
     setOnline: async (isOnline) => {

@@ -4,7 +4,7 @@ import { createAppServices } from '../../src/services/appServices';
 import { RETRY_DELAYS_MS } from '../../src/services/outbox';
 import { createFakeDevice } from './fakeDevice';
 import { PASSWORD } from './fakeServer';
-import { getShownBalance } from './fieldWork';
+import { getDisplayedBalance } from './fieldWork';
 import { buildCustomer, OTHER_REP, REP } from './fixtures';
 import { createOutboxServer } from './outboxServer';
 import { flushPromises } from './services';
@@ -160,7 +160,7 @@ export const createOutboxSimulation = () => {
       expect(violations).toEqual([]);
       const { workspace, user } = app.services.session.store.getState();
       if (!workspace?.snapshot.store.getState().hasCustomers) return;
-      expect(getShownBalance(workspace, user.repId)).toBe(getExpectedBalance(user.repId));
+      expect(getDisplayedBalance(workspace, user.repId)).toBe(getExpectedBalance(user.repId));
       expect(workspace.outbox.store.getState().items.filter((item) => item.outletId !== user.repId)).toEqual(
         [],
       );

@@ -21,7 +21,7 @@ const DocumentLineRow = ({ line, adjustment, unitsPerCase = 1, maxQty = MAX_QTY,
   const { format } = useWorkspace();
   const name = line.name ? format.productName(line.name) : t('document.unknownProduct');
   const priceTerms = { price: format.amount(line.unitPrice), unit: format.unit(line.unit), qty: line.qty };
-  const earlierTotal = adjustment?.old.lineTotal ?? addAmounts(line.lineTotal, line.discount);
+  const previousTotal = adjustment?.old.lineTotal ?? addAmounts(line.lineTotal, line.discount);
 
   const handleChange = (qty) => onChangeQty(line.productId, qty);
 
@@ -45,9 +45,9 @@ const DocumentLineRow = ({ line, adjustment, unitsPerCase = 1, maxQty = MAX_QTY,
         <SplitLine
           isTopAligned
           end={
-            earlierTotal !== line.lineTotal && (
-              <Text variant="caption" color="secondary" style={styles.earlierTotal}>
-                {format.amount(earlierTotal)}
+            previousTotal !== line.lineTotal && (
+              <Text variant="caption" color="secondary" style={styles.previousTotal}>
+                {format.amount(previousTotal)}
               </Text>
             )
           }
@@ -103,7 +103,7 @@ const DocumentLineRow = ({ line, adjustment, unitsPerCase = 1, maxQty = MAX_QTY,
 
 const styles = StyleSheet.create({
   row: { gap: spacing.xs, paddingHorizontal: spacing.card, paddingVertical: spacing.gap },
-  earlierTotal: { textDecorationLine: 'line-through' },
+  previousTotal: { textDecorationLine: 'line-through' },
   controls: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
   notes: { maxWidth: '100%', alignItems: 'flex-start', gap: spacing.xs },
   quantity: { flexDirection: 'row', gap: spacing.sm, marginStart: 'auto' },

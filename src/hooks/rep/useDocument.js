@@ -13,6 +13,9 @@ export const useDocument = (id) => {
   const sentQuery = useDocumentQuery(id, { isEnabled: !draft });
 
   if (!draft) return sentQuery;
-  const data = catalogQuery.data && { ...documents.price(draft), status: isSending ? 'sending' : 'draft' };
+  const data = catalogQuery.data && {
+    ...documents.getPricedDraft(draft),
+    status: isSending ? 'sending' : 'draft',
+  };
   return { ...catalogQuery, data };
 };

@@ -7,7 +7,7 @@ import { useFocusedStore } from '../useFocusedStore';
 import { useStore } from '../useStore';
 import { useSnapshot } from './useSnapshot';
 
-/** Unpriced, since `documents.price` needs the catalog to be loaded. */
+/** Unpriced, since `documents.getPricedDraft` needs the catalog to be loaded. */
 const useDrafts = () => {
   const drafts = useFocusedStore(useWorkspace().documents.store, (state) => state.drafts);
   return useMemo(() => Object.values(drafts).filter(isPersistent), [drafts]);
@@ -27,7 +27,7 @@ export const useAllDocuments = () => {
   const drafts = useDrafts();
   const uneditedDocuments = useSentDocuments().filter(({ id }) => !drafts.some((draft) => draft.id === id));
   return sortBy(
-    [...(hasCatalog ? drafts.map(documents.price) : []), ...uneditedDocuments],
+    [...(hasCatalog ? drafts.map(documents.getPricedDraft) : []), ...uneditedDocuments],
     (document) => -Date.parse(document.sentAt ?? document.updatedAt),
   );
 };

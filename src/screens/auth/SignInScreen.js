@@ -44,8 +44,8 @@ const SignInScreen = () => {
     } catch (error) {
       if (error.code !== 'supplier_choice_required') throw error;
       const options = error.extensions.suppliers.map(({ id, name }) => ({ value: id, label: name }));
-      const chosenId = await dialog.choose({ title: t('signIn.chooseSupplier'), options });
-      if (chosenId) await signIn(chosenId);
+      const selectedId = await dialog.choose({ title: t('signIn.chooseSupplier'), options });
+      if (selectedId) await signIn(selectedId);
     }
   };
 

@@ -53,7 +53,7 @@ export const createDocuments = (dependencies) => {
   const reopenDocument = (document) => {
     const { id, type, outletId, outletName, visitId, updatedAt } = document;
     const draft = { id, type, outletId, outletName, visitId, updatedAt, wasSent: true };
-    // In the order on screen, so that the edited row does not move away under the finger.
+    // In the order on screen, so that the edited row keeps its index.
     const lines = copyLines({ lines: sortAdjustedLinesFirst(document) });
     return { ...draft, lines, heldUnits: getHeldUnits(document) };
   };
@@ -79,7 +79,7 @@ export const createDocuments = (dependencies) => {
     if (!connection.getState().isOnline) throw new AppError('network', 'request not sent: isOnline=false');
   };
 
-  const price = (draft) =>
+  const getPricedDraft = (draft) =>
     priceDraft(draft, {
       ...store.getState(),
       snapshot: snapshot.store.getState(),
@@ -89,13 +89,13 @@ export const createDocuments = (dependencies) => {
 
   const postDraft = async (draft) => {
     await saveDraft({ ...draft, wasSent: true });
-    const pricedDraft = price(draft);
-    // The server may hold these units even if its answer is lost.
+    const pricedDraft = getPricedDraft(draft);
+    // The server may hold these units even if its response is lost.
     recordHold(pricedDraft);
     return api.post('/documents', buildDocumentRequest(pricedDraft));
   };
 
-  /** An approval whose answer was lost has locked the document, so the units added since move to a new draft. */
+  /** An approval whose response was lost has locked the document, so the units added since move to a new draft. */
   const detachFromApproved = async (draft) => {
     const approvedDocument = await reloadDocument(draft.id);
     await saveDraft(createDraft(draft, subtractLines(draft.lines, approvedDocument.lines)));
@@ -152,7 +152,7 @@ export const createDocuments = (dependencies) => {
       // The draft's send never arrived.
       if (error.status === 404 && getDraft(id)) return;
       if (error.code !== 'document_locked') throw error;
-      // An approval whose answer was lost stands, so only the later edits can be discarded.
+      // An approval whose response was lost is still in effect, so only the later edits can be discarded.
       await reloadDocument(id);
       await removeDraft(id);
       throw new AppError('document_approved', `document id=${id} is approved`, { cause: error });
@@ -161,7 +161,7 @@ export const createDocuments = (dependencies) => {
 
   return {
     store,
-    price,
+    getPricedDraft,
     send,
     sendAll,
     removeSupersededSummaries,

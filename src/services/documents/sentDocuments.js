@@ -7,7 +7,7 @@ const MAX_LOCAL_SUMMARY_COUNT = 100;
 
 export const getDocumentQueryKey = (id) => ['document', id];
 
-/** Keeps the server's answers to this phone, which a refresh may not include yet, in the documents' `store`. */
+/** Keeps the server's responses to this phone, which a refresh may not include yet, in the documents' `store`. */
 export const createSentDocuments = ({ store, api, snapshot, queryCache, cacheStorage }) => {
   const getQuery = (id) => queryCache.getQuery(getDocumentQueryKey(id));
 
@@ -51,9 +51,9 @@ export const createSentDocuments = ({ store, api, snapshot, queryCache, cacheSto
     },
 
     /** Call after a refresh, with the summaries from before it. An unlisted one can no longer be approved. */
-    removeSupersededSummaries: (earlierSummaries) => {
+    removeSupersededSummaries: (previousSummaries) => {
       const syncedIds = new Set(snapshot.store.getState().documents.map(({ id }) => id));
-      const superseded = earlierSummaries.filter(
+      const superseded = previousSummaries.filter(
         (summary) => syncedIds.has(summary.id) || isAwaitingApproval(summary),
       );
       if (superseded.length === 0) return;

@@ -14,7 +14,7 @@ import {
 } from '../../domain/outboxItems';
 import { coalesceCalls } from '../../utils/async';
 import { AppError } from '../../utils/errors';
-import { createOutboxStore } from './itemStore';
+import { createItemStore } from './itemStore';
 import { postOutboxItem } from './requests';
 
 /** @typedef {import('../../domain/outboxItems').OutboxItem} OutboxItem */
@@ -25,16 +25,16 @@ export const RETRY_DELAYS_MS = [5_000, 20_000, 60_000];
 const PENDING_STATE = { syncState: 'pending', retryCount: 0, error: null };
 
 export const createOutbox = ({ api, company, connection, device, getToken, storage }) => {
-  const { store, getItems, load, add, update, remove } = createOutboxStore({ storage, device });
+  const { store, getItems, load, add, update, remove } = createItemStore({ storage, device });
   let isStopped = false;
-  let refusedToken = null;
+  let unauthorizedToken = null;
   let backoffTimer = null;
   let disconnectionCount = 0;
   let unsubscribe = () => {};
 
   const isOnline = () => connection.getState().isOnline;
   // After a 401 the queue is paused until there is another token.
-  const isPaused = () => isStopped || getToken() === refusedToken;
+  const isPaused = () => isStopped || getToken() === unauthorizedToken;
 
   const cancelBackoff = () => {
     clearTimeout(backoffTimer);
@@ -63,7 +63,7 @@ export const createOutbox = ({ api, company, connection, device, getToken, stora
     } catch (error) {
       const wasOffline = isConnectionError(error) && disconnectionCount !== initialDisconnectionCount;
       // A 401 stops the outbox before it is thrown, and must still be recorded.
-      if (error.status === 401) refusedToken = token;
+      if (error.status === 401) unauthorizedToken = token;
       else if (isStopped || wasOffline) return;
       await recordFailure(item, error);
       return;
@@ -84,9 +84,9 @@ export const createOutbox = ({ api, company, connection, device, getToken, stora
     for (let item = findNextItem(); item; item = findNextItem()) await sendItem(item);
   });
 
-  const retryMatching = async (isRetried) => {
+  const retryMatching = async (shouldRetry) => {
     const items = getItems().filter((item) => item.syncState === 'failed' && !isUnauthorized(item));
-    await Promise.all(items.filter(isRetried).map((item) => update(item, PENDING_STATE)));
+    await Promise.all(items.filter(shouldRetry).map((item) => update(item, PENDING_STATE)));
     await flushWithoutBackoff();
   };
 
@@ -114,7 +114,7 @@ export const createOutbox = ({ api, company, connection, device, getToken, stora
      * @param {Pick<OutboxItem, 'kind' | 'body' | 'outletId' | 'outletName' | 'photoName'>} record
      */
     enqueue: async ({ kind, body, outletId, outletName, photoName = null }) => {
-      // A dialog can outlast the session. Cash stored with no receipt shown would be entered a second time.
+      // A dialog can stay open after sign-out. Cash stored with no receipt shown would be entered a second time.
       if (isStopped)
         throw new AppError('unauthenticated', `cannot enqueue kind=${kind}: the outbox is stopped`);
       const queuedAt = new Date().toISOString();

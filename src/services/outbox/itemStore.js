@@ -2,7 +2,7 @@ import { sortBy } from '../../utils/collections';
 import { createStore } from '../../utils/store';
 
 /** The outbox's items in order. Each has its own storage key, so every change is one atomic write. */
-export const createOutboxStore = ({ storage, device }) => {
+export const createItemStore = ({ storage, device }) => {
   const store = createStore({ items: [] });
   let lastSequence = 0;
 
@@ -37,7 +37,7 @@ export const createOutboxStore = ({ storage, device }) => {
       const ids = new Set(items.map((item) => item.id));
       await storage.removeMatching((id) => ids.has(id));
       store.setState({ items: getItems().filter((item) => !ids.has(item.id)) });
-      // Last, so that no item outlives its photo. A failed deletion costs only disk space.
+      // Last, so that no stored item refers to a deleted file. A failed deletion costs only disk space.
       const photoNames = items.map((item) => item.photoName).filter(Boolean);
       await Promise.allSettled(photoNames.map((photoName) => device.camera.deletePhoto(photoName)));
     },

@@ -23,7 +23,7 @@ const InvoicesScreen = ({ navigation }) => {
   const [filters, setFilters] = useState(DEFAULT_FILTERS);
   const [searchText, setSearchText] = useState('');
   const query = useInvoiceList(filters, searchText);
-  const isNarrowed =
+  const isFiltered =
     searchText.trim() !== '' || filters.outletId !== null || filters.period.preset !== ALL_DATES.preset;
 
   const handleClear = () => {
@@ -32,7 +32,7 @@ const InvoicesScreen = ({ navigation }) => {
   };
 
   const renderEmptyState = () => {
-    if (isNarrowed) return <NoResults onClear={handleClear} />;
+    if (isFiltered) return <NoResults onClear={handleClear} />;
     return isCreditNote(filters) ? (
       <EmptyState
         icon="arrow-undo-outline"

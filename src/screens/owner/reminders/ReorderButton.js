@@ -26,8 +26,8 @@ const ReorderButton = ({ dueReminders }) => {
       ),
       icon: 'person-outline',
     }));
-    const chosenId = await dialog.choose({ title: t('representative.choose'), options });
-    return representatives.find(({ id }) => id === chosenId);
+    const selectedId = await dialog.choose({ title: t('representative.choose'), options });
+    return representatives.find(({ id }) => id === selectedId);
   };
 
   const handlePress = async () => {

@@ -5,7 +5,7 @@ import NoResults from '../../../components/NoResults';
 import { useWorkspace } from '../../../context/WorkspaceContext';
 import { useColumnCount } from '../../../hooks/useColumnCount';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
-import { getPositionKey, useStagedItems } from '../../../hooks/useStagedItems';
+import { getIndexKey, useStagedItems } from '../../../hooks/useStagedItems';
 import { spacing } from '../../../styles/theme';
 
 const MIN_TILE_WIDTH = 152;
@@ -35,7 +35,7 @@ const CellList = memo(function CellList({ entries, empty }) {
       key={columnCount}
       numColumns={columnCount}
       data={useStagedItems(entries, FIRST_SCREEN_ROW_COUNT * columnCount)}
-      keyExtractor={getPositionKey}
+      keyExtractor={getIndexKey}
       renderItem={({ item: entry }) => <Cell product={entry.item} columnCount={columnCount} />}
       ListEmptyComponent={empty}
       refreshControl={useRefreshControl(refresh)}

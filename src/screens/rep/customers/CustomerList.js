@@ -9,7 +9,7 @@ import SearchField from '../../../components/SearchField';
 import { buildSearchIndex, filterByQuery } from '../../../domain/search';
 import { useCustomers } from '../../../hooks/rep/useCustomers';
 import { useSnapshotQuery } from '../../../hooks/rep/useSnapshot';
-import { getPositionKey, useStagedItems } from '../../../hooks/useStagedItems';
+import { getIndexKey, useStagedItems } from '../../../hooks/useStagedItems';
 import CustomerRow from './CustomerRow';
 
 const FIRST_SCREEN_ROW_COUNT = 10;
@@ -36,7 +36,7 @@ const CustomerList = ({ onSelect, ...screenProps }) => {
         {() => (
           <CardList
             sections={[{ key: 'customers', items }]}
-            getKey={getPositionKey}
+            getKey={getIndexKey}
             renderItem={({ item }) => <CustomerRow customer={item} onSelect={onSelect} />}
             hasColumns
             onRefresh={snapshotQuery.reload}

@@ -31,7 +31,7 @@ const UsualOrderCard = ({ customer }) => {
   const describeLines = () =>
     format.join(
       t('common.productCount', { count: lines.length }),
-      format.amount(documents.price({ type: 'order', outletId: customer.id, lines }).total),
+      format.amount(documents.getPricedDraft({ type: 'order', outletId: customer.id, lines }).total),
     );
 
   return (

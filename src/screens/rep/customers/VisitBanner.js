@@ -8,12 +8,12 @@ import { describeVisit } from '../route/describeVisit';
 const VisitBanner = ({ outletId }) => {
   const { t } = useTranslation();
   const { format } = useWorkspace();
-  const isHere = (record) => record?.outletId === outletId;
+  const isAtOutlet = (record) => record?.outletId === outletId;
   const openVisit = useOpenVisit();
-  const lastVisit = useTodayVisits().filter(isHere).at(-1);
-  const stop = useTodayStops().find(isHere);
+  const lastVisit = useTodayVisits().filter(isAtOutlet).at(-1);
+  const stop = useTodayStops().find(isAtOutlet);
 
-  if (isHere(openVisit)) {
+  if (isAtOutlet(openVisit)) {
     return (
       openVisit.startLat === null && (
         <Banner

@@ -22,13 +22,13 @@ const DocumentsScreen = ({ navigation, route }) => {
   const { format } = useWorkspace();
   const catalogQuery = useSnapshotQuery('hasCatalog');
   const allDocuments = useAllDocuments();
-  const chosenGroup = route.params?.group;
+  const selectedGroup = route.params?.group;
 
-  const setChosenGroup = (group) => navigation.setParams({ group });
+  const setSelectedGroup = (group) => navigation.setParams({ group });
   const handleNewOrder = () => navigation.navigate('CustomerPicker');
 
   const renderList = () => {
-    const sections = (chosenGroup ? [chosenGroup] : GROUPS).map((group) => {
+    const sections = (selectedGroup ? [selectedGroup] : GROUPS).map((group) => {
       const items = allDocuments.filter((document) => getGroup(document) === group);
       return { key: group, title: t(`documents.group.${group}`), detail: format.number(items.length), items };
     });
@@ -46,7 +46,7 @@ const DocumentsScreen = ({ navigation, route }) => {
         onRefresh={catalogQuery.reload}
         empty={
           allDocuments.length > 0 ? (
-            <NoResults message={t('documents.emptyHint')} onClear={() => setChosenGroup(null)} />
+            <NoResults message={t('documents.emptyHint')} onClear={() => setSelectedGroup(null)} />
           ) : (
             <EmptyState
               icon="document-text-outline"
@@ -77,13 +77,13 @@ const DocumentsScreen = ({ navigation, route }) => {
       }
       toolbar={
         <ChipRow>
-          <Chip label={t('common.all')} isSelected={!chosenGroup} onPress={() => setChosenGroup(null)} />
+          <Chip label={t('common.all')} isSelected={!selectedGroup} onPress={() => setSelectedGroup(null)} />
           {GROUPS.map((group) => (
             <Chip
               key={group}
               label={t(`documents.group.${group}`)}
-              isSelected={group === chosenGroup}
-              onPress={() => setChosenGroup(group)}
+              isSelected={group === selectedGroup}
+              onPress={() => setSelectedGroup(group)}
             />
           ))}
         </ChipRow>

@@ -24,10 +24,10 @@ const EquipmentCard = ({ entry, onTakePhoto, onChooseCondition, onOpenOutbox }) 
   const savingConditionRef = useRef(null);
 
   // A double tap queues one check, while a quick correction to another condition still counts.
-  const handleConditionChange = async (chosenCondition) => {
-    if (savingConditionRef.current === chosenCondition) return;
-    savingConditionRef.current = chosenCondition;
-    await onChooseCondition(chosenCondition);
+  const handleConditionChange = async (newCondition) => {
+    if (savingConditionRef.current === newCondition) return;
+    savingConditionRef.current = newCondition;
+    await onChooseCondition(newCondition);
     savingConditionRef.current = null;
   };
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useDialog } from '../../../context/DialogContext';
 import { useWorkspace } from '../../../context/WorkspaceContext';
 
-/** Returns the representative to the equipment check if Android killed the app behind the camera. */
+/** Returns the representative to the equipment check if Android killed the app while the camera was open. */
 export const usePhotoRecovery = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -25,7 +25,7 @@ const SalesHistory = () => {
   const [listName, setListName] = useState('invoices');
   const { path, parameters } = LISTS[listName];
   const query = usePagedQuery(['salesHistory', listName], path, parameters);
-  const showsDocuments = listName === 'documents';
+  const isDocumentList = listName === 'documents';
 
   const renderDocument = (document) => (
     <DocumentRow
@@ -57,15 +57,15 @@ const SalesHistory = () => {
           <CardList
             key={listName}
             hasColumns
-            isSeparated={!showsDocuments}
+            isSeparated={!isDocumentList}
             header={<StatementLink />}
             sections={[{ key: listName, items }]}
-            renderItem={showsDocuments ? renderDocument : renderInvoice}
+            renderItem={isDocumentList ? renderDocument : renderInvoice}
             paging={query}
             onRefresh={query.reload}
             empty={
               <EmptyState
-                icon={showsDocuments ? 'document-text-outline' : 'receipt-outline'}
+                icon={isDocumentList ? 'document-text-outline' : 'receipt-outline'}
                 title={t(`reports.empty.${listName}`)}
                 message={t(`reports.emptyHint.${listName}`)}
               />

@@ -1,7 +1,7 @@
 /** The content for usePdfSharing. `summary` comes from summarizeDay. */
 export const buildTodayPdf = ({ summary, user, format, t }) => {
   const { date, visitCount, orders, returns, cash, payments } = summary;
-  const countLabel = (label, { count }) => format.join(label, format.number(count));
+  const formatLabelWithCount = (label, { count }) => format.join(label, format.number(count));
   const columns = [
     { label: t('reports.pdf.time'), isCompact: true },
     { label: t('reports.pdf.receipt'), isCompact: true },
@@ -28,8 +28,8 @@ export const buildTodayPdf = ({ summary, user, format, t }) => {
     table: rows.length > 0 ? { columns, rows } : undefined,
     totals: [
       { label: t('reports.closedVisits'), value: format.number(visitCount) },
-      { label: countLabel(t('reports.orders'), orders), value: format.amount(orders.total) },
-      { label: countLabel(t('reports.returns'), returns), value: format.amount(returns.total) },
+      { label: formatLabelWithCount(t('reports.orders'), orders), value: format.amount(orders.total) },
+      { label: formatLabelWithCount(t('reports.returns'), returns), value: format.amount(returns.total) },
       { label: t('reports.cashToHandIn'), value: format.amount(cash.total), isMain: true },
     ],
   };

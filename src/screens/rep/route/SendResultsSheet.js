@@ -10,7 +10,7 @@ import { isAwaitingApproval } from '../../../domain/documents';
 import { describeError } from '../../../i18n/describeError';
 import { spacing } from '../../../styles/theme';
 
-/** What became of each draft. `results` come from `documents.sendAll`. */
+/** The result of sending each draft. `results` come from `documents.sendAll`. */
 const SendResultsSheet = ({ title, results, onShowAwaiting, onClose }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();

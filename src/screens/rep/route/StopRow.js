@@ -48,12 +48,12 @@ const StopRow = ({ stop, onOpen }) => {
   const duration = useVisitDuration(isInVisit ? stop.visit : null);
   const name = customer?.name ?? (stop.visit?.outletName || t('route.formerCustomer'));
   const overdueAmount = customer ? sumOverdueAmounts(customer.dueItems, today) : 0;
-  const showsOverdue = overdueAmount > 0 && (isPlanned || isInVisit);
+  const isOverdueVisible = overdueAmount > 0 && (isPlanned || isInVisit);
   const statusLabel = format.join(t(`route.status.${stop.status}`), duration);
 
   const describeStop = () => {
     if (stop.status === 'skipped') return stop.skipReason;
-    if (showsOverdue) return t('common.amountOverdue', { amount: format.amount(overdueAmount) });
+    if (isOverdueVisible) return t('common.amountOverdue', { amount: format.amount(overdueAmount) });
     return stop.visit ? describeVisit(stop.visit, { t, format }) : customer?.address;
   };
 
@@ -68,7 +68,7 @@ const StopRow = ({ stop, onOpen }) => {
             isInVisit && !stop.number && t('route.unplanned'),
             describeStop(),
           )}
-          subtitleColor={showsOverdue ? 'danger' : 'secondary'}
+          subtitleColor={isOverdueVisible ? 'danger' : 'secondary'}
           trailing={hasBadge && <Badge tone={STATUS_TONES[stop.status]} label={statusLabel} />}
           onPress={() => onOpen(stop)}
         />

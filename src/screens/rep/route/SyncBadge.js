@@ -34,7 +34,7 @@ const SyncBadge = () => {
   const label = count > 0 ? format.join(time, countLabel) : timeLabel;
   const maxWidth = width * MAX_WIDTH_FRACTION;
   const labelWidth = estimateTextWidth(label, textVariants.captionStrong.fontSize * fontScale);
-  // Where the words do not fit on one line, the icon stands for them.
+  // Where the words do not fit on one line, only the icon and the numbers are shown.
   const shortLabel = time ? format.join(time, count > 0 && format.number(count)) : t('syncState.pending');
 
   return (
