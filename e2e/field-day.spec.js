@@ -1,22 +1,13 @@
 const fs = require('node:fs/promises');
 const path = require('node:path');
 
-const { ACCOUNTS, expect, setOffline, signIn, test } = require('./support');
+const { ACCOUNTS, createApiCaller, expect, getButton, setOffline, signIn, test } = require('./support');
 
 const { companyId, rep } = ACCOUNTS.AZ;
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
 /** Presses each button in turn. Of several with the same name, it takes the first. */
 const pressButtons = async (page, ...names) => {
   for (const name of names) await getButton(page, name).first().click();
-};
-
-/** Returns `read(path)`, which calls the API as the representative. */
-const createApiReader = async (request, apiUrl) => {
-  const { token } = await (await request.post(`${apiUrl}/auth/login`, { data: rep })).json();
-  const headers = { Authorization: `Bearer ${token}` };
-  return async (apiPath) => (await request.get(apiUrl + apiPath, { headers })).json();
 };
 
 /** Exports the company's first batch. Returns `readRows(fileName)`, the CSV lines after the header. */
@@ -57,8 +48,8 @@ const closeVisit = async (page) => {
 };
 
 test('a whole day offline reaches the server exactly once', async ({ page, request, stack }, testInfo) => {
-  const readApi = await createApiReader(request, stack.apiUrl);
-  const { route, customers, documents: earlierDocuments } = await readApi('/sync');
+  const callApi = await createApiCaller(request, stack.apiUrl, rep);
+  const { route, customers, documents: earlierDocuments } = await callApi('/sync');
   const getCustomer = (stop) => customers.find((customer) => customer.id === stop.outletId);
   const firstCustomer = getCustomer(route[0]);
 
@@ -88,7 +79,7 @@ test('a whole day offline reaches the server exactly once', async ({ page, reque
     await pressButtons(page, 'Return', /^Add (?!a case)/, 'Review return', 'Save Draft');
     await closeVisit(page);
     await expect(page.getByText('2 drafts not sent')).toBeVisible();
-    expect((await readApi('/sync')).visits).toEqual([]);
+    expect((await callApi('/sync')).visits).toEqual([]);
   });
 
   await test.step('after reconnecting, the outbox empties and the drafts are approved', async () => {
@@ -111,7 +102,7 @@ test('a whole day offline reaches the server exactly once', async ({ page, reque
   expect(await readRows('payments.csv')).toEqual([expect.stringContaining(',50.00,')]);
   expect(await readRows('equipment_checks.csv')).toEqual([expect.stringMatching(/,damaged,.*\.jpg$/)]);
 
-  const syncData = await readApi('/sync');
+  const syncData = await callApi('/sync');
   const getVisitId = (stop) => syncData.visits.find((visit) => visit.stopId === stop.id).id;
   const earlierIds = new Set(earlierDocuments.map(({ id }) => id));
   const newDocuments = syncData.documents.filter(({ id }) => !earlierIds.has(id));

@@ -1,6 +1,4 @@
-const { ACCOUNTS, expect, setOffline, signIn, test } = require('./support');
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
+const { ACCOUNTS, expect, getButton, setOffline, signIn, test } = require('./support');
 
 test('an order built offline is sent and approved after reconnecting', async ({ page }) => {
   await signIn(page, ACCOUNTS.TR.rep);

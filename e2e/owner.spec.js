@@ -1,11 +1,9 @@
 const { randomUUID } = require('node:crypto');
 const fs = require('node:fs/promises');
 
-const { ACCOUNTS, expect, setOffline, signIn, test } = require('./support');
+const { ACCOUNTS, createApiCaller, expect, getButton, setOffline, signIn, test } = require('./support');
 
 const { companyId, owner, rep } = ACCOUNTS.GE;
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
 const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
@@ -29,20 +27,6 @@ const waitForStoredQueries = (page, queryNames) =>
   expect
     .poll(() => listStoredKeys(page))
     .toEqual(expect.arrayContaining(queryNames.map((name) => expect.stringContaining(`["${name}"`))));
-
-/** Signs in to the API, and returns `callApi(path, body?)`, which posts when it has a body. */
-const createApiCaller = async (request, apiUrl, account) => {
-  const { token } = await (await request.post(`${apiUrl}/auth/login`, { data: account })).json();
-  return async (path, body) => {
-    const response = await request.fetch(apiUrl + path, {
-      method: body ? 'POST' : 'GET',
-      headers: { Authorization: `Bearer ${token}` },
-      data: body,
-      failOnStatusCode: true,
-    });
-    return response.json();
-  };
-};
 
 let callApiAsOwner;
 let outlet;

@@ -3,13 +3,15 @@ const SIGN_IN_LABELS = {
   rep: { role: 'Representative', login: 'Login' },
 };
 
+const getButton = (page, name) => page.getByRole('button', { name, exact: true });
+
 /** Fills in and submits the sign-in screen, which must be in English. It does not wait for the result. */
 const signIn = async (page, { role, login, password }) => {
   const labels = SIGN_IN_LABELS[role];
   await page.getByRole('radio', { name: labels.role }).click();
   await page.getByLabel(labels.login, { exact: true }).fill(login);
   await page.getByLabel('Password', { exact: true }).fill(password);
-  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+  await getButton(page, 'Sign in').click();
 };
 
 /** Disconnects or reconnects the page. Its own files stay available, as an installed app's do. */
@@ -22,4 +24,4 @@ const setOffline = async (page, isOffline) => {
   if (!isOffline) await page.unroute(previewFilePattern);
 };
 
-module.exports = { setOffline, signIn };
+module.exports = { getButton, setOffline, signIn };

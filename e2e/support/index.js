@@ -2,7 +2,8 @@
 const { test: baseTest, expect } = require('@playwright/test');
 
 const ACCOUNTS = require('../../dev/logins.json');
-const { setOffline, signIn } = require('./actions');
+const { getButton, setOffline, signIn } = require('./actions');
+const { createApiCaller } = require('./api');
 const { createKarvanRunner } = require('./programs');
 
 const test = baseTest.extend({
@@ -18,4 +19,4 @@ const test = baseTest.extend({
   },
 });
 
-module.exports = { ACCOUNTS, expect, setOffline, signIn, test };
+module.exports = { ACCOUNTS, createApiCaller, expect, getButton, setOffline, signIn, test };

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { launchAs, press, pressTab, restartApp, setOnline } from '../support/app';
+import { getButton, launchAs, press, pressTab, restartApp, setOnline } from '../support/app';
 import { Problem } from '../support/fakeServer';
 import { buildDueItem, buildOutlet, buildPage, getDate, OWNER } from '../support/fixtures';
 import {
@@ -41,13 +41,13 @@ test("an outlet's credit lowers the total but not the overdue amount", async () 
 test('an outlet shows its overdue amount', async () => {
   await launchAs(OWNER, createDebtServer());
 
-  expect(screen.getByRole('button', { name: /Corner shop/ })).toHaveTextContent(/₼40.00 overdue/);
+  expect(getButton(/Corner shop/)).toHaveTextContent(/₼40.00 overdue/);
 });
 
 test('an outlet with nothing overdue shows its next due date', async () => {
   await launchAs(OWNER, createDebtServer({ dueItems: [buildDueItem({ dueDate: '2027-03-14' })] }));
 
-  expect(screen.getByRole('button', { name: /Corner shop/ })).toHaveTextContent(/due 14 Mar/);
+  expect(getButton(/Corner shop/)).toHaveTextContent(/due 14 Mar/);
 });
 
 test('the last payment is the latest of all outlets', async () => {
@@ -58,9 +58,7 @@ test('the last payment is the latest of all outlets', async () => {
 
   await launchAs(OWNER, createAccountServer({ outlets }));
 
-  expect(screen.getByRole('button', { name: /Last payment/ })).toHaveTextContent(
-    /8 Mar · Corner shop₼500.00/,
-  );
+  expect(getButton(/Last payment/)).toHaveTextContent(/8 Mar · Corner shop₼500.00/);
 });
 
 test('the last payment opens the payments of all outlets', async () => {
@@ -139,7 +137,7 @@ describe('a failed read', () => {
 
     await pressTab(tabName);
 
-    expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+    expect(getButton('Try again')).toBeOnTheScreen();
   });
 });
 

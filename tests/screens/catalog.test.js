@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { launchAs, openCustomer, press, pressTab, typeText } from '../support/app';
+import { getButton, launchAs, press, pressTab, typeText } from '../support/app';
 import { createFakeServer, Problem } from '../support/fakeServer';
-import { buildCustomer, buildProduct, buildPromotion, getDate, REP } from '../support/fixtures';
+import { buildProduct, buildPromotion, getDate, REP } from '../support/fixtures';
 
 jest.useFakeTimers();
 
@@ -56,27 +56,5 @@ test('a failed first sync is an error with a retry, not an empty catalog', async
   await launchAs(REP, server);
   await pressTab('Catalog');
 
-  expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
-});
-
-test('customers can be found by tax ID', async () => {
-  const customers = [buildCustomer(), buildCustomer({ id: '2', name: 'Kiosk', ownerTaxId: '0200000002' })];
-  await launchAs(REP, createFakeServer({ customers }));
-  await pressTab('Customers');
-
-  await typeText('Name, address or tax ID', '0200000002');
-
-  expect(screen.getByText('Kiosk')).toBeOnTheScreen();
-  expect(screen.queryByText('Corner shop')).toBeNull();
-});
-
-test('a hidden screen shows the edits to a draft once it is shown again', async () => {
-  await launchAs(REP, createFakeServer());
-  await openCustomer();
-  await press('Order');
-  await press('Add Black tea');
-
-  await press('Back');
-
-  expect(screen.getByRole('button', { name: '1 product' })).toBeOnTheScreen();
+  expect(getButton('Try again')).toBeOnTheScreen();
 });

@@ -1,7 +1,16 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { buildMapUrl } from '../../src/domain/links';
-import { advanceTime, launchAs, openCustomer, press, restartApp, setOnline, typeText } from '../support/app';
+import {
+  advanceTime,
+  getButton,
+  launchAs,
+  openCustomer,
+  press,
+  restartApp,
+  setOnline,
+  typeText,
+} from '../support/app';
 import { buildCustomer, buildDueItem, buildProduct, getDate, REP } from '../support/fixtures';
 import { createRouteServer } from '../support/routeFixtures';
 
@@ -16,8 +25,6 @@ const openCard = async (customerFields, syncData) => {
   await openCustomer();
   return { server, device };
 };
-
-const getButton = (name) => screen.getByRole('button', { name });
 
 const getVisitBodies = (server) => server.getRequests('POST /visits').map((request) => request.body);
 

@@ -1,5 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { advanceTime, launchAs, openCustomer, press, restartApp, setOnline } from '../support/app';
+import { advanceTime, getButton, launchAs, openCustomer, press, restartApp, setOnline } from '../support/app';
 import { COOLER, createEquipmentServer, getUploadedChecks } from '../support/equipment';
 import { Problem } from '../support/fakeServer';
 import { buildProduct, REP } from '../support/fixtures';
@@ -186,8 +186,8 @@ test('an open visit and a 12-line draft survive the app being killed while the c
   await chooseCondition('OK');
   await press('Back');
 
-  expect(screen.getByRole('button', { name: /Close visit/ })).toBeOnTheScreen();
+  expect(getButton(/Close visit/)).toBeOnTheScreen();
   await press('Order');
   expect(screen.getByText('12 products')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: /Review order/ })).toBeOnTheScreen();
+  expect(getButton(/Review order/)).toBeOnTheScreen();
 });

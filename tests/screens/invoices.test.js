@@ -1,6 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { sleep } from '../../src/utils/async';
-import { advanceTime, launchAs, press, pressTab, restartApp, setOnline, typeText } from '../support/app';
+import {
+  advanceTime,
+  getButton,
+  launchAs,
+  press,
+  pressTab,
+  restartApp,
+  setOnline,
+  typeText,
+} from '../support/app';
 import { Problem } from '../support/fakeServer';
 import { buildOutlet, getDate, OWNER } from '../support/fixtures';
 import { pickDate, scrollToEnd } from '../support/ledgerActions';
@@ -64,7 +73,7 @@ describe('the list', () => {
     await launchAs(OWNER, server);
     await pressTab('Invoices');
 
-    expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+    expect(getButton('Try again')).toBeOnTheScreen();
     expect(screen.queryByText('No invoices yet')).toBeNull();
   });
 

@@ -2,31 +2,22 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { sleep } from '../../src/utils/async';
 import {
   advanceTime,
+  getButton,
   launchAs,
   openCustomer,
   press,
+  pressInDialog,
   pressTab,
   restartApp,
   setOnline,
   typeText,
 } from '../support/app';
-import { createFakeServer, Problem } from '../support/fakeServer';
+import { Problem } from '../support/fakeServer';
+import { fillDisk } from '../support/fieldWork';
 import { buildCustomer, buildDocument, buildProduct, buildPromotion, REP } from '../support/fixtures';
+import { createRouteServer } from '../support/routeFixtures';
 
 jest.useFakeTimers();
-
-const createOrderServer = (syncData, getDocumentFields = () => ({})) => {
-  const server = createFakeServer(syncData);
-  let document = null;
-  server.on('POST /documents', ({ body }) => (document = buildDocument(body, getDocumentFields(body))));
-  server.on('POST /documents/:id/approve', () => (document = { ...document, status: 'approved' }));
-  server.on(
-    'DELETE /documents/:id',
-    () => (document = { ...document, status: 'rejected', rejectionReason: 'withdrawn' }),
-  );
-  server.on('GET /documents/:id', () => document);
-  return server;
-};
 
 const buildOrder = async (qty) => {
   await openCustomer();
@@ -44,7 +35,7 @@ const reduceToTwoUnits = ({ lines: [line] }) => {
 };
 
 test('acceptance check 4: offline, the catalog loads and the draft saves', async () => {
-  const device = await launchAs(REP, createOrderServer());
+  const device = await launchAs(REP, createRouteServer());
   await setOnline(device, false);
   await restartApp(device);
 
@@ -53,11 +44,11 @@ test('acceptance check 4: offline, the catalog loads and the draft saves', async
   await restartApp(device);
   await pressTab('Documents');
 
-  expect(screen.getByRole('button', { name: 'Corner shop' })).toHaveTextContent(/₼20.00Order.*Draft/);
+  expect(getButton('Corner shop')).toHaveTextContent(/₼20.00Order.*Draft/);
 });
 
 test('acceptance check 5: offline, Send is blocked and the status stays draft', async () => {
-  const device = await launchAs(REP, createOrderServer());
+  const device = await launchAs(REP, createRouteServer());
   await setOnline(device, false);
   await buildOrder(4);
 
@@ -68,7 +59,7 @@ test('acceptance check 5: offline, Send is blocked and the status stays draft', 
 });
 
 test('acceptance check 6: 10% off 4 units at 5.00 is a discount of 2.00 and a total of 18.00', async () => {
-  await launchAs(REP, createOrderServer({ promotions: [buildPromotion({ value: 10 })] }));
+  await launchAs(REP, createRouteServer({ promotions: [buildPromotion({ value: 10 })] }));
 
   await buildOrder(4);
 
@@ -79,7 +70,7 @@ test('acceptance check 6: 10% off 4 units at 5.00 is a discount of 2.00 and a to
 test('acceptance check 7: buy 5 get 1 prices 2 of 11 units at zero', async () => {
   await launchAs(
     REP,
-    createOrderServer({ promotions: [buildPromotion({ type: 'buyXgetY', buyQty: 5, freeQty: 1 })] }),
+    createRouteServer({ promotions: [buildPromotion({ type: 'buyXgetY', buyQty: 5, freeQty: 1 })] }),
   );
 
   await buildOrder(11);
@@ -89,20 +80,20 @@ test('acceptance check 7: buy 5 get 1 prices 2 of 11 units at zero', async () =>
 });
 
 test('acceptance check 8: a reduced line makes the order adjusted, with a note and Approve enabled', async () => {
-  await launchAs(REP, createOrderServer({}, reduceToTwoUnits));
+  await launchAs(REP, createRouteServer({}, reduceToTwoUnits));
   await buildOrder(4);
 
   await press('Send');
 
   expect(screen.getByText('Adjusted')).toBeOnTheScreen();
   expect(screen.getByText('4 → 2: no more in stock')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Approve' })).toBeEnabled();
+  expect(getButton('Approve')).toBeEnabled();
 });
 
 test('a line says how many more units earn the next free one', async () => {
   await launchAs(
     REP,
-    createOrderServer({ promotions: [buildPromotion({ type: 'buyXgetY', buyQty: 5, freeQty: 1 })] }),
+    createRouteServer({ promotions: [buildPromotion({ type: 'buyXgetY', buyQty: 5, freeQty: 1 })] }),
   );
 
   await buildOrder(11);
@@ -111,7 +102,7 @@ test('a line says how many more units earn the next free one', async () => {
 });
 
 test('adding a case twice gives one line of both cases', async () => {
-  await launchAs(REP, createOrderServer({ catalog: [buildProduct({ unitsPerCase: 3 })] }));
+  await launchAs(REP, createRouteServer({ catalog: [buildProduct({ unitsPerCase: 3 })] }));
   await openCustomer();
   await press('Order');
 
@@ -125,7 +116,7 @@ test("the customer's price list replaces the product's price", async () => {
   const priceLists = [{ name: 'key accounts', prices: { 1: 4.5 } }];
   await launchAs(
     REP,
-    createOrderServer({ priceLists, customers: [buildCustomer({ priceList: 'key accounts' })] }),
+    createRouteServer({ priceLists, customers: [buildCustomer({ priceList: 'key accounts' })] }),
   );
 
   await buildOrder(2);
@@ -134,16 +125,16 @@ test("the customer's price list replaces the product's price", async () => {
 });
 
 test('an order above the available credit warns and can still be sent', async () => {
-  await launchAs(REP, createOrderServer({ customers: [buildCustomer({ creditLimit: 100, balance: 90 })] }));
+  await launchAs(REP, createRouteServer({ customers: [buildCustomer({ creditLimit: 100, balance: 90 })] }));
 
   await buildOrder(4);
 
   expect(screen.getByText(/₼10.00 over the available credit/)).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Send' })).toBeEnabled();
+  expect(getButton('Send')).toBeEnabled();
 });
 
 test('Approve locks the document', async () => {
-  await launchAs(REP, createOrderServer());
+  await launchAs(REP, createRouteServer());
   await buildOrder(4);
   await press('Send');
 
@@ -154,11 +145,11 @@ test('Approve locks the document', async () => {
 });
 
 test('a double tap on Send does not approve', async () => {
-  const server = createOrderServer();
+  const server = createRouteServer();
   await launchAs(REP, server);
   await buildOrder(4);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Send' }));
+  fireEvent.press(getButton('Send'));
   await advanceTime(200);
   await press('Approve');
 
@@ -166,7 +157,7 @@ test('a double tap on Send does not approve', async () => {
 });
 
 test('editing a confirmed order makes it a draft again', async () => {
-  await launchAs(REP, createOrderServer());
+  await launchAs(REP, createRouteServer());
   await buildOrder(4);
   await press('Send');
 
@@ -176,7 +167,7 @@ test('editing a confirmed order makes it a draft again', async () => {
 });
 
 test('an approved order can be copied to a new draft', async () => {
-  const server = createOrderServer();
+  const server = createRouteServer();
   await launchAs(REP, server);
   await buildOrder(4);
   await press('Send');
@@ -191,21 +182,20 @@ test('an approved order can be copied to a new draft', async () => {
 });
 
 test('discarding a confirmed order withdraws it from the server', async () => {
-  const server = createOrderServer();
+  const server = createRouteServer();
   await launchAs(REP, server);
   await buildOrder(4);
   await press('Send');
 
   await press('Discard');
-  fireEvent.press(screen.getAllByRole('button', { name: 'Discard' }).at(-1));
-  await advanceTime();
+  await pressInDialog('Discard');
 
   expect(server.getRequests('DELETE /documents/:id')).toHaveLength(1);
 });
 
 test('a draft that the phone could not store says so', async () => {
-  const device = await launchAs(REP, createOrderServer());
-  device.storage.setItem = () => Promise.reject(new Error('disk full'));
+  const device = await launchAs(REP, createRouteServer());
+  fillDisk(device);
 
   await buildOrder(4);
 
@@ -213,7 +203,7 @@ test('a draft that the phone could not store says so', async () => {
 });
 
 test('a draft whose product left the catalog still opens, and the line can be removed', async () => {
-  const server = createOrderServer();
+  const server = createRouteServer();
   const device = await launchAs(REP, server);
   await buildOrder(1);
   server.syncData.catalog = [];
@@ -230,7 +220,7 @@ test.each([
   ['a confirmed order', async () => {}],
   ['an edited order', () => press('More Black tea')],
 ])('discarding %s that the server has as approved says that it cannot be withdrawn', async (_, editOrder) => {
-  const server = createOrderServer();
+  const server = createRouteServer();
   await launchAs(REP, server);
   await buildOrder(4);
   await press('Send');
@@ -240,15 +230,14 @@ test.each([
   server.on('GET /documents/:id', buildDocument(body, { status: 'approved' }));
 
   await press('Discard');
-  fireEvent.press(screen.getAllByRole('button', { name: 'Discard' }).at(-1));
-  await advanceTime();
+  await pressInDialog('Discard');
 
   expect(screen.getByText(/Ask your office to cancel it/)).toBeOnTheScreen();
   expect(screen.getByText('Approved')).toBeOnTheScreen();
 });
 
 test('adding a case to an emptied quantity field shows the new quantity', async () => {
-  await launchAs(REP, createOrderServer({ catalog: [buildProduct({ unitsPerCase: 3 })] }));
+  await launchAs(REP, createRouteServer({ catalog: [buildProduct({ unitsPerCase: 3 })] }));
   await buildOrder(4);
   await typeText('Quantity of Black tea', '');
 
@@ -258,7 +247,7 @@ test('adding a case to an emptied quantity field shows the new quantity', async 
 });
 
 test('a discard that ends after the user left the editor closes no other screen', async () => {
-  const server = createOrderServer();
+  const server = createRouteServer();
   await launchAs(REP, server);
   await buildOrder(4);
   await press('Send');
@@ -267,11 +256,10 @@ test('a discard that ends after the user left the editor closes no other screen'
     sleep(5_000).then(() => buildDocument(body, { status: 'rejected' })),
   );
   await press('Discard');
-  fireEvent.press(screen.getAllByRole('button', { name: 'Discard' }).at(-1));
-  await advanceTime();
+  await pressInDialog('Discard');
 
   await press('Back');
   await advanceTime(5_000);
 
-  expect(screen.getByRole('button', { name: 'Order' })).toBeOnTheScreen();
+  expect(getButton('Order')).toBeOnTheScreen();
 });

@@ -1,6 +1,15 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { getReceiptNumber } from '../../src/domain/receiptNumber';
-import { advanceTime, launchAs, openCustomer, press, pressTab, restartApp, setOnline } from '../support/app';
+import {
+  getButton,
+  launchAs,
+  openCustomer,
+  press,
+  pressInDialog,
+  pressTab,
+  restartApp,
+  setOnline,
+} from '../support/app';
 import { REP } from '../support/fixtures';
 import { createOutboxServer, FAULTS } from '../support/outboxServer';
 import { openPaymentForm, recordCash } from '../support/paymentActions';
@@ -37,7 +46,7 @@ test('the sync badge counts the waiting items', async () => {
   await press('Back');
   await pressTab('Route');
 
-  expect(screen.getByRole('button', { name: /^Sync: 12:\d\d · 1 waiting$/ })).toBeOnTheScreen();
+  expect(getButton(/^Sync: 12:\d\d · 1 waiting$/)).toBeOnTheScreen();
 });
 
 test('refused cash shows its cause and its receipt number, and cannot be removed', async () => {
@@ -53,7 +62,7 @@ test('Try again sends a failed item', async () => {
 
   await press('Try again');
 
-  expect(screen.getByRole('button', { name: /Cash ₼50.00/ })).toHaveTextContent(/Synced/);
+  expect(getButton(/Cash ₼50.00/)).toHaveTextContent(/Synced/);
 });
 
 test("yesterday's unsent cash opens its receipt", async () => {
@@ -65,7 +74,7 @@ test("yesterday's unsent cash opens its receipt", async () => {
 
   await press(/Cash ₼50.00/);
 
-  expect(screen.getByRole('button', { name: 'Share receipt' })).toBeOnTheScreen();
+  expect(getButton('Share receipt')).toBeOnTheScreen();
 });
 
 test('a refused visit is removed after a confirmation', async () => {
@@ -78,8 +87,7 @@ test('a refused visit is removed after a confirmation', async () => {
 
   await press('Remove');
   expect(screen.getByText('Remove it from this phone?')).toBeOnTheScreen();
-  fireEvent.press(screen.getAllByRole('button', { name: 'Remove' }).at(-1));
-  await advanceTime();
+  await pressInDialog('Remove');
 
   expect(screen.getByText('Nothing to send')).toBeOnTheScreen();
 });

@@ -37,25 +37,22 @@ test('without a visit, the screen offers to start one', async () => {
   expect(screen.getByLabelText('Amount received')).toBeOnTheScreen();
 });
 
-test('each invalid amount has its own message and asks for no confirmation', async () => {
+test.each([
+  ['', 'Enter the amount you received'],
+  ['0', 'The amount must be more than 0'],
+  ['-5', 'Use digits only, like 1250 or 12.50'],
+  ['1.250', 'This can be read two ways. Type it like 1250 or 1.25'],
+  ['1234.567', 'Use at most 2 decimals'],
+  ['1000000000000', 'This amount is too large'],
+  ['10000.01', 'One payment from this shop can be up to ₼10,000.00'],
+])('the amount "%s" is refused with "%s"', async (text, expectedMessage) => {
   await openPaymentForm();
-  const messagesByText = {
-    '': 'Enter the amount you received',
-    0: 'The amount must be more than 0',
-    '-5': 'Use digits only, like 1250 or 12.50',
-    '1.250': 'This can be read two ways. Type it like 1250 or 1.25',
-    1234.567: 'Use at most 2 decimals',
-    1000000000000: 'This amount is too large',
-    10000.01: 'One payment from this shop can be up to ₼10,000.00',
-  };
+  await typeText('Amount received', text);
 
-  for (const [text, message] of Object.entries(messagesByText)) {
-    await typeText('Amount received', text);
-    await press('Record payment');
+  await press('Record payment');
 
-    expect(screen.getByRole('alert')).toHaveTextContent(message);
-    expect(screen.queryByRole('button', { name: 'Confirm' })).toBeNull();
-  }
+  expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
+  expect(screen.queryByRole('button', { name: 'Confirm' })).toBeNull();
 });
 
 test('the overdue chip fills in its amount and shows the balance after it', async () => {
@@ -94,17 +91,24 @@ test('double taps on Record and Confirm record one payment', async () => {
   expect(screen.queryByRole('button', { name: 'Confirm' })).toBeNull();
 });
 
-test('leaving with a typed amount asks first', async () => {
-  await openPaymentForm();
-  await typeText('Amount received', '50');
+describe('leaving with a typed amount', () => {
+  beforeEach(async () => {
+    await openPaymentForm();
+    await typeText('Amount received', '50');
+    await press('Back');
+  });
 
-  await press('Back');
-  await press('Cancel');
-  expect(screen.getByLabelText('Amount received')).toHaveDisplayValue('50');
+  test('keeps the amount when it is cancelled', async () => {
+    await press('Cancel');
 
-  await press('Back');
-  await press('Leave');
-  expect(screen.queryByLabelText('Amount received')).toBeNull();
+    expect(screen.getByLabelText('Amount received')).toHaveDisplayValue('50');
+  });
+
+  test('closes the form when it is confirmed', async () => {
+    await press('Leave');
+
+    expect(screen.queryByLabelText('Amount received')).toBeNull();
+  });
 });
 
 test('a failed storage write gives an error and no receipt', async () => {

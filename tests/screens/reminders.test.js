@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { advanceTime, launchAs, press, pressTab, restartApp, signOut } from '../support/app';
+import { advanceTime, getButton, launchAs, press, pressTab, restartApp, signOut } from '../support/app';
 import { buildOutlet, buildPage, getDate, OWNER } from '../support/fixtures';
 import {
   buildOtherRepOutlet,
@@ -137,6 +137,6 @@ describe('the message to the representative', () => {
   test('is disabled when nothing is due', async () => {
     await openReminders({ reminders: [buildReminder({ nextDate: getDate(20) })] });
 
-    expect(screen.getByRole('button', { name: 'Nothing is due this week' })).toBeDisabled();
+    expect(getButton('Nothing is due this week')).toBeDisabled();
   });
 });

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
-import { advanceTime, launchAs, press, pressTab, restartApp, setOnline } from '../support/app';
+import { advanceTime, getButton, launchAs, press, pressTab, restartApp, setOnline } from '../support/app';
 import { createFakeServer, Problem } from '../support/fakeServer';
 import { buildDocument, buildPage, REP } from '../support/fixtures';
 
@@ -89,7 +89,7 @@ test('the stepper loads the earlier month', async () => {
 test('the stepper stops at the current month', async () => {
   await openReports(createReportServer());
 
-  expect(screen.getByRole('button', { name: 'Later month' })).toBeDisabled();
+  expect(getButton('Later month')).toBeDisabled();
 });
 
 test('a failed report offers a retry instead of zeros', async () => {
@@ -100,7 +100,7 @@ test('a failed report offers a retry instead of zeros', async () => {
 
   await openReports(server);
 
-  expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+  expect(getButton('Try again')).toBeOnTheScreen();
 });
 
 test('offline, Today shows the totals and each receipt', async () => {
@@ -108,7 +108,7 @@ test('offline, Today shows the totals and each receipt', async () => {
 
   expect(screen.getByText('1 approved')).toBeOnTheScreen();
   expect(screen.getByText('₼20.00')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: /ABCD-EF01-2345/ })).toHaveTextContent(/Corner shop.*₼50.00/);
+  expect(getButton(/ABCD-EF01-2345/)).toHaveTextContent(/Corner shop.*₼50.00/);
 });
 
 test('offline, Today is shared as a PDF', async () => {

@@ -1,5 +1,15 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { advanceTime, launchAs, openCustomer, press, restartApp, setOnline, typeText } from '../support/app';
+import { act, screen } from '@testing-library/react-native';
+import {
+  advanceTime,
+  getButton,
+  launchAs,
+  openCustomer,
+  press,
+  pressInDialog,
+  restartApp,
+  setOnline,
+  typeText,
+} from '../support/app';
 import { buildCustomer, buildProduct, buildPromotion, REP } from '../support/fixtures';
 import { createRouteServer } from '../support/routeFixtures';
 
@@ -140,7 +150,7 @@ test('a return of everything whose response was lost can be sent again after a r
 
   await refreshTo(context, {});
 
-  expect(screen.getByRole('button', { name: 'Send' })).toBeEnabled();
+  expect(getButton('Send')).toBeEnabled();
 });
 
 test('a second return leaves out the first, even offline after a restart', async () => {
@@ -171,8 +181,7 @@ test('a withdrawn return gives its units back', async () => {
   await press('Send');
   await refreshTo(context, { 1: [6, 18] });
   await press('Discard');
-  fireEvent.press(screen.getAllByRole('button', { name: 'Discard' }).at(-1));
-  await advanceTime();
+  await pressInDialog('Discard');
 
   await press('Return');
 
@@ -186,5 +195,5 @@ test('a draft above a limit that has since dropped cannot be sent, and says why'
   await refreshTo(context, { 1: [5, 15] });
 
   expect(screen.getByText(/above what this shop can return/)).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+  expect(getButton('Send')).toBeDisabled();
 });

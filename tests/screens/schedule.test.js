@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { colors } from '../../src/styles/theme';
-import { launchAs, press, pressTab } from '../support/app';
+import { getButton, launchAs, press, pressTab } from '../support/app';
 import { buildDueItem, getDate, OWNER } from '../support/fixtures';
 import { createAccountServer, WEDNESDAY_NOON } from '../support/ownerFixtures';
 
@@ -33,7 +33,7 @@ test('a week shows the total of its items', async () => {
 test('a partly paid item shows its remaining amount', async () => {
   await openSchedule({ amount: 100, remainingAmount: 40 });
 
-  expect(screen.getByRole('button', { name: /INV-1/ })).toHaveTextContent(/₼40.00INV-1of ₼100.00/);
+  expect(getButton(/INV-1/)).toHaveTextContent(/₼40.00INV-1of ₼100.00/);
 });
 
 test('items beyond 8 weeks are summed in one line', async () => {

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { launchAs, press, restartApp, setOnline } from '../support/app';
+import { getButton, launchAs, press, restartApp, setOnline } from '../support/app';
 import { buildOutlet, OWNER } from '../support/fixtures';
 import { pickDate } from '../support/ledgerActions';
 import {
@@ -41,7 +41,7 @@ describe('the statement', () => {
     await openStatement();
 
     expect(screen.getByText('₼100.00')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: /Purchase/ })).toHaveTextContent(/\+₼25\.0012 Mar₼85\.00/);
+    expect(getButton(/Purchase/)).toHaveTextContent(/\+₼25\.0012 Mar₼85\.00/);
     expect(screen.getByText('−₼40.00')).toBeOnTheScreen();
     expect(screen.getByText('₼60.00')).toBeOnTheScreen();
   });

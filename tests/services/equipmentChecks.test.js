@@ -1,12 +1,12 @@
 import { COOLER, createEquipmentServer, getUploadedChecks } from '../support/equipment';
 import { createFakeDevice } from '../support/fakeDevice';
+import { DAY_MS } from '../support/fieldWork';
 import { buildCustomer, OTHER_REP, REP } from '../support/fixtures';
 import { flushPromises, launchServices, signInTo } from '../support/services';
 
 jest.useFakeTimers();
 
 const TARGET = { equipmentId: COOLER.id, outletId: '1', outletName: 'Corner shop', condition: null };
-const DAY_MS = 86_400_000;
 
 let server;
 let device;

@@ -127,15 +127,24 @@ describe('sessions', () => {
     expect(app.getSentAmounts()).toEqual([10]);
   });
 
-  test('an item that got a 401 is failed and cannot be removed', async () => {
-    const app = await startFieldWork();
-    const { outbox } = app.getWorkspace();
-    app.server.faults.push(FAULTS.unauthorized);
+  describe('an item that got a 401', () => {
+    let outbox;
+    let item;
 
-    const item = await app.enqueue('skip');
+    beforeEach(async () => {
+      const app = await startFieldWork();
+      outbox = app.getWorkspace().outbox;
+      app.server.faults.push(FAULTS.unauthorized);
+      item = await app.enqueue('skip');
+    });
 
-    expect(outbox.store.getState().items).toMatchObject([{ syncState: 'failed', error: { status: 401 } }]);
-    await expect(outbox.removeItem(item.id)).rejects.toThrow('not removable');
+    test('is failed', () => {
+      expect(outbox.store.getState().items).toMatchObject([{ syncState: 'failed', error: { status: 401 } }]);
+    });
+
+    test('cannot be removed', async () => {
+      await expect(outbox.removeItem(item.id)).rejects.toThrow('not removable');
+    });
   });
 
   test('an item that got a 401 goes first when the same user signs in', async () => {

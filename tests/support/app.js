@@ -7,8 +7,16 @@ import { PASSWORD } from './fakeServer';
 /** Lets promises, animations and short timers finish. */
 export const advanceTime = (durationMs = 500) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
+export const getButton = (name) => screen.getByRole('button', { name });
+
 export const press = async (name, role = 'button') => {
   fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTime();
+};
+
+/** A dialog renders last, and its button can have the same name as the one that opened it. */
+export const pressInDialog = async (name) => {
+  fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
   await advanceTime();
 };
 
@@ -46,8 +54,7 @@ export const signIn = async (user, password = PASSWORD) => {
 export const signOut = async () => {
   await press('Settings');
   await press('Sign out');
-  fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
-  await advanceTime();
+  await pressInDialog('Sign out');
 };
 
 /** Returns the device. */
