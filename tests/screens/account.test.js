@@ -91,6 +91,17 @@ test('an approved order opens with its lines and totals', async () => {
   expect(screen.root).toHaveTextContent(/Black tea₼18.004 × ₼5.00 per pack.*Subtotal₼20.00.*Total₼18.00/);
 });
 
+test('approved documents are requested for the last 14 days', async () => {
+  const server = createAccountServer();
+
+  await launchAs(OWNER, server);
+
+  expect(server.getRequests('GET /documents')[0].query).toMatchObject({
+    status: 'approved',
+    from: '2027-02-24',
+  });
+});
+
 test('the tabs share one request for the outlets', async () => {
   const server = createAccountServer();
 

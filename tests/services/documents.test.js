@@ -1,6 +1,6 @@
 import { createFakeDevice } from '../support/fakeDevice';
 import { createFakeServer, Problem } from '../support/fakeServer';
-import { buildCustomer, buildDocument, buildProduct, OTHER_REP, REP } from '../support/fixtures';
+import { buildCustomer, buildDocument, buildProduct, COMPANY, OTHER_REP, REP } from '../support/fixtures';
 import { flushPromises, launchServices, signInTo } from '../support/services';
 
 jest.useFakeTimers();
@@ -82,6 +82,42 @@ test('another user of the phone does not see a draft', async () => {
   await services.session.signOut();
 
   expect(getDrafts(await signInTo(services, OTHER_REP))).toEqual([]);
+});
+
+test('a user with the same id at another company does not see a draft', async () => {
+  const { server, services } = await startWithDraft();
+  await services.session.signOut();
+  server.on('POST /auth/login', {
+    token: `token-${REP.id}`,
+    user: { ...REP, companyId: 'other' },
+    company: { ...COMPANY, id: 'other' },
+  });
+
+  expect(getDrafts(await signInTo(services, REP))).toEqual([]);
+});
+
+test('a draft holds at most 2,000 lines', async () => {
+  const { documents, id } = await startWithDraft();
+  documents.addMissingLines(
+    id,
+    Array.from({ length: 1_999 }, (_, index) => ({ productId: `added-${index}`, qty: 1 })),
+  );
+
+  expect(() => documents.setQuantity(id, 'extra', 1)).toThrow(
+    expect.objectContaining({ code: 'too_many_lines' }),
+  );
+});
+
+test('an approval names the version that the representative saw', async () => {
+  const { server, documents, id } = await startWithDraft();
+  const document = await documents.send(id);
+  server.on('POST /documents/:id/approve', { ...document, status: 'approved' });
+
+  await documents.approve(id);
+
+  expect(server.getRequests('POST /documents/:id/approve')[0].body).toEqual({
+    updatedAt: document.updatedAt,
+  });
 });
 
 test('a priced draft takes the price that a refresh brings', async () => {

@@ -71,6 +71,19 @@ describe('failures', () => {
     },
   );
 
+  test('the retries come 5 s, 25 s and 85 s after the first attempt', async () => {
+    const app = await sendPayments([10], Array(4).fill(FAULTS.serverError));
+    const retrySeconds = [];
+
+    for (let second = 1; second <= 100; second += 1) {
+      const attemptCount = app.getSentAmounts().length;
+      await jest.advanceTimersByTimeAsync(1_000);
+      if (app.getSentAmounts().length > attemptCount) retrySeconds.push(second);
+    }
+
+    expect(retrySeconds).toEqual([5, 25, 85]);
+  });
+
   test('a refresh during a backoff neither waits for it nor uses a retry', async () => {
     const app = await sendPayments([10], [FAULTS.serverError]);
 

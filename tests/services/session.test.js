@@ -1,5 +1,5 @@
 import { createFakeDevice } from '../support/fakeDevice';
-import { createFakeServer } from '../support/fakeServer';
+import { createFakeServer, Problem } from '../support/fakeServer';
 import { OTHER_REP, REP } from '../support/fixtures';
 import { launchServices, signInTo } from '../support/services';
 
@@ -38,4 +38,20 @@ test('a password change that ends after sign-out does not give its token to the 
   await finishPasswordChange();
 
   expect(await api.get('/auth/me')).toMatchObject({ user: OTHER_REP });
+});
+
+test('signing in deletes the cache of a user whose token was revoked', async () => {
+  const server = createFakeServer();
+  const device = createFakeDevice(server);
+  const services = await launchServices(device);
+  const listCacheKeys = () => [...device.storage.values.keys()].filter((key) => key.includes('/cache/'));
+  const { api } = await signInTo(services, REP);
+  server.on('GET /revoked', () => Promise.reject(new Problem(401, 'unauthenticated')));
+  await expect(api.get('/revoked')).rejects.toMatchObject({ status: 401 });
+  const previousKeys = listCacheKeys();
+
+  await signInTo(services, OTHER_REP);
+
+  expect(previousKeys).not.toEqual([]);
+  expect(listCacheKeys().filter((key) => previousKeys.includes(key))).toEqual([]);
 });
