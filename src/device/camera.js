@@ -65,7 +65,7 @@ export const camera = {
     return copy.name;
   },
   getPhotoUri: (photoName) => getPhotoFile(photoName).uri,
-  /** A FormData part, or null if the file is missing. expo/fetch refuses React Native's `{ uri, name, type }` form. */
+  /** A FormData part, or null if the file is missing. expo/fetch rejects React Native's `{ uri }` form. */
   getUploadPart: async (photoName) => {
     const file = getPhotoFile(photoName);
     return file.exists ? file : null;

@@ -9,7 +9,7 @@ export const createNetwork = (apiUrl) => {
     reachabilityUrl: `${apiUrl}/health`,
     reachabilityMethod: 'GET',
     reachabilityTest: async (response) => {
-      // Android's events carry the OS's reachability regardless, and NetInfo corrects it only when the result of
+      // Android's events still carry the OS's result, and NetInfo corrects it only when the result of
       // this test changes. On a network that blocks Google, the app would otherwise stay offline.
       if (response.ok) listeners.forEach((listener) => listener(true));
       return response.ok;

@@ -95,7 +95,7 @@ export const createDocuments = (dependencies) => {
     return api.post('/documents', buildDocumentRequest(pricedDraft));
   };
 
-  /** An approval whose response was lost has locked the document, so the units added since move to a new draft. */
+  /** For an approval whose response was lost: moves the units added since then to a new draft. */
   const detachFromApproved = async (draft) => {
     const approvedDocument = await reloadDocument(draft.id);
     await saveDraft(createDraft(draft, subtractLines(draft.lines, approvedDocument.lines)));

@@ -7,7 +7,7 @@ const MAX_LOCAL_SUMMARY_COUNT = 100;
 
 export const getDocumentQueryKey = (id) => ['document', id];
 
-/** Keeps the server's responses to this phone, which a refresh may not include yet, in the documents' `store`. */
+/** Keeps the server's responses, which a refresh may not include yet, in the documents' `store`. */
 export const createSentDocuments = ({ store, api, snapshot, queryCache, cacheStorage }) => {
   const getQuery = (id) => queryCache.getQuery(getDocumentQueryKey(id));
 

@@ -114,7 +114,7 @@ export const createOutbox = ({ api, company, connection, device, getToken, stora
      * @param {Pick<OutboxItem, 'kind' | 'body' | 'outletId' | 'outletName' | 'photoName'>} record
      */
     enqueue: async ({ kind, body, outletId, outletName, photoName = null }) => {
-      // A dialog can stay open after sign-out. Cash stored with no receipt shown would be entered a second time.
+      // A dialog can stay open after sign-out. Cash stored with no receipt shown would be entered twice.
       if (isStopped)
         throw new AppError('unauthenticated', `cannot enqueue kind=${kind}: the outbox is stopped`);
       const queuedAt = new Date().toISOString();
