@@ -32,23 +32,17 @@ const restrictedZones = [
 // `react/jsx-no-literals` covers children. These selectors cover the props and dialog options that hold text.
 const TEXT_NAME =
   '/^(aria-label|hint|label|message|note|placeholder|subtitle|title|\\w+(Caption|Label|Title))$/';
-const TEXT_PARENTS = [
-  `JSXAttribute[name.name=${TEXT_NAME}]`,
-  `JSXAttribute[name.name=${TEXT_NAME}] > JSXExpressionContainer`,
-  `Property[key.name=${TEXT_NAME}]`,
-];
+const TEXT_OWNER = `:matches(JSXAttribute[name.name=${TEXT_NAME}], Property[key.name=${TEXT_NAME}])`;
 const BRANCH = ':matches(ConditionalExpression, LogicalExpression)';
-const TEXT_LITERALS = ['Literal[value=/\\S/]', 'TemplateLiteral > TemplateElement[value.raw=/[A-Za-z]/]'];
+const TEXT_LITERAL =
+  ':matches(Literal[value=/\\S/], TemplateLiteral:has(> TemplateElement[value.raw=/[A-Za-z]/]))';
 
-const untranslatedTextRestrictions = TEXT_PARENTS.flatMap((parent) => [
-  parent,
-  `${parent} > ${BRANCH}`,
-]).flatMap((parent) =>
-  TEXT_LITERALS.map((literal) => ({
-    selector: `${parent} > ${literal}`,
-    message: 'Pass text through `t()`.',
-  })),
-);
+const untranslatedTextRestrictions = [
+  `${TEXT_OWNER} > ${TEXT_LITERAL}.value`,
+  `${TEXT_OWNER} > JSXExpressionContainer > ${TEXT_LITERAL}`,
+  `${TEXT_OWNER} > ${BRANCH} > ${TEXT_LITERAL}`,
+  `${TEXT_OWNER} > JSXExpressionContainer > ${BRANCH} > ${TEXT_LITERAL}`,
+].map((selector) => ({ selector, message: 'Pass text through `t()`.' }));
 
 module.exports = defineConfig([
   globalIgnores(['android', 'ios', 'build', 'server', 'test-results', '**/*.d.ts']),

@@ -1,6 +1,6 @@
 const STEP_MULTIPLIERS = [1, 1.2, 1.5, 2, 2.5, 3, 4, 5, 6, 8, 10];
 
-/** Rounds a non-negative `value` up to one of STEP_MULTIPLIERS times a power of ten. */
+/** Rounds a non-negative `value` up to an integer, or above 10 to a step multiplier times a power of ten. */
 const roundUpToStep = (value) => {
   if (value <= 10) return Math.ceil(value);
   const magnitude = 10 ** Math.floor(Math.log10(value));

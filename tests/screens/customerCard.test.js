@@ -194,7 +194,7 @@ describe('visits', () => {
     const { server, device } = await openCard();
     await press('Start visit');
     server.syncData.customers = [KIOSK];
-    act(() => device.foreground());
+    act(() => device.enterForeground());
     await advanceTime();
 
     await press(/^Close visit/);

@@ -98,7 +98,7 @@ describe('the list', () => {
     const { server, device } = await openInvoices({ invoices });
     const serverFetch = server.fetch;
     server.fetch = (url, options) => sleep(2_000).then(() => serverFetch(url, options));
-    device.foreground();
+    device.enterForeground();
     await advanceTime();
 
     await scrollToEnd('INV-0');

@@ -65,7 +65,7 @@ describe('a reminder that is turned on', () => {
     await restartApp(device);
     server.on('GET /reminders', buildPage([buildReminder({ nextDate: '2027-03-20' })]));
 
-    act(() => device.foreground());
+    act(() => device.enterForeground());
     await advanceTime();
 
     expect(getScheduledNotifications()[0].date).toEqual(new Date('2027-03-20T05:00:00Z'));

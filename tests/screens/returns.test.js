@@ -44,7 +44,7 @@ const buildReturn = async (qty) => {
 const refreshTo = async ({ server, device }, returnables) => {
   server.syncData.customers = [buildCustomer({ returnables })];
   server.syncData.documents = [...server.documents.values()];
-  act(() => device.foreground());
+  act(() => device.enterForeground());
   await advanceTime();
 };
 

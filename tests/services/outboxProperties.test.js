@@ -9,7 +9,11 @@ jest.useFakeTimers();
 
 /** Each step has the arbitrary of its value and a weight. Only `wait` is awaited, so the others overlap. */
 const STEPS = {
-  pay: [fc.integer({ min: 1, max: 50_000 }), 6, (phone, cents) => void phone.pay(cents / 100)],
+  recordPayment: [
+    fc.integer({ min: 1, max: 50_000 }),
+    6,
+    (phone, cents) => void phone.recordPayment(cents / 100),
+  ],
   addFaults: [
     fc.tuple(fc.constantFrom(...Object.keys(FAULTS)), fc.constantFrom(1, 1, 2, 4)),
     4,
@@ -49,7 +53,7 @@ const stepArbitrary = fc.oneof(
 const runStep = async (phone, { name, value }) => {
   const [, , run] = STEPS[name];
   await run(phone, value);
-  await phone.recover();
+  await phone.restoreSession();
   phone.checkInvariants();
 };
 
@@ -68,7 +72,7 @@ test('no payment is lost or applied twice, order holds, and the balance is right
       jest.clearAllTimers();
       jest.setSystemTime(START_TIME);
       const phone = createOutboxSimulation();
-      await phone.recover();
+      await phone.restoreSession();
 
       for (const step of steps) await runStep(phone, step);
       removeAllFaults(phone);

@@ -26,7 +26,7 @@ const createEmitter = () => {
 
 const resolveTo = (value) => jest.fn(async () => value);
 
-/** A stand-in for src/device that talks to `server`. Tests also get `setOnline`, `foreground` and `sockets`. */
+/** A fake of src/device that calls `server`. Tests also get `setOnline`, `enterForeground` and `sockets`. */
 export const createFakeDevice = (server) => {
   const connectionEvents = createEmitter();
   const foregroundEvents = createEmitter();
@@ -77,7 +77,7 @@ export const createFakeDevice = (server) => {
     pdf: { readFontBase64: resolveTo('Zm9udA=='), share: resolveTo(), deleteSharedFiles: resolveTo() },
 
     sockets,
-    foreground: foregroundEvents.emit,
+    enterForeground: foregroundEvents.emit,
     setOnline: (value) => {
       isOnline = value;
       connectionEvents.emit(value);

@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { advanceTime, press } from './app';
 
-/** `end` is the label of a field of the dates sheet: `From` or `To`. */
-export const pickDate = async (end, date) => {
-  await press(new RegExp(`^${end}\\b`));
+/** `fieldLabel` is `From` or `To`. */
+export const pickDate = async (fieldLabel, date) => {
+  await press(new RegExp(`^${fieldLabel}\\b`));
   act(() => screen.getByTestId('date-picker').props.onPick(date));
   await advanceTime();
 };

@@ -42,7 +42,7 @@ export const createOutboxSimulation = () => {
   const getExpectedBalance = (outletId) =>
     subtractAmounts(OPENING_BALANCE, sumPayments(listPayments(outletId)));
 
-  const canBeOvertaken = ({ id }) =>
+  const isSettled = ({ id }) =>
     server.syncData.payments.some((payment) => payment.id === id) ||
     refusedIds.has(id) ||
     attemptCounts.get(id) > RETRY_DELAYS_MS.length;
@@ -54,7 +54,7 @@ export const createOutboxSimulation = () => {
     if (index < 0) violations.push(`payment id=${id} was sent before it was stored`);
     if (Authorization !== `Bearer token-${owner.id}`)
       violations.push(`payment id=${id} has another user's token`);
-    if (!payments.slice(0, index).every(canBeOvertaken)) violations.push(`payment id=${id} is out of order`);
+    if (!payments.slice(0, index).every(isSettled)) violations.push(`payment id=${id} is out of order`);
     attemptCounts.set(id, (attemptCounts.get(id) ?? 0) + 1);
   };
 
@@ -77,23 +77,23 @@ export const createOutboxSimulation = () => {
     if (value.kind === 'payment') storedPayments.set(value.body.id, value.body);
   };
 
-  const launch = async () => {
-    const instance = { isAlive: true };
+  const launchServices = async () => {
+    const instance = { isRunning: true };
     const guardWrite =
       (write) =>
       async (...args) => {
-        if (!instance.isAlive) return waitForever();
+        if (!instance.isRunning) return waitForever();
         await write(...args);
         state.writesUntilCrash -= 1;
         if (state.writesUntilCrash > 0) return undefined;
         state.writesUntilCrash = Infinity;
-        instance.isAlive = false;
+        instance.isRunning = false;
         return waitForever();
       };
     const guardCall =
       (call) =>
       (...args) =>
-        instance.isAlive ? call(...args) : waitForever();
+        instance.isRunning ? call(...args) : waitForever();
 
     instance.services = createAppServices({
       ...device,
@@ -112,19 +112,19 @@ export const createOutboxSimulation = () => {
   };
 
   /** Restarts after a crash, and signs in if that is needed and possible. */
-  const recover = async () => {
+  const restoreSession = async () => {
     await flushPromises();
-    if (!app?.isAlive) {
+    if (!app?.isRunning) {
       app?.stop();
-      await launch();
+      await launchServices();
     }
-    if (app.isAlive && !getWorkspace()) {
+    if (app.isRunning && !getWorkspace()) {
       const { role, login } = state.user;
       // Sign-in fails while offline or with a full disk, and is tried again after the next step.
       app.services.session.signIn({ role, login, password: PASSWORD }).catch(() => {});
       await flushPromises();
     }
-    if (!app.isAlive) await recover();
+    if (!app.isRunning) await restoreSession();
   };
 
   const recordPayment = async (amount) => {
@@ -144,11 +144,11 @@ export const createOutboxSimulation = () => {
     device,
     state,
     getWorkspace,
-    recover,
+    restoreSession,
 
-    crash: () => Object.assign(app, { isAlive: false }),
+    crash: () => Object.assign(app, { isRunning: false }),
 
-    pay: (amount) => getWorkspace() && recordPayment(amount).catch(reportUnexpectedError),
+    recordPayment: (amount) => getWorkspace() && recordPayment(amount).catch(reportUnexpectedError),
 
     switchUser: () => {
       if (!getWorkspace()) return;
